@@ -1,0 +1,35 @@
+import '@shopify/flash-list/jestSetup';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 5_000 });
+
+// Tests provoke failures on purpose, and assert on the mock where the log matters.
+jest.mock('./src/utils/logging', () => {
+  const logError = jest.fn();
+  return {
+    logError,
+    runInBackground: (operation, promise) => {
+      promise.catch(error => logError(operation, error));
+    },
+  };
+});
+
+// Garbage collection timers of unmounted queries must not keep the test process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: timer => clearInterval(timer),
+});
+
+afterEach(() => jest.useRealTimers());
