@@ -1,0 +1,917 @@
+openapi: 3.1.0
+info:
+  title: Formfern API
+  version: 1.0.0
+paths:
+  /account:
+    get:
+      operationId: getAccount
+      tags:
+      - account
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteAccount
+      tags:
+      - account
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/authorize:
+    get:
+      operationId: requestConsent
+      parameters:
+      - in: query
+        name: code_challenge
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_-]{43}$
+          minLength: 1
+        required: true
+      - in: query
+        name: code_challenge_method
+        schema:
+          enum:
+          - S256
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: redirect_uri
+        schema:
+          type: string
+          maxLength: 200
+          minLength: 1
+        required: true
+      - in: query
+        name: state
+        schema:
+          type: string
+          maxLength: 64
+          minLength: 1
+        required: true
+      tags:
+      - auth
+      security:
+      - {}
+      responses:
+        '302':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/callback:
+    post:
+      operationId: redeemCode
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeExchange'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/google/callback:
+    get:
+      operationId: completeConsent
+      parameters:
+      - in: query
+        name: code
+        schema:
+          type: string
+          maxLength: 2000
+          minLength: 1
+      - in: query
+        name: state
+        schema:
+          type: string
+          maxLength: 64
+          minLength: 1
+        required: true
+      tags:
+      - auth
+      security:
+      - {}
+      responses:
+        '302':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SessionRefresh'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/signout:
+    post:
+      operationId: signOut
+      tags:
+      - auth
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/start:
+    post:
+      operationId: startSignIn
+      description: Start a sign-in. With a session, it adds the scope that lists all
+        forms in Drive.
+      tags:
+      - auth
+      security:
+      - bearerAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInStart'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /forms/{formId}:
+    get:
+      operationId: getForm
+      parameters:
+      - in: path
+        name: formId
+        schema:
+          type: string
+        required: true
+      tags:
+      - forms
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Form'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health:
+    get:
+      operationId: getHealth
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    Account:
+      type: object
+      properties:
+        providerUserId:
+          type: string
+        email:
+          type: string
+        displayName:
+          type: string
+      required:
+      - displayName
+      - email
+      - providerUserId
+    ChoiceQuestion:
+      type: object
+      properties:
+        questionId:
+          type: string
+          description: Empty until Google assigns it.
+          maxLength: 200
+        points:
+          type: integer
+        feedbackGeneral:
+          type: string
+          maxLength: 100000
+        type:
+          enum:
+          - radio
+          - checkbox
+          - dropdown
+          type: string
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/Option'
+        shuffle:
+          type: boolean
+        correctAnswers:
+          type: array
+          items:
+            type: string
+            maxLength: 100000
+        feedbackRight:
+          type: string
+          maxLength: 100000
+        feedbackWrong:
+          type: string
+          maxLength: 100000
+      required:
+      - correctAnswers
+      - feedbackGeneral
+      - feedbackRight
+      - feedbackWrong
+      - options
+      - points
+      - questionId
+      - shuffle
+      - type
+    CodeExchange:
+      type: object
+      properties:
+        code:
+          type: string
+          maxLength: 64
+        codeVerifier:
+          type: string
+          maxLength: 128
+          minLength: 43
+      required:
+      - code
+      - codeVerifier
+    DateQuestion:
+      type: object
+      properties:
+        questionId:
+          type: string
+          description: Empty until Google assigns it.
+          maxLength: 200
+        points:
+          type: integer
+        feedbackGeneral:
+          type: string
+          maxLength: 100000
+        type:
+          enum:
+          - date
+          type: string
+        includeYear:
+          type: boolean
+        includeTime:
+          type: boolean
+      required:
+      - feedbackGeneral
+      - includeTime
+      - includeYear
+      - points
+      - questionId
+      - type
+    Form:
+      type: object
+      properties:
+        formId:
+          type: string
+        revisionId:
+          type: string
+        responderUri:
+          type: string
+        editorUri:
+          type: string
+          description: The form in Google's web editor.
+        title:
+          type: string
+          maxLength: 100000
+        description:
+          type: string
+          maxLength: 100000
+        isQuiz:
+          type: boolean
+        emailCollection:
+          enum:
+          - 'off'
+          - typed
+          - verified
+          type: string
+        publishState:
+          enum:
+          - published
+          - unpublished
+          - legacy
+          type: string
+          description: A `legacy` form has no publish settings that Google's API can
+            read or change.
+        acceptingResponses:
+          type: boolean
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Item'
+          description: An item's position is its index.
+      required:
+      - acceptingResponses
+      - description
+      - editorUri
+      - emailCollection
+      - formId
+      - isQuiz
+      - items
+      - publishState
+      - responderUri
+      - revisionId
+      - title
+    GridItem:
+      type: object
+      properties:
+        itemId:
+          type: string
+          maxLength: 200
+        title:
+          type: string
+          maxLength: 100000
+        description:
+          type: string
+          maxLength: 100000
+        required:
+          type: boolean
+        image:
+          oneOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        kind:
+          enum:
+          - grid
+          type: string
+        question:
+          $ref: '#/components/schemas/GridQuestion'
+      required:
+      - description
+      - image
+      - itemId
+      - kind
+      - question
+      - required
+      - title
+    GridQuestion:
+      type: object
+      properties:
+        type:
+          enum:
+          - grid
+          type: string
+        gridRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/GridRow'
+        gridColumns:
+          type: array
+          items:
+            type: string
+            maxLength: 100000
+        gridMultiple:
+          type: boolean
+      required:
+      - gridColumns
+      - gridMultiple
+      - gridRows
+      - type
+    GridRow:
+      type: object
+      properties:
+        questionId:
+          type: string
+          description: Empty until Google assigns it.
+          maxLength: 200
+        title:
+          type: string
+          maxLength: 100000
+        points:
+          type: integer
+        correctAnswers:
+          type: array
+          items:
+            type: string
+            maxLength: 100000
+      required:
+      - correctAnswers
+      - points
+      - questionId
+      - title
+    Health:
+      type: object
+      properties:
+        status:
+          enum:
+          - ok
+          type: string
+      required:
+      - status
+    Image:
+      type: object
+      properties:
+        uri:
+          type: string
+          maxLength: 100000
+        altText:
+          type: string
+          maxLength: 100000
+      required:
+      - altText
+      - uri
+    ImageItem:
+      type: object
+      properties:
+        itemId:
+          type: string
+          maxLength: 200
+        title:
+          type: string
+          maxLength: 100000
+        description:
+          type: string
+          maxLength: 100000
+        kind:
+          enum:
+          - image
+          type: string
+        image:
+          $ref: '#/components/schemas/Image'
+      required:
+      - description
+      - image
+      - itemId
+      - kind
+      - title
+    Item:
+      oneOf:
+      - $ref: '#/components/schemas/QuestionItem'
+      - $ref: '#/components/schemas/GridItem'
+      - $ref: '#/components/schemas/SectionItem'
+      - $ref: '#/components/schemas/TextItem'
+      - $ref: '#/components/schemas/ImageItem'
+      - $ref: '#/components/schemas/UnsupportedItem'
+      discriminator:
+        propertyName: kind
+        mapping:
+          question: '#/components/schemas/QuestionItem'
+          grid: '#/components/schemas/GridItem'
+          section: '#/components/schemas/SectionItem'
+          text: '#/components/schemas/TextItem'
+          image: '#/components/schemas/ImageItem'
+          unsupported: '#/components/schemas/UnsupportedItem'
+    Jump:
+      type: object
+      properties:
+        action:
+          enum:
+          - next
+          - restart
+          - submit
+          - section
+          type: string
+        sectionId:
+          type:
+          - string
+          - 'null'
+          description: The target's itemId when action is `section`, otherwise null.
+          maxLength: 200
+      required:
+      - action
+      - sectionId
+    Option:
+      type: object
+      properties:
+        value:
+          type: string
+          description: Empty when isOther is true.
+          maxLength: 100000
+        isOther:
+          type: boolean
+        jump:
+          oneOf:
+          - $ref: '#/components/schemas/Jump'
+          - type: 'null'
+        image:
+          oneOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+      required:
+      - image
+      - isOther
+      - jump
+      - value
+    ParagraphQuestion:
+      type: object
+      properties:
+        questionId:
+          type: string
+          description: Empty until Google assigns it.
+          maxLength: 200
+        points:
+          type: integer
+        feedbackGeneral:
+          type: string
+          maxLength: 100000
+        type:
+          enum:
+          - paragraph
+          type: string
+      required:
+      - feedbackGeneral
+      - points
+      - questionId
+      - type
+    Question:
+      oneOf:
+      - $ref: '#/components/schemas/ShortQuestion'
+      - $ref: '#/components/schemas/ParagraphQuestion'
+      - $ref: '#/components/schemas/ChoiceQuestion'
+      - $ref: '#/components/schemas/ScaleQuestion'
+      - $ref: '#/components/schemas/RatingQuestion'
+      - $ref: '#/components/schemas/DateQuestion'
+      - $ref: '#/components/schemas/TimeQuestion'
+      discriminator:
+        propertyName: type
+        mapping:
+          short: '#/components/schemas/ShortQuestion'
+          paragraph: '#/components/schemas/ParagraphQuestion'
+          radio: '#/components/schemas/ChoiceQuestion'
+          checkbox: '#/components/schemas/ChoiceQuestion'
+          dropdown: '#/components/schemas/ChoiceQuestion'
+          scale: '#/components/schemas/ScaleQuestion'
+          rating: '#/components/schemas/RatingQuestion'
+          date: '#/components/schemas/DateQuestion'
+          time: '#/components/schemas/TimeQuestion'
+    QuestionItem:
+      type: object
+      properties:
+        itemId:
+          type: string
+          maxLength: 200
+        title:
+          type: string
+          maxLength: 100000
+        description:
+          type: string
+          maxLength: 100000
+        required:
+          type: boolean
+        image:
+          oneOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        kind:
+          enum:
+          - question
+          type: string
+        question:
+          $ref: '#/components/schemas/Question'
+      required:
+      - description
+      - image
+      - itemId
+      - kind
+      - question
+      - required
+      - title
+    RatingQuestion:
+      type: object
+      properties:
+        questionId:
+          type: string
+          description: Empty until Google assigns it.
+          maxLength: 200
+        points:
+          type: integer
+        feedbackGeneral:
+          type: string
+          maxLength: 100000
+        type:
+          enum:
+          - rating
+          type: string
+        ratingMax:
+          type: integer
+        ratingIcon:
+          enum:
+          - star
+          - heart
+          - thumbUp
+          type: string
+      required:
+      - feedbackGeneral
+      - points
+      - questionId
+      - ratingIcon
+      - ratingMax
+      - type
+    ScaleQuestion:
+      type: object
+      properties:
+        questionId:
+          type: string
+          description: Empty until Google assigns it.
+          maxLength: 200
+        points:
+          type: integer
+        feedbackGeneral:
+          type: string
+          maxLength: 100000
+        type:
+          enum:
+          - scale
+          type: string
+        scaleLow:
+          type: integer
+        scaleHigh:
+          type: integer
+        lowLabel:
+          type: string
+          maxLength: 100000
+        highLabel:
+          type: string
+          maxLength: 100000
+      required:
+      - feedbackGeneral
+      - highLabel
+      - lowLabel
+      - points
+      - questionId
+      - scaleHigh
+      - scaleLow
+      - type
+    SectionItem:
+      type: object
+      properties:
+        itemId:
+          type: string
+          maxLength: 200
+        title:
+          type: string
+          maxLength: 100000
+        description:
+          type: string
+          maxLength: 100000
+        kind:
+          enum:
+          - section
+          type: string
+      required:
+      - description
+      - itemId
+      - kind
+      - title
+    Session:
+      type: object
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        account:
+          $ref: '#/components/schemas/Account'
+      required:
+      - accessToken
+      - account
+      - refreshToken
+    SessionRefresh:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+          maxLength: 2000
+      required:
+      - refreshToken
+    ShortQuestion:
+      type: object
+      properties:
+        questionId:
+          type: string
+          description: Empty until Google assigns it.
+          maxLength: 200
+        points:
+          type: integer
+        feedbackGeneral:
+          type: string
+          maxLength: 100000
+        type:
+          enum:
+          - short
+          type: string
+        correctAnswers:
+          type: array
+          items:
+            type: string
+            maxLength: 100000
+      required:
+      - correctAnswers
+      - feedbackGeneral
+      - points
+      - questionId
+      - type
+    SignInStart:
+      type: object
+      properties:
+        state:
+          type: string
+        authorizeUrl:
+          type: string
+      required:
+      - authorizeUrl
+      - state
+    TextItem:
+      type: object
+      properties:
+        itemId:
+          type: string
+          maxLength: 200
+        title:
+          type: string
+          maxLength: 100000
+        description:
+          type: string
+          maxLength: 100000
+        kind:
+          enum:
+          - text
+          type: string
+      required:
+      - description
+      - itemId
+      - kind
+      - title
+    TimeQuestion:
+      type: object
+      properties:
+        questionId:
+          type: string
+          description: Empty until Google assigns it.
+          maxLength: 200
+        points:
+          type: integer
+        feedbackGeneral:
+          type: string
+          maxLength: 100000
+        type:
+          enum:
+          - time
+          type: string
+        isDuration:
+          type: boolean
+      required:
+      - feedbackGeneral
+      - isDuration
+      - points
+      - questionId
+      - type
+    UnsupportedItem:
+      type: object
+      properties:
+        itemId:
+          type: string
+          maxLength: 200
+        title:
+          type: string
+          maxLength: 100000
+        description:
+          type: string
+          maxLength: 100000
+        kind:
+          enum:
+          - unsupported
+          type: string
+        unsupportedType:
+          enum:
+          - video
+          - fileUpload
+          - unknown
+          type: string
+        questionId:
+          type:
+          - string
+          - 'null'
+          maxLength: 200
+        points:
+          type: integer
+      required:
+      - description
+      - itemId
+      - kind
+      - points
+      - questionId
+      - title
+      - unsupportedType
+    ErrorCode:
+      type: string
+      enum:
+      - form_not_found
+      - internal_error
+      - invalid_request
+      - not_found
+      - provider_rejected
+      - provider_unavailable
+      - rate_limited
+      - request_too_large
+      - scope_missing
+      - server_unavailable
+      - session_expired
+      - sign_in_expired
+    Error:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/ErrorCode'
+        message:
+          type: string
+      required:
+      - code
+      - message
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
