@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { cornerRadius, spacing, useTheme } from '../../theme';
+
+export function Card({ style, ...viewProps }: ViewProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View
+      {...viewProps}
+      style={[styles.card, { backgroundColor: colors.card }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: cornerRadius.card,
+  },
+});

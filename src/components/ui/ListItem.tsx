@@ -1,0 +1,85 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type Tone } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, IconTile, type IconComponent } from './Icon';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  detail?: string;
+  icon?: IconComponent;
+  iconTone?: Tone;
+  /** Replaces the chevron of a pressable row. Null shows nothing. */
+  accessory?: ReactNode;
+  onPress?: () => void;
+  /** `large` stands alone on its card, and `flush` sits on a sheet without one. */
+  layout?: 'standard' | 'large' | 'flush';
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ListItem({
+  title,
+  detail,
+  icon,
+  iconTone,
+  accessory,
+  onPress,
+  layout = 'standard',
+  isDestructive,
+  isDisabled,
+}: Props): ReactNode {
+  const hasChevron = onPress && accessory === undefined && !isDestructive;
+  const content = (
+    <>
+      {icon && (
+        <IconTile
+          icon={icon}
+          tone={isDestructive ? 'error' : iconTone}
+          size={layout === 'large' ? 44 : 36}
+        />
+      )}
+      <View style={styles.text}>
+        <AppText
+          variant="bodyStrong"
+          color={isDestructive ? 'errorText' : 'foreground'}
+          numberOfLines={3}
+        >
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText variant="caption" color="mutedForeground">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {hasChevron ? (
+        <Icon icon={ChevronRight} size={18} color="mutedForeground" />
+      ) : (
+        accessory
+      )}
+    </>
+  );
+  const rowStyle = [styles.row, styles[layout]];
+  return onPress ? (
+    <Touchable disabled={isDisabled} onPress={onPress} style={rowStyle}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={rowStyle}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  standard: {
+    minHeight: 60,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  large: { padding: spacing.lg },
+  flush: { minHeight: 48, paddingVertical: spacing.xs },
+  text: { flex: 1, gap: 2 },
+});

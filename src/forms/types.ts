@@ -1,0 +1,40 @@
+import type { Schemas } from '../services/api/types';
+
+export type Form = Schemas['Form'];
+export type Item = Schemas['Item'];
+export type QuestionItem = Schemas['QuestionItem'];
+export type GridItem = Schemas['GridItem'];
+export type ChoiceQuestion = Schemas['ChoiceQuestion'];
+export type GridQuestion = Schemas['GridQuestion'];
+export type Option = Schemas['Option'];
+
+/** An item that the app can collect an answer for. */
+export type AnswerableItem = QuestionItem | GridItem;
+export type Question = AnswerableItem['question'];
+export type QuestionType = Question['type'];
+export type QuestionOfType<Type extends QuestionType> = Question & {
+  type: Type;
+};
+
+/** The editable content of a form, which is all that a form has before it is created. */
+export type FormDraft = Pick<
+  Form,
+  'title' | 'description' | 'isQuiz' | 'emailCollection' | 'items'
+>;
+
+/** Values by question id, in Google's text formats. A grid has one question id per row. */
+export type Answers = Record<string, string[]>;
+
+export function isAnswerableItem(item: Item): item is AnswerableItem {
+  return item.kind === 'question' || item.kind === 'grid';
+}
+
+export function isChoiceQuestion(
+  question: Question,
+): question is ChoiceQuestion {
+  return (
+    question.type === 'radio' ||
+    question.type === 'checkbox' ||
+    question.type === 'dropdown'
+  );
+}

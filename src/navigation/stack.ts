@@ -1,0 +1,33 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { FormDraft } from '../forms/types';
+
+export type RouteParams = {
+  Home: undefined;
+  NewForm: undefined;
+  Template: { templateId: string };
+  Describe: undefined;
+  PasteQuestions: undefined;
+  /** `unplacedLines` holds pasted lines that the parser could not assign to a question. */
+  Draft: { draft: FormDraft; unplacedLines: string[] };
+  Import: { sharedText: string } | undefined;
+  Editor: { formId: string };
+  Preview: { formId: string };
+  Responses: { formId: string };
+  /** With `localId`, corrects that rejected submission. */
+  OfflineFill: { formId: string; localId?: string };
+  WalkIn: { formId: string };
+  CheckIn: { formId: string };
+  Outbox: undefined;
+  Settings: undefined;
+  About: undefined;
+};
+
+export type RouteProps<Name extends keyof RouteParams> = NativeStackScreenProps<
+  RouteParams,
+  Name
+>;
+
+export const Stack = createNativeStackNavigator<RouteParams>();

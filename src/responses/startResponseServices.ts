@@ -1,0 +1,9 @@
+import type { AccountContext } from '../services/serviceContext';
+
+export type ResponseServices = object;
+
+export async function startResponseServices(
+  _context: AccountContext,
+): Promise<ResponseServices> {
+  return {};
+}

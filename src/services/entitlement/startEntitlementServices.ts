@@ -1,0 +1,9 @@
+import type { AccountContext } from '../serviceContext';
+
+export type EntitlementServices = object;
+
+export async function startEntitlementServices(
+  _context: AccountContext,
+): Promise<EntitlementServices> {
+  return {};
+}

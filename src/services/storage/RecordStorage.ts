@@ -1,0 +1,116 @@
+import type { KeyValueStorage } from '../../platform/PlatformServices';
+import { logError } from '../../utils/logging';
+import { decodeRecord, encodeRecord, type RecordFormat } from './recordFormat';
+
+export interface RecordBatch<Value> {
+  values: Map<string, Value>;
+  /** Records that exist but fail validation. They are left in storage. */
+  unreadableKeys: string[];
+}
+
+/** Versioned, validated records under one key prefix. */
+export class RecordStorage {
+  private isDestroyed = false;
+  private lastWrite: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly scopePrefix: string,
+  ) {}
+
+  /** Returns null when the record is missing or unreadable. */
+  async readRecord<Value>(
+    key: string,
+    format: RecordFormat<Value>,
+  ): Promise<Value | null> {
+    const { values } = await this.readRecords([key], format);
+    return values.get(key) ?? null;
+  }
+
+  async readRecords<Value>(
+    keys: string[],
+    format: RecordFormat<Value>,
+  ): Promise<RecordBatch<Value>> {
+    const texts = await this.storage.getMany(keys.map(this.getScopedKey));
+    const batch: RecordBatch<Value> = { values: new Map(), unreadableKeys: [] };
+    for (const key of keys) {
+      const text = texts[this.getScopedKey(key)];
+      if (typeof text !== 'string') {
+        continue;
+      }
+      const value = decodeRecord(format, text);
+      if (value === null) {
+        logError(
+          'readRecords',
+          `key=${key} is not a valid version ${format.version} record`,
+        );
+        batch.unreadableKeys.push(key);
+      } else {
+        batch.values.set(key, value);
+      }
+    }
+    return batch;
+  }
+
+  async listKeys(keyPrefix: string): Promise<string[]> {
+    const scopedPrefix = this.getScopedKey(keyPrefix);
+    return (await this.storage.getAllKeys())
+      .filter(key => key.startsWith(scopedPrefix))
+      .map(key => key.slice(this.scopePrefix.length));
+  }
+
+  writeRecord<Value>(
+    key: string,
+    format: RecordFormat<Value>,
+    value: NoInfer<Value>,
+  ): Promise<void> {
+    return this.writeEncodedRecords({ [key]: encodeRecord(format, value) });
+  }
+
+  /** Writes the results of `encodeRecord` in one transaction. */
+  async writeEncodedRecords(textsByKey: Record<string, string>): Promise<void> {
+    if (this.isDestroyed) {
+      throw new Error(`storage scope ${this.scopePrefix} is destroyed`);
+    }
+    const entries = Object.entries(textsByKey).map(([key, text]) => [
+      this.getScopedKey(key),
+      text,
+    ]);
+    await this.enqueueWrite(() =>
+      this.storage.setMany(Object.fromEntries(entries)),
+    );
+  }
+
+  deleteRecords(keys: string[]): Promise<void> {
+    return this.enqueueWrite(() =>
+      this.storage.removeMany(keys.map(this.getScopedKey)),
+    );
+  }
+
+  /** Deletes every record and refuses later writes, so that a late reply cannot restore one. */
+  async destroyScope(): Promise<void> {
+    this.isDestroyed = true;
+    await this.lastWrite;
+    await this.deleteRecords(await this.listKeys(''));
+  }
+
+  // Native storage runs concurrent calls in any order, so writes are serialized here.
+  private enqueueWrite(write: () => Promise<void>): Promise<void> {
+    const result = this.lastWrite.then(write);
+    this.lastWrite = Promise.allSettled([result]);
+    return result;
+  }
+
+  private getScopedKey = (key: string): string => this.scopePrefix + key;
+}
+
+export function createAccountStorage(
+  storage: KeyValueStorage,
+  providerUserId: string,
+): RecordStorage {
+  return new RecordStorage(storage, `account/${providerUserId}/`);
+}
+
+export function createDeviceStorage(storage: KeyValueStorage): RecordStorage {
+  return new RecordStorage(storage, 'device/');
+}
