@@ -1,0 +1,3 @@
+import { runManagementCommand } from './processes.mts';
+
+runManagementCommand(process.argv.slice(2));

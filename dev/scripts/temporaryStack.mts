@@ -1,0 +1,92 @@
+import type { ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { buildLoopbackUrl, findFreePort, waitForPorts } from './ports.mts';
+import {
+  runManagementCommand,
+  startUvicorn,
+  startVite,
+  stopProcesses,
+  type Environment,
+} from './processes.mts';
+
+export interface StackUrls {
+  serverUrl: string;
+  fakesUrl: string;
+  previewUrl: string;
+}
+
+export interface TemporaryStack extends StackUrls {
+  /** The variables that every process of the stack runs with. */
+  environment: Environment;
+  serverProcess: ChildProcess;
+  /** Builds the preview and serves it at `previewUrl`. */
+  startPreview(): Promise<void>;
+  stopStack(): Promise<void>;
+}
+
+/** Starts the server and the seeded fakes on free ports, with a database of their own. */
+export async function startTemporaryStack(
+  overrides: Environment = {},
+): Promise<TemporaryStack> {
+  const [serverPort, fakesPort, previewPort] = await Promise.all([
+    findFreePort(),
+    findFreePort(),
+    findFreePort(),
+  ]);
+  const directory = await mkdtemp(path.join(tmpdir(), 'formfern-'));
+  const environment = {
+    DATABASE_URL: buildDatabaseUrl(`formfern_temporary_${serverPort}`),
+    PUBLIC_URL: buildLoopbackUrl(serverPort),
+    FAKES_URL: buildLoopbackUrl(fakesPort),
+    FAKES_STATE_FILE: path.join(directory, 'google.json'),
+    MEDIA_ROOT: path.join(directory, 'media'),
+    PREVIEW_PORT: String(previewPort),
+    ...overrides,
+  };
+  runManagementCommand(['prepare_database'], environment);
+  const serverProcess = startUvicorn(
+    ['formfern.asgi:application'],
+    serverPort,
+    environment,
+  );
+  const children = [
+    serverProcess,
+    startUvicorn(['--factory', 'dev.fakes:create_app'], fakesPort, environment),
+  ];
+  process.once('exit', () => children.forEach(child => child.kill()));
+  await waitForPorts([serverPort, fakesPort]);
+
+  return {
+    serverUrl: buildLoopbackUrl(serverPort),
+    fakesUrl: buildLoopbackUrl(fakesPort),
+    previewUrl: buildLoopbackUrl(previewPort),
+    environment,
+    serverProcess,
+    async startPreview() {
+      const outputOption = `--outDir=${path.join(directory, 'preview')}`;
+      const [exitCode] = await once(
+        startVite(['build', outputOption], environment),
+        'exit',
+      );
+      if (exitCode !== 0) {
+        throw new Error(`vite build ended with exitCode=${exitCode}`);
+      }
+      children.push(startVite(['preview', outputOption], environment));
+      await waitForPorts([previewPort]);
+    },
+    async stopStack() {
+      await stopProcesses(children);
+      runManagementCommand(['drop_database'], environment);
+      await rm(directory, { recursive: true });
+    },
+  };
+}
+
+function buildDatabaseUrl(databaseName: string): string {
+  const url = new URL(process.env.DATABASE_URL ?? 'postgres:///formfern');
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}

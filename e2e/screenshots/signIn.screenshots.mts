@@ -1,0 +1,19 @@
+import { captureScreen } from '../support/captureScreen.mts';
+import { openConsentPage } from '../support/consent.mts';
+import { expect, test } from '../support/fixtures.mts';
+
+test('sign-in', async ({ app, page }) => {
+  await app.launchApp();
+  await expect(page.getByRole('heading', { name: 'Formfern' })).toBeVisible();
+  await captureScreen(page, 'sign-in');
+
+  const consentPage = await openConsentPage(app);
+  await captureScreen(page, 'sign-in-busy');
+
+  await consentPage.getByRole('button', { name: 'Cancel' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'sign-in-refused');
+
+  await app.updateDeviceSettings({ isAirplaneMode: true });
+  await captureScreen(page, 'sign-in-offline');
+});
