@@ -19,7 +19,11 @@ from formfern.accounts.serializers import (
     SignInStartSerializer,
 )
 from formfern.accounts.sessions import refresh_session
+from formfern.core.rate_limits import RateLimit
 from formfern.core.views import AuthenticatedView, PublicView
+
+# A whole school can share one address.
+SIGN_IN_LIMIT = RateLimit("sign_ins", max_count=600)
 
 
 class SignInStartView(APIView):
@@ -28,6 +32,7 @@ class SignInStartView(APIView):
     @extend_schema(operation_id="startSignIn", request=None, responses=SignInStartSerializer)
     def post(self, request: Request) -> Response:
         """Start a sign-in. With a session, it adds the scope that lists all forms in Drive."""
+        SIGN_IN_LIMIT.count_call(f"address.{request.META.get('REMOTE_ADDR')}")
         device_session = request.auth if isinstance(request.auth, DeviceSession) else None
         state = sign_in.start_sign_in(device_session)
         return Response(

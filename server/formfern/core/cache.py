@@ -3,9 +3,10 @@
 import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
-from typing import Any
+from functools import cache
+from typing import Any, cast
 
-from django.core.cache.backends.redis import RedisCache
+from django.core.cache.backends.redis import RedisCache, RedisCacheClient
 from redis.exceptions import RedisError
 
 logger = logging.getLogger(__name__)
@@ -24,7 +25,27 @@ def _log_redis_error(operation: str) -> Iterator[None]:
         logger.error("cache %s failed: %s", operation, error)
 
 
+# Under ASGI, Django builds a backend per request. Sharing the client keeps its connections open.
+_get_shared_client = cache(RedisCacheClient)
+
+
 class FailOpenRedisCache(RedisCache):
+    def __init__(self, server: str, params: dict[str, Any]) -> None:
+        super().__init__(server, params)
+        self._cache = _get_shared_client((server,), **params.get("OPTIONS", {}))
+
+    def add(self, *args: Any, **kwargs: Any) -> bool:  # noqa: ANN401
+        with _log_redis_error("add"):
+            return super().add(*args, **kwargs)
+        return False
+
+    def incr(self, key: str, delta: int = 1, version: int | None = None) -> int:
+        with _log_redis_error("incr"):
+            # Unlike Django's method, Redis's own command counts a missing key from zero.
+            client = self._cache.get_client(write=True)
+            return cast(int, client.incr(self.make_and_validate_key(key, version), delta))
+        return delta
+
     def get(self, key: str, default: object = None, version: int | None = None) -> object:
         with _log_redis_error("get"):
             return super().get(key, default, version)

@@ -15,6 +15,7 @@ from formfern.google_api.errors import (
     ProviderUnavailableError,
     ScopeMissingError,
 )
+from formfern.google_api.quota import count_quota_use
 from formfern.google_api.transport import QueryParams, decode_body, send_request
 
 DEFAULT_RETRY_AFTER_SECONDS = 30
@@ -55,6 +56,7 @@ class GoogleClient:
         json: object = None,
     ) -> Body:
         """Return the reply decoded as `body_type`. A 401 refreshes the token and retries once."""
+        count_quota_use(self.user_id, method, url)
         response = self._send_authorized(method, url, params, json)
         if response.status_code == 401:
             self._access_token = self._refresh_access_token()
@@ -106,6 +108,9 @@ def _convert_error_response(response: httpx.Response) -> ApiError:
     reasons = {entry.reason for entry in error.details + error.errors}
     if reasons & RATE_LIMIT_REASONS:
         return build_rate_limited_error(response)
+    # This 403 is about the operator's project, so it must not be read as a deleted form.
+    if "SERVICE_DISABLED" in reasons:
+        return ProviderUnavailableError(f"the API at host={response.url.host!r} is not enabled")
     if "ACCESS_TOKEN_SCOPE_INSUFFICIENT" in reasons:
         return ScopeMissingError(f"the granted scopes do not cover path={response.url.path!r}")
     return ProviderRejectedError(
