@@ -231,6 +231,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /forms/{formId}/responses:
+    get:
+      operationId: listResponses
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 8000
+        description: From the previous reply. A missing or invalid cursor starts a
+          full load.
+      - in: path
+        name: formId
+        schema:
+          type: string
+        required: true
+      tags:
+      - forms
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ResponseBatch'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: getHealth
@@ -404,6 +438,47 @@ components:
       - responderUri
       - revisionId
       - title
+    FormResponse:
+      type: object
+      properties:
+        responseId:
+          type: string
+        submittedAt:
+          type: string
+          format: date-time
+          description: UTC with six decimals, so that string order is the order of
+            time.
+        answers:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+        totalScore:
+          type: number
+          format: double
+        email:
+          type: string
+        grades:
+          type: object
+          additionalProperties:
+            $ref: '#/components/schemas/Grade'
+      required:
+      - answers
+      - responseId
+      - submittedAt
+    Grade:
+      type: object
+      properties:
+        score:
+          type: number
+          format: double
+        isCorrect:
+          type: boolean
+          description: False for a wrong and for an ungraded answer.
+      required:
+      - isCorrect
+      - score
     GridItem:
       type: object
       properties:
@@ -689,6 +764,33 @@ components:
       - ratingIcon
       - ratingMax
       - type
+    ResponseBatch:
+      type: object
+      properties:
+        responses:
+          type: array
+          items:
+            $ref: '#/components/schemas/FormResponse'
+        cursor:
+          type: string
+        cutoff:
+          type: string
+          format: date-time
+          description: The next load replaces every response submitted after this
+            time.
+        hasMore:
+          type: boolean
+          description: The load continues with `cursor`.
+        isReset:
+          type: boolean
+          description: A full load starts with this batch, and replaces every earlier
+            response.
+      required:
+      - cursor
+      - cutoff
+      - hasMore
+      - isReset
+      - responses
     ScaleQuestion:
       type: object
       properties:

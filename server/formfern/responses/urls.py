@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from formfern.responses import views
+
+urlpatterns = [
+    path("forms/<slug:form_id>/responses", views.ResponseListView.as_view()),
+]
