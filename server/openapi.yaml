@@ -205,6 +205,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /entitlement:
+    get:
+      operationId: getEntitlement
+      tags:
+      - entitlement
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /forms/{formId}:
     get:
       operationId: getForm
@@ -385,6 +405,40 @@ components:
       - points
       - questionId
       - type
+    Entitlement:
+      type: object
+      properties:
+        isPro:
+          type: boolean
+        status:
+          enum:
+          - active
+          - grace
+          - expired
+          - null
+          type:
+          - string
+          - 'null'
+          description: Null if the account never had Pro.
+        grantedBy:
+          enum:
+          - googlePlay
+          - appStore
+          - operator
+          - null
+          type:
+          - string
+          - 'null'
+        expiresAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - expiresAt
+      - grantedBy
+      - isPro
+      - status
     Form:
       type: object
       properties:

@@ -23,6 +23,9 @@ DEFAULT_ENVIRONMENT = {
     "GOOGLE_GOO_GL_URL": f"{FAKES_URL}/goo.gl",
     "PUBSUB_TOPIC": "projects/formfern-development/topics/form-events",
     "PUBSUB_SERVICE_ACCOUNT": "pubsub-push@formfern-development.iam.gserviceaccount.com",
+    "DRAFT_API_URL": f"{FAKES_URL}/model/v1",
+    "DRAFT_API_KEY": "development-model-key",
+    "DRAFT_MODEL": "fake-model",
 }
 
 

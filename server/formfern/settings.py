@@ -122,6 +122,11 @@ GOOGLE_SHORT_LINK_URLS: dict[str, str] = {
     "goo.gl": env.str("GOOGLE_GOO_GL_URL", "https://goo.gl"),
 }
 
+# A chat-completions endpoint. Without all three, the server reports that drafting is not set up.
+DRAFT_API_URL: str = env.str("DRAFT_API_URL", "").rstrip("/")
+DRAFT_API_KEY: str = env.str("DRAFT_API_KEY", "")
+DRAFT_MODEL: str = env.str("DRAFT_MODEL", "")
+
 ACCOUNT_USER_MODEL_USERNAME_FIELD = None
 ACCOUNT_LOGIN_METHODS = {"email"}
 ACCOUNT_SIGNUP_FIELDS = ["email*"]

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from formfern.billing import views
+
+urlpatterns = [
+    path("entitlement", views.EntitlementView.as_view()),
+]

@@ -1,9 +1,42 @@
+import { runInBackground } from '../../utils/logging';
+import { WritableStore } from '../../utils/Store';
+import { createCanConnectStore } from '../createCanConnectStore';
 import type { AccountContext } from '../serviceContext';
+import { EntitlementStore } from './EntitlementStore';
+import type { UpgradeRequest } from './proFeatures';
 
-export type EntitlementServices = object;
+// The expiry is polled, because one long timer would miss a jump of the clock.
+const EXPIRY_CHECK_INTERVAL_MS = 60_000;
+
+export interface EntitlementServices {
+  entitlement: EntitlementStore;
+  /** The upgrade sheet is open while this is set. */
+  upgradeRequest: WritableStore<UpgradeRequest | null>;
+}
 
 export async function startEntitlementServices(
-  _context: AccountContext,
+  context: AccountContext,
 ): Promise<EntitlementServices> {
-  return {};
+  const entitlement = new EntitlementStore(context);
+  await entitlement.loadFromStorage();
+
+  const canConnect = createCanConnectStore(context);
+  const checkEntitlement = (): void => {
+    if (canConnect.getState() || entitlement.isPastExpiry()) {
+      runInBackground('refreshEntitlement', entitlement.refreshEntitlement());
+    }
+  };
+  const expiryTimer = setInterval(() => {
+    if (entitlement.isPastExpiry()) {
+      checkEntitlement();
+    }
+  }, EXPIRY_CHECK_INTERVAL_MS);
+  context.onDispose(() => clearInterval(expiryTimer));
+  context.onDispose(canConnect.subscribe(checkEntitlement));
+  checkEntitlement();
+
+  return {
+    entitlement,
+    upgradeRequest: new WritableStore<UpgradeRequest | null>(null),
+  };
 }

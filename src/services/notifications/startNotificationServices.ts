@@ -1,9 +1,17 @@
 import type { AccountContext } from '../serviceContext';
+import { NotificationStore } from './NotificationStore';
 
-export type NotificationServices = object;
+export interface NotificationServices {
+  notifications: NotificationStore;
+}
 
 export async function startNotificationServices(
-  _context: AccountContext,
+  context: AccountContext,
 ): Promise<NotificationServices> {
-  return {};
+  const notifications = new NotificationStore();
+  const push = context.platform.createPushService({
+    onMessage: () => () => {},
+  });
+  context.onDispose(push.onMessage(notifications.receiveMessage));
+  return { notifications };
 }
