@@ -1,31 +1,138 @@
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Import from 'lucide-react-native/icons/import';
+import Inbox from 'lucide-react-native/icons/inbox';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
-import { Button, LargeAppBar, Screen, StatusView } from '../components/ui';
+import Settings from 'lucide-react-native/icons/settings';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FormMenuSheet } from '../components/home/FormMenuSheet';
+import { FormRowList } from '../components/home/FormRowList';
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  IconButton,
+  LargeAppBar,
+  Screen,
+  ScreenFooter,
+  StatusView,
+} from '../components/ui';
+import type { FormRef } from '../forms/formRef';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useServices } from '../hooks/useServices';
+import { useStore } from '../hooks/useStore';
+import { contentColumn, spacing } from '../theme';
 
 interface Props {
   onCreateForm: () => void;
   onImportForm: () => void;
+  onOpenOutbox: () => void;
+  onOpenSettings: () => void;
+  onOpenForm: (formId: string) => void;
+  onOpenResponses: (formId: string) => void;
+  onOpenOfflineFill: (formId: string) => void;
+  onOpenCheckIn: (formId: string) => void;
 }
 
-export function HomeScreen({ onCreateForm, onImportForm }: Props): ReactNode {
+export function HomeScreen({
+  onCreateForm,
+  onImportForm,
+  onOpenOutbox,
+  onOpenSettings,
+  onOpenForm,
+  onOpenResponses,
+}: Props): ReactNode {
+  const { formList } = useServices();
+  const formRefs = useStore(formList);
+  const isOnline = useIsOnline();
+  // It stays set after a sheet closes, so that the content remains during the animation.
+  const [selectedFormRef, setSelectedFormRef] = useState<FormRef>();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'share' | 'collect'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const openMenu = useCallback(
+    (formId: string) => {
+      setSelectedFormRef(formList.getFormRef(formId));
+      setOpenSheet('menu');
+    },
+    [formList],
+  );
+
+  const hasForms = formRefs.length > 0;
+  const mainButtons = (
+    <>
+      <Button
+        label="Import"
+        icon={Import}
+        variant="secondary"
+        isFlexible={hasForms}
+        isDisabled={!isOnline}
+        onPress={onImportForm}
+      />
+      <Button
+        label="New form"
+        icon={Plus}
+        isFlexible={hasForms}
+        isDisabled={!isOnline}
+        onPress={onCreateForm}
+      />
+    </>
+  );
+
   return (
     <Screen>
-      <LargeAppBar title="Forms" />
-      <StatusView
-        icon={FilePlus}
-        title="No forms yet."
-        message="Create one or import an existing form."
-      >
-        <Button
-          label="Import"
-          icon={Import}
-          variant="secondary"
-          onPress={onImportForm}
-        />
-        <Button label="New form" icon={Plus} onPress={onCreateForm} />
-      </StatusView>
+      <LargeAppBar title="Forms">
+        <IconButton icon={Inbox} label="Outbox" onPress={onOpenOutbox} />
+        <IconButton icon={Settings} label="Settings" onPress={onOpenSettings} />
+      </LargeAppBar>
+      {!isOnline && (
+        <View style={styles.banner}>
+          <Banner
+            isInset
+            icon={WifiOff}
+            message="You’re offline. Reconnect to make changes."
+          />
+        </View>
+      )}
+      {hasForms ? (
+        <>
+          <FormRowList
+            formRefs={formRefs}
+            onOpenForm={onOpenForm}
+            onOpenMenu={openMenu}
+          />
+          <ScreenFooter>
+            <ButtonRow>{mainButtons}</ButtonRow>
+          </ScreenFooter>
+        </>
+      ) : (
+        <StatusView
+          icon={FilePlus}
+          title="No forms yet."
+          message="Create one or import an existing form."
+        >
+          {mainButtons}
+        </StatusView>
+      )}
+      {selectedFormRef && (
+        <>
+          <FormMenuSheet
+            formRef={selectedFormRef}
+            isOpen={openSheet === 'menu'}
+            onClose={closeSheet}
+            onOpenResponses={() => {
+              closeSheet();
+              onOpenResponses(selectedFormRef.formId);
+            }}
+            onShare={() => setOpenSheet('share')}
+            onCollect={() => setOpenSheet('collect')}
+          />
+        </>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { ...contentColumn, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,177 @@
+import { FlashList } from '@shopify/flash-list';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DriveFormRow } from '../components/import/DriveFormRow';
+import { DriveListStatus } from '../components/import/DriveListStatus';
+import { LinkField } from '../components/import/LinkField';
+import { ShowAllFormsCard } from '../components/import/ShowAllFormsCard';
+import {
+  AppBar,
+  Banner,
+  Button,
+  GroupLabel,
+  ListGroupRow,
+  Screen,
+  SearchField,
+} from '../components/ui';
+import { useDriveForms } from '../hooks/useDriveForms';
+import { useFormImport } from '../hooks/useFormImport';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useServices } from '../hooks/useServices';
+import { hasErrorCode } from '../services/api/ApiError';
+import {
+  getErrorMessage,
+  type ErrorMessages,
+} from '../services/api/errorMessages';
+import { contentColumn, spacing } from '../theme';
+
+const NOT_EDITABLE_MESSAGE = 'You can only import forms you can edit.';
+
+const IMPORT_ERROR_MESSAGES: ErrorMessages = {
+  form_not_importable: NOT_EDITABLE_MESSAGE,
+  form_not_found: NOT_EDITABLE_MESSAGE,
+  link_not_recognized: `${NOT_EDITABLE_MESSAGE} This isn’t a Google Forms link.`,
+  invalid_request: 'That text is too long. Paste only the link.',
+  import_search_incomplete:
+    'Not found yet, and your Drive has more forms. Tap Import to keep looking.',
+};
+
+interface Props {
+  initialText: string;
+  onBack: () => void;
+  onImported: (formId: string) => void;
+}
+
+export function ImportScreen({
+  initialText,
+  onBack,
+  onImported,
+}: Props): ReactNode {
+  const { toasts } = useServices();
+  const isOnline = useIsOnline();
+  const [linkText, setLinkText] = useState(joinLines(initialText));
+  const [searchText, setSearchText] = useState('');
+  const drive = useDriveForms(searchText);
+  const linkImport = useFormImport();
+  const driveImport = useFormImport();
+  const canImportLink = isOnline && linkText.trim() !== '';
+  const needsDriveScope = hasErrorCode(
+    linkImport.error,
+    'drive_listing_required',
+  );
+
+  function importLink(): void {
+    linkImport.mutate(linkText, { onSuccess: form => onImported(form.formId) });
+  }
+
+  function importDriveForm(formId: string): void {
+    driveImport.mutate(buildEditLink(formId), {
+      onSuccess: () => onImported(formId),
+      onError: error =>
+        toasts.showToast({
+          message: getErrorMessage(error, IMPORT_ERROR_MESSAGES),
+          isError: true,
+        }),
+    });
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <GroupLabel>Paste a link</GroupLabel>
+      <LinkField
+        value={linkText}
+        error={
+          linkImport.error && !needsDriveScope
+            ? getErrorMessage(linkImport.error, IMPORT_ERROR_MESSAGES)
+            : null
+        }
+        onChangeText={text => {
+          setLinkText(joinLines(text));
+          linkImport.reset();
+        }}
+        onSubmit={() => canImportLink && importLink()}
+      />
+      <Button
+        label="Import"
+        isBusy={linkImport.isPending}
+        isDisabled={!canImportLink}
+        onPress={importLink}
+      />
+      {needsDriveScope && (
+        <ShowAllFormsCard
+          message="This is the link for answering. To find the form behind it, Formfern needs to see the list of forms in your Drive."
+          onGranted={importLink}
+        />
+      )}
+      <GroupLabel>Pick from drive</GroupLabel>
+      <SearchField
+        label="Search your drive"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+    </View>
+  );
+
+  const footer = (
+    <View style={styles.footer}>
+      <DriveListStatus drive={drive} isSearching={searchText !== ''} />
+      {!drive.canListAllForms && !needsDriveScope && (
+        <ShowAllFormsCard message="Only forms made with Formfern are listed. Google will ask you before it shows the rest." />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen>
+      <AppBar title="Import" onBack={onBack} />
+      {!isOnline && <Banner icon={WifiOff} message="Reconnect to import" />}
+      <FlashList
+        data={drive.forms}
+        keyExtractor={form => form.formId}
+        renderItem={({ item, index }) => {
+          const isLast = index === drive.forms.length - 1;
+          return (
+            <View style={isLast ? styles.lastRow : contentColumn}>
+              <ListGroupRow isFirst={index === 0} isLast={isLast}>
+                <DriveFormRow
+                  form={item}
+                  isImporting={
+                    driveImport.isPending &&
+                    driveImport.variables === buildEditLink(item.formId)
+                  }
+                  onPress={() => importDriveForm(item.formId)}
+                />
+              </ListGroupRow>
+            </View>
+          );
+        }}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        onEndReached={drive.loadNextPage}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+      />
+    </Screen>
+  );
+}
+
+function buildEditLink(formId: string): string {
+  return `https://docs.google.com/forms/d/${formId}/edit`;
+}
+
+/** A single-line field drops line breaks, which would join a link to the next word. */
+function joinLines(text: string): string {
+  return text.replace(/[\r\n]+/g, ' ');
+}
+
+const styles = StyleSheet.create({
+  header: {
+    ...contentColumn,
+    gap: spacing.sm,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  lastRow: { ...contentColumn, paddingBottom: spacing.sm },
+  footer: { ...contentColumn, gap: spacing.sm, paddingBottom: spacing.lg },
+});
