@@ -1,9 +1,13 @@
+import type { FormServices } from '../forms/startFormServices';
 import type { AccountContext } from '../services/serviceContext';
+import { Publishing } from './Publishing';
 
-export type EditorServices = object;
+export interface EditorServices {
+  publishing: Publishing;
+}
 
 export async function startEditorServices(
-  _context: AccountContext,
+  context: AccountContext & FormServices,
 ): Promise<EditorServices> {
-  return {};
+  return { publishing: new Publishing(context) };
 }

@@ -7,6 +7,8 @@ export type GridItem = Schemas['GridItem'];
 export type ChoiceQuestion = Schemas['ChoiceQuestion'];
 export type GridQuestion = Schemas['GridQuestion'];
 export type Option = Schemas['Option'];
+export type Jump = Schemas['Jump'];
+export type ItemImage = Schemas['Image'];
 
 /** An item that the app can collect an answer for. */
 export type AnswerableItem = QuestionItem | GridItem;
@@ -37,4 +39,15 @@ export function isChoiceQuestion(
     question.type === 'checkbox' ||
     question.type === 'dropdown'
   );
+}
+
+/** Returns the options of a choice question, and none for any other item. */
+export function getItemOptions(item: Item): Option[] {
+  return item.kind === 'question' && isChoiceQuestion(item.question)
+    ? item.question.options
+    : [];
+}
+
+export function getItemImage(item: Item): ItemImage | null {
+  return 'image' in item ? item.image : null;
 }

@@ -1,0 +1,94 @@
+import { useMutation } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
+import Globe from 'lucide-react-native/icons/globe';
+import Link from 'lucide-react-native/icons/link';
+import Lock from 'lucide-react-native/icons/lock';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Form } from '../../forms/types';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useServices } from '../../hooks/useServices';
+import { getErrorMessage } from '../../services/api/errorMessages';
+import { spacing } from '../../theme';
+import { Button, ButtonRow, FieldError, ListItem } from '../ui';
+import { QrCode } from './QrCode';
+
+const MAX_QR_CODE_SIZE = 480;
+const QR_CODE_WIDTH_RATIO = 0.68;
+const QR_CODE_HEIGHT_RATIO = 0.5;
+
+interface Props {
+  form: Form;
+  onShare: () => void;
+}
+
+/** The responder link as a QR code, with its state and the ways to send it. */
+export function ShareOptions({ form, onShare }: Props): ReactNode {
+  const { platform, publishing } = useServices();
+  const isOnline = useIsOnline();
+  const window = useWindowDimensions();
+  const copyMutation = useMutation({
+    mutationFn: () => platform.clipboard.writeText(form.responderUri),
+  });
+  const openMutation = useMutation({
+    mutationFn: () => publishing.setAcceptingResponses(form.formId, true),
+  });
+
+  return (
+    <View style={styles.content}>
+      <QrCode
+        text={form.responderUri}
+        label="QR code of the form’s link"
+        size={Math.min(
+          MAX_QR_CODE_SIZE,
+          window.width * QR_CODE_WIDTH_RATIO,
+          window.height * QR_CODE_HEIGHT_RATIO,
+        )}
+      />
+      {form.acceptingResponses ? (
+        <ListItem
+          layout="flush"
+          icon={Globe}
+          title="People with the link"
+          detail="Can answer, can’t edit"
+        />
+      ) : (
+        <ListItem
+          layout="flush"
+          icon={Lock}
+          iconTone="warning"
+          title="This form is closed"
+          detail={isOnline ? 'No one can answer it' : 'Reconnect to open it'}
+          accessory={
+            <Button
+              label="Open form"
+              isCompact
+              isBusy={openMutation.isPending}
+              isDisabled={!isOnline}
+              onPress={openMutation.mutate}
+            />
+          }
+        />
+      )}
+      <FieldError
+        message={openMutation.error && getErrorMessage(openMutation.error)}
+      />
+      <FieldError message={copyMutation.error && 'Couldn’t copy the link.'} />
+      <ButtonRow>
+        <Button
+          label={copyMutation.isSuccess ? 'Copied' : 'Copy link'}
+          icon={copyMutation.isSuccess ? Check : Link}
+          variant="secondary"
+          isFlexible
+          onPress={copyMutation.mutate}
+        />
+        <Button label="Share" icon={Share} isFlexible onPress={onShare} />
+      </ButtonRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingTop: spacing.sm },
+});
