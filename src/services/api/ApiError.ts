@@ -13,6 +13,8 @@ export class ApiError extends Error {
     readonly code: ApiErrorCode,
     message: string,
     readonly retryAfterMs: number | null = null,
+    /** The server's error body, for the errors that carry more than a code. */
+    readonly body: unknown = null,
   ) {
     super(`${code}: ${message}`);
     this.name = 'ApiError';

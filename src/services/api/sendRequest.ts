@@ -89,5 +89,6 @@ function unwrapResult<Data>({
     error.code,
     error.message,
     retryAfterSeconds * 1000 || null,
+    error,
   );
 }
