@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@sayem314',
   '@shopify/flash-list',
   'lucide-react-native',
+  'plist',
   'react-error-boundary',
   'standard-navigation',
   'uuid',

@@ -16,11 +16,10 @@ afterEach(disposeServices);
 
 /** The context that a store is constructed from, for tests without React. */
 export async function createTestContext(platform = createFakePlatform()) {
-  const appServices = await startAppServices(platform);
+  const onDispose = cleanup => cleanups.push(cleanup);
+  const appServices = await startAppServices(platform, onDispose);
   const { account } = appServices.session.getState();
-  return createAccountContext(appServices, account, cleanup =>
-    cleanups.push(cleanup),
-  );
+  return createAccountContext(appServices, account, onDispose);
 }
 
 /** Every service of the signed-in account, for tests without React. */

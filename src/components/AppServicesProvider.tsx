@@ -1,9 +1,13 @@
 import { useCallback, type ReactNode } from 'react';
 import { startAppServices } from '../composition/startAppServices';
 import { AppServicesContext, useAppServices } from '../hooks/useServices';
-import { useStartedServices } from '../hooks/useStartedServices';
+import {
+  useStartedServices,
+  type StartServices,
+} from '../hooks/useStartedServices';
 import { useStore } from '../hooks/useStore';
 import type { PlatformServices } from '../platform/PlatformServices';
+import type { AppServices } from '../services/serviceContext';
 import { ThemeProvider } from '../theme';
 import { LaunchView } from './LaunchView';
 
@@ -14,7 +18,10 @@ interface Props {
 
 export function AppServicesProvider({ platform, children }: Props): ReactNode {
   const services = useStartedServices(
-    useCallback(() => startAppServices(platform), [platform]),
+    useCallback<StartServices<AppServices>>(
+      onDispose => startAppServices(platform, onDispose),
+      [platform],
+    ),
   );
   if (!services) {
     return <LaunchView />;

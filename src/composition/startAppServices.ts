@@ -9,6 +9,7 @@ import { WritableStore } from '../utils/Store';
 
 export async function startAppServices(
   platform: PlatformServices,
+  onDispose: (cleanup: () => void) => void,
 ): Promise<AppServices> {
   const session = new SessionStore(platform, platform.secureStorage);
   const appearance = new AppearanceStore(
@@ -17,8 +18,10 @@ export async function startAppServices(
   await Promise.all([session.restoreSession(), appearance.restoreAppearance()]);
 
   const pendingSharedText = new WritableStore<string | null>(null);
-  platform.incomingShares.onSharedText(text =>
-    pendingSharedText.setState(text),
+  onDispose(
+    platform.incomingShares.onSharedText(text =>
+      pendingSharedText.setState(text),
+    ),
   );
   connectQueryManagers(platform);
   return {

@@ -53,7 +53,7 @@ export interface Clipboard {
 }
 
 export interface IncomingShares {
-  /** Also delivers the text that launched the app. Subscribe once per process. */
+  /** Also delivers the text that launched the app. */
   onSharedText(handler: (text: string) => void): Unsubscribe;
 }
 

@@ -1,5 +1,5 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
 export type Appearance = 'system' | 'dark' | 'light';
@@ -26,7 +26,9 @@ export function ThemeProvider({ appearance, children }: Props): ReactNode {
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-      {children}
+      <View style={[styles.root, { backgroundColor: theme.colors.background }]}>
+        {children}
+      </View>
     </ThemeContext>
   );
 }
@@ -34,3 +36,7 @@ export function ThemeProvider({ appearance, children }: Props): ReactNode {
 export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});
