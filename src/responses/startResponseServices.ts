@@ -1,9 +1,37 @@
+import type { FormServices } from '../forms/startFormServices';
 import type { AccountContext } from '../services/serviceContext';
+import { runInBackground } from '../utils/logging';
+import { ResponseCache } from './ResponseCache';
+import { ResponseStores } from './ResponseStores';
 
-export type ResponseServices = object;
+export interface ResponseServices {
+  responses: ResponseStores;
+}
 
 export async function startResponseServices(
-  _context: AccountContext,
+  context: AccountContext & FormServices,
 ): Promise<ResponseServices> {
-  return {};
+  const { api, formCache, formList, storage, onDispose } = context;
+  const controller = new AbortController();
+  onDispose(() => controller.abort());
+  const responses = new ResponseStores({
+    api,
+    formCache,
+    cache: new ResponseCache(storage),
+    signal: controller.signal,
+  });
+
+  // Removing a form from Home also removes its respondents' answers from the phone.
+  let listedForms = formList.getState();
+  onDispose(
+    formList.subscribe(() => {
+      listedForms
+        .filter(({ formId }) => !formList.getFormRef(formId))
+        .forEach(({ formId }) =>
+          runInBackground('deleteResponses', responses.deleteResponses(formId)),
+        );
+      listedForms = formList.getState();
+    }),
+  );
+  return { responses };
 }

@@ -39,12 +39,13 @@ def short_pages(monkeypatch):
 
 
 @pytest.fixture
-def unvalidated_replica(empty_replica, api_client, fakes_app, monkeypatch):
+def unvalidated_replica(empty_replica, api_client, fakes_app):
     """Skips both schema validators, which take minutes on a large form."""
-    monkeypatch.setattr(fakes_app.state, "validates_replies", False)
     authorization = f"Bearer {api_client.session_tokens.access_token}"
     empty_replica.api_client = APIClient(HTTP_AUTHORIZATION=authorization)
-    return empty_replica
+    fakes_app.state.validates_replies = False
+    yield empty_replica
+    fakes_app.state.validates_replies = True
 
 
 def test_first_load_returns_every_response(replica):

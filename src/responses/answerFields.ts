@@ -1,0 +1,82 @@
+import type { Answers, Item, Question } from '../forms/types';
+
+/** One question id that responses can answer: a question, a grid row or a removed question. */
+export interface AnswerField {
+  questionId: string;
+  title: string;
+  /** Null for a removed question, and for one that the app cannot edit, such as a file upload. */
+  question: Question | null;
+  points: number;
+  correctAnswers: readonly string[];
+}
+
+export function getQuestionTitle(item: Item): string {
+  return item.title.trim() || 'Untitled question';
+}
+
+export function hasAnswerKey(field: AnswerField): boolean {
+  return field.correctAnswers.length > 0;
+}
+
+/** Returns the fields of `items`, then one for each other question id that `rows` answer. */
+export function listAnswerFields(
+  items: readonly Item[],
+  rows: readonly { answers: Answers }[] = [],
+): AnswerField[] {
+  const fields = items.flatMap(listItemFields);
+  const removedIds = new Set<string>();
+  for (const { answers } of rows) {
+    for (const questionId in answers) {
+      removedIds.add(questionId);
+    }
+  }
+  fields.forEach(field => removedIds.delete(field.questionId));
+  const removedFields = [...removedIds].map((questionId, index) => ({
+    questionId,
+    title: index === 0 ? 'Removed question' : `Removed question ${index + 1}`,
+    question: null,
+    points: 0,
+    correctAnswers: [],
+  }));
+  return [...fields, ...removedFields];
+}
+
+/** Returns text that changes whenever Google would grade the same answers differently. */
+export function serializeAnswerKey(items: readonly Item[]): string {
+  return listAnswerFields(items)
+    .filter(field => field.points > 0 || hasAnswerKey(field))
+    .map(({ questionId, points, correctAnswers }) =>
+      JSON.stringify([questionId, points, correctAnswers]),
+    )
+    .sort()
+    .join();
+}
+
+function listItemFields(item: Item): AnswerField[] {
+  const title = getQuestionTitle(item);
+  switch (item.kind) {
+    case 'question': {
+      const { question } = item;
+      const { questionId, points } = question;
+      const correctAnswers =
+        'correctAnswers' in question ? question.correctAnswers : [];
+      return [{ questionId, title, question, points, correctAnswers }];
+    }
+    case 'grid':
+      return item.question.gridRows.map(row => ({
+        ...row,
+        title: `${title} [${row.title}]`,
+        question: item.question,
+      }));
+    case 'unsupported': {
+      const { questionId, points } = item;
+      return questionId === null
+        ? []
+        : [{ questionId, title, question: null, points, correctAnswers: [] }];
+    }
+    case 'section':
+    case 'text':
+    case 'image':
+      return [];
+  }
+}
