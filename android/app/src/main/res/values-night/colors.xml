@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#000000</color>
+    <color name="primaryText">#30D158</color>
+</resources>
