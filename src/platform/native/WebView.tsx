@@ -3,5 +3,13 @@ import { WebView as NativeWebView } from 'react-native-webview';
 import type { WebViewProps } from '../PlatformComponents';
 
 export function WebView({ uri, onLoad, onError }: WebViewProps): ReactNode {
-  return <NativeWebView source={{ uri }} onLoad={onLoad} onError={onError} />;
+  return (
+    <NativeWebView
+      source={{ uri }}
+      onLoad={onLoad}
+      onError={onError}
+      onRenderProcessGone={onError}
+      onContentProcessDidTerminate={onError}
+    />
+  );
 }

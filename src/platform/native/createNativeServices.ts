@@ -1,5 +1,4 @@
 import 'react-native-get-random-values';
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { RefreshControl } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { PlatformServices } from '../PlatformServices';
@@ -10,8 +9,9 @@ import { createForegroundStore } from './foreground';
 import { playHaptic } from './haptics';
 import { imageFiles } from './imageFiles';
 import { pickImage } from './imagePicker';
-import { incomingShares } from './incomingShares';
+import { createIncomingShares } from './incomingShares';
 import { setKeepAwake } from './keepAwake';
+import { createKeyValueStorage } from './keyValueStorage';
 import { createNetwork } from './network';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
@@ -24,13 +24,13 @@ export function createNativeServices(apiBaseUrl: string): PlatformServices {
   return {
     apiBaseUrl,
     secureStorage,
-    keyValueStorage: createAsyncStorage('formfern'),
+    keyValueStorage: createKeyValueStorage(),
     signInBrowser,
     network: createNetwork(),
     isForeground: createForegroundStore(),
     sharing,
     clipboard,
-    incomingShares,
+    incomingShares: createIncomingShares(),
     deviceUnlock: createDeviceUnlock(),
     imageFiles,
     purchases: unavailablePurchaseService,

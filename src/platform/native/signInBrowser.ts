@@ -1,38 +1,64 @@
 import { authorize } from 'react-native-app-auth';
 import type { SignInBrowser } from '../PlatformServices';
+import { URL_SCHEME } from './urlScheme';
 
-const REDIRECT_URI = 'app.formfern://oauth';
+/** The errors that the server redirects with. Both platforms report them in `code`. */
+const OAUTH_ERROR_CODES = [
+  'access_denied',
+  'invalid_scope',
+  'unauthorized_client',
+  'server_error',
+];
 
-// AppAuth reports a dismissed browser only in the message: in words on Android, as -3 on iOS.
-const CANCELLATION_PATTERN = /cancel|error -3/i;
+interface AppAuthError extends Error {
+  code?: string;
+  userInfo?: { NSUnderlyingError?: { domain: string; code: string } } | null;
+}
+
+/** A cancellation has no code of its own, and iOS localizes its message. */
+function isCancellation({ message, userInfo }: AppAuthError): boolean {
+  const iosError = userInfo?.NSUnderlyingError;
+  const isCancelledOnIos =
+    iosError?.domain ===
+      'com.apple.AuthenticationServices.WebAuthenticationSession' &&
+    iosError.code === '1';
+  // The result has no data when the user returns through the launcher icon, which closes the browser.
+  const isCancelledOnAndroid =
+    message === 'User cancelled flow' || message === 'Data intent is null';
+  return isCancelledOnIos || isCancelledOnAndroid;
+}
 
 export const signInBrowser: SignInBrowser = {
   async requestAuthorization({ authorizeUrl, state }) {
     try {
-      const result = await authorize({
+      const { authorizationCode, codeVerifier } = await authorize({
         clientId: 'formfern',
-        redirectUrl: REDIRECT_URI,
+        redirectUrl: `${URL_SCHEME}://oauth`,
         scopes: [],
         // The library requires a token endpoint even though skipCodeExchange never calls it.
         serviceConfiguration: {
           authorizationEndpoint: authorizeUrl,
           tokenEndpoint: authorizeUrl,
         },
+        // AppAuth sends this state in place of its own, and checks the redirect against it.
         additionalParameters: { state },
         skipCodeExchange: true,
         usePKCE: true,
         useNonce: false,
       });
-      return {
-        status: 'authorized',
-        code: result.authorizationCode,
-        codeVerifier: result.codeVerifier ?? '',
-      };
-    } catch (error) {
-      const { code, message } = error as { code: string; message: string };
-      return CANCELLATION_PATTERN.test(message)
-        ? { status: 'cancelled' }
-        : { status: 'rejected', oauthError: code };
+      if (!codeVerifier) {
+        throw new Error('authorize returned no codeVerifier');
+      }
+      return { status: 'authorized', code: authorizationCode, codeVerifier };
+    } catch (caught) {
+      const error = caught as AppAuthError;
+      if (error.code && OAUTH_ERROR_CODES.includes(error.code)) {
+        return { status: 'rejected', oauthError: error.code };
+      }
+      if (isCancellation(error)) {
+        return { status: 'cancelled' };
+      }
+      throw error;
     }
   },
 };
