@@ -76,9 +76,21 @@ export function createQuestionItem(
   fields: ItemFields & Partial<Pick<AnswerableItem, 'required' | 'image'>> = {},
 ): AnswerableItem {
   const base = { ...createBaseItem(), required: false, image: null, ...fields };
+  return replaceQuestion(base, question);
+}
+
+/** Returns `item` with `question`, and with the kind that goes with its type. */
+export function replaceQuestion(
+  item: Omit<AnswerableItem, 'kind' | 'question'>,
+  question: Question,
+): AnswerableItem {
   return question.type === 'grid'
-    ? { ...base, kind: 'grid', question }
-    : { ...base, kind: 'question', question };
+    ? { ...item, kind: 'grid', question }
+    : { ...item, kind: 'question', question };
+}
+
+export function createImageItem(uri: string): Item {
+  return { ...createBaseItem(), kind: 'image', image: { uri, altText: '' } };
 }
 
 export function createLayoutItem(

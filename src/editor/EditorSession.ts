@@ -1,0 +1,127 @@
+import { dequal } from 'dequal';
+import type { Toast } from '../services/ToastStore';
+import { logError } from '../utils/logging';
+import { WritableStore } from '../utils/Store';
+import { applyEdit } from './applyEdit';
+import {
+  CONFLICT_MESSAGE,
+  describeDeletion,
+  describeFailure,
+} from './editorMessages';
+import { findItem, getTargetId, type Edit } from './edits';
+import type { Failure } from './failures';
+import { detachesAnswers } from './losses';
+import { RemoteForm, type EditorContext } from './RemoteForm';
+import { SaveQueue } from './SaveQueue';
+import { UndoHistory } from './UndoHistory';
+
+/** Everything that the Editor does with one form. It outlives the screen, so queued edits finish. */
+export class EditorSession {
+  readonly queue: SaveQueue;
+  readonly history = new UndoHistory();
+  /** True from a conflict until the user dismisses it or makes another edit. */
+  readonly hasConflict = new WritableStore(false);
+  /** Set by the screen. While it is false, a toast stands in for the screen's own messages. */
+  isScreenFocused = false;
+  /** Set by the screen. A reload under an open sheet is a conflict, as with a pending edit. */
+  isItemSheetOpen = false;
+  private undoToast: Toast | null = null;
+
+  constructor(
+    formId: string,
+    private readonly context: EditorContext,
+  ) {
+    this.queue = new SaveQueue(new RemoteForm(formId, context), {
+      onFailure: failure => this.handleFailure(failure),
+      onChangedElsewhere: hasDroppedEdits =>
+        this.handleChangeElsewhere(hasDroppedEdits),
+    });
+    // The toast's Undo applies to the last edit, so the toast ends when that changes.
+    this.history.subscribe(() => {
+      if (context.toasts.getState() === this.undoToast) {
+        context.toasts.dismissToast();
+      }
+    });
+  }
+
+  submitEdit = (edit: Edit): void => {
+    const { form } = this.queue.getState();
+    if (!form || dequal(applyEdit(form, edit), form)) {
+      return;
+    }
+    this.hasConflict.setState(false);
+    this.history.recordEdit(form, edit);
+    this.queue.enqueueEdit(edit);
+
+    const item = findItem(form.items, getTargetId(edit));
+    if (item && edit.type === 'deleteItem') {
+      this.showUndoToast(describeDeletion(item, form.items));
+    }
+  };
+
+  undoLastEdit = (): void => {
+    const entry = this.history.getLastEntry();
+    if (entry) {
+      this.history.removeEdits([entry.edit]);
+      entry.inverseEdits.forEach(edit => this.queue.enqueueEdit(edit));
+    }
+  };
+
+  /** Returns true when undoing would remove a saved question or grid row. */
+  isUndoDetachingAnswers(): boolean {
+    const { form } = this.queue.getState();
+    const entry = this.history.getLastEntry();
+    if (!form || !entry) {
+      return false;
+    }
+    const itemId = getTargetId(entry.edit);
+    const undoneForm = entry.inverseEdits.reduce(applyEdit, form);
+    return detachesAnswers(
+      findItem(form.items, itemId),
+      findItem(undoneForm.items, itemId),
+    );
+  }
+
+  /** Does nothing for a failure that is already resolved, which a toast can still offer. */
+  retryFailure = (failure: Failure): void => {
+    if (this.queue.getState().failures.includes(failure)) {
+      this.queue.removeFailure(failure);
+      failure.edits.forEach(this.submitEdit);
+    }
+  };
+
+  private showUndoToast(message: string): void {
+    const action = { label: 'Undo', onPress: this.undoLastEdit };
+    this.undoToast = this.history.getLastEntry()
+      ? { message, action }
+      : { message };
+    this.context.toasts.showToast(this.undoToast);
+  }
+
+  private handleFailure(failure: Failure): void {
+    logError('saveEdit', failure.error);
+    this.history.removeEdits(failure.edits);
+    const items = this.queue.getState().form?.items ?? [];
+    this.context.toasts.showToast({
+      message: describeFailure(failure, items),
+      isError: true,
+      action: this.isScreenFocused
+        ? undefined
+        : { label: 'Retry', onPress: () => this.retryFailure(failure) },
+    });
+  }
+
+  private handleChangeElsewhere(hasDroppedEdits: boolean): void {
+    this.history.clearEntries();
+    if (!hasDroppedEdits && !this.isItemSheetOpen) {
+      return;
+    }
+    this.hasConflict.setState(true);
+    if (!this.isScreenFocused) {
+      this.context.toasts.showToast({
+        message: `${CONFLICT_MESSAGE}. Your last change wasn’t saved.`,
+        isError: true,
+      });
+    }
+  }
+}

@@ -1,0 +1,80 @@
+import { createQuestion } from '../forms/itemDefaults';
+import {
+  isChoiceQuestion,
+  type Option,
+  type Question,
+  type QuestionOfType,
+  type QuestionType,
+} from '../forms/types';
+import { createEntry, createSavedEntry, type ListEntry } from './listEntries';
+
+/** A question in its sheet. It has the fields of every type, so trying another type loses nothing. */
+export interface QuestionDraft {
+  type: QuestionType;
+  /** The options of a choice question, or the columns of a grid. */
+  options: ListEntry[];
+  otherOption: Option | null;
+  hasJumps: boolean;
+  shuffle: boolean;
+  rows: ListEntry[];
+  gridMultiple: boolean;
+  scaleLow: number;
+  scaleHigh: number;
+  lowLabel: string;
+  highLabel: string;
+  ratingMax: number;
+  ratingIcon: QuestionOfType<'rating'>['ratingIcon'];
+  includeYear: boolean;
+  includeTime: boolean;
+  isDuration: boolean;
+  points: number;
+  /** The correct answers of a short answer question. */
+  acceptedAnswers: ListEntry[];
+  feedbackRight: string;
+  feedbackWrong: string;
+  feedbackGeneral: string;
+}
+
+export function createQuestionDraft(question: Question): QuestionDraft {
+  const fields = {
+    ...createQuestion('grid'),
+    ...createQuestion('radio'),
+    ...createQuestion('scale'),
+    ...createQuestion('rating'),
+    ...createQuestion('date'),
+    ...createQuestion('time'),
+    ...question,
+  };
+  const { options, correctAnswers, gridRows, gridColumns } = fields;
+  const optionEntries = isChoiceQuestion(question)
+    ? options
+        .filter(option => !option.isOther)
+        .map(({ value, jump }) => ({
+          ...createSavedEntry(value),
+          jump,
+          isCorrect: correctAnswers.includes(value),
+        }))
+    : gridColumns.map(createSavedEntry);
+  const rowEntries = gridRows.map(({ title, questionId }) => {
+    const entry = createSavedEntry(title);
+    return { ...entry, key: questionId || entry.key };
+  });
+  return {
+    ...fields,
+    options: padEntries(optionEntries, 2),
+    otherOption: options.find(option => option.isOther) ?? null,
+    hasJumps: options.some(option => option.jump !== null),
+    rows: padEntries(rowEntries, 2),
+    acceptedAnswers: padEntries(correctAnswers.map(createSavedEntry), 1),
+    // Google drops general feedback once a choice has a correct answer, so it becomes both kinds.
+    feedbackRight: fields.feedbackRight || fields.feedbackGeneral,
+    feedbackWrong: fields.feedbackWrong || fields.feedbackGeneral,
+  };
+}
+
+/** An empty list starts with `blankCount` entries to type into. */
+function padEntries(entries: ListEntry[], blankCount: number): ListEntry[] {
+  return entries.length > 0
+    ? entries
+    : Array.from({ length: blankCount }, () => createEntry());
+}
