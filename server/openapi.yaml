@@ -251,6 +251,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /forms/{formId}/responderRules:
+    get:
+      operationId: getResponderRules
+      parameters:
+      - in: path
+        name: formId
+        schema:
+          type: string
+        required: true
+      tags:
+      - forms
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ResponderRules'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /forms/{formId}/responses:
     get:
       operationId: listResponses
@@ -278,6 +304,50 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ResponseBatch'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /forms/{formId}/submissions:
+    post:
+      operationId: createSubmission
+      parameters:
+      - in: path
+        name: formId
+        schema:
+          type: string
+        required: true
+      tags:
+      - forms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Submission'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SubmissionReceipt'
+          description: ''
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SubmissionPending'
+          description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SubmissionRejection'
           description: ''
         default:
           description: Error
@@ -320,6 +390,19 @@ components:
       - displayName
       - email
       - providerUserId
+    AfterSectionJump:
+      type: object
+      properties:
+        sectionId:
+          type:
+          - string
+          - 'null'
+          description: The itemId of the section that is left. Null on the first page.
+        jump:
+          $ref: '#/components/schemas/Jump'
+      required:
+      - jump
+      - sectionId
     ChoiceQuestion:
       type: object
       properties:
@@ -818,6 +901,39 @@ components:
       - ratingIcon
       - ratingMax
       - type
+    ResponderRules:
+      type: object
+      properties:
+        isClosed:
+          type: boolean
+          description: Google hides the jumps and validation rules of a closed or
+            unpublished form.
+        blockers:
+          type: array
+          items:
+            enum:
+            - signInRequired
+            - oneResponseOnly
+            - fileUpload
+            - verifiedEmail
+            - responseCopy
+            type: string
+        afterSectionJumps:
+          type: array
+          items:
+            $ref: '#/components/schemas/AfterSectionJump'
+        validationRules:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              $ref: '#/components/schemas/ValidationRule'
+          description: By question id.
+      required:
+      - afterSectionJumps
+      - blockers
+      - isClosed
+      - validationRules
     ResponseBatch:
       type: object
       properties:
@@ -959,6 +1075,115 @@ components:
       required:
       - authorizeUrl
       - state
+    Submission:
+      type: object
+      properties:
+        localId:
+          type: string
+          format: uuid
+          description: A repeat of a localId records nothing more.
+        answers:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+              maxLength: 100000
+            maxItems: 2000
+          description: Values by question id.
+        pageHistory:
+          type: array
+          items:
+            type: integer
+            minimum: 0
+          description: The indexes of the visited sections, in order. The first page
+            is 0.
+          maxItems: 1000
+          minItems: 1
+        email:
+          type: string
+          default: ''
+          maxLength: 320
+      required:
+      - answers
+      - localId
+      - pageHistory
+    SubmissionPending:
+      type: object
+      properties:
+        localId:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - pending
+          type: string
+        retryAfterSeconds:
+          type: integer
+      required:
+      - localId
+      - retryAfterSeconds
+      - status
+    SubmissionProblem:
+      type: object
+      properties:
+        reason:
+          enum:
+          - questionRemoved
+          - questionChanged
+          - optionRemoved
+          - sectionsChanged
+          - answerRequired
+          - emailRequired
+          - emailNotCollected
+          - ruleBroken
+          - unknown
+          type: string
+        questionId:
+          type:
+          - string
+          - 'null'
+          maxLength: 100000
+        questionTitle:
+          type: string
+          description: Empty when the form no longer has the question.
+          maxLength: 100000
+        ruleMessage:
+          type: string
+          maxLength: 100000
+      required:
+      - questionId
+      - questionTitle
+      - reason
+      - ruleMessage
+    SubmissionReceipt:
+      type: object
+      properties:
+        localId:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - delivered
+          type: string
+      required:
+      - localId
+      - status
+    SubmissionRejection:
+      type: object
+      properties:
+        code:
+          enum:
+          - submission_rejected
+          - provider_rejected
+          type: string
+        message:
+          type: string
+        problem:
+          $ref: '#/components/schemas/SubmissionProblem'
+      required:
+      - code
+      - message
     TextItem:
       type: object
       properties:
@@ -1041,10 +1266,56 @@ components:
       - questionId
       - title
       - unsupportedType
+    ValidationRule:
+      type: object
+      properties:
+        type:
+          enum:
+          - numberGreaterThan
+          - numberAtLeast
+          - numberLessThan
+          - numberAtMost
+          - numberEqual
+          - numberNotEqual
+          - numberBetween
+          - numberNotBetween
+          - number
+          - wholeNumber
+          - textContains
+          - textNotContains
+          - email
+          - url
+          - patternContains
+          - patternNotContains
+          - patternMatches
+          - patternNotMatches
+          - lengthAtMost
+          - lengthAtLeast
+          - selectAtLeast
+          - selectAtMost
+          - selectExactly
+          - onePerColumn
+          type: string
+        arguments:
+          type: array
+          items:
+            type: string
+            maxLength: 100000
+        message:
+          type: string
+          description: The owner's own error text, or empty.
+          maxLength: 100000
+      required:
+      - arguments
+      - message
+      - type
     ErrorCode:
       type: string
       enum:
+      - delivery_ambiguous
+      - form_closed
       - form_not_found
+      - form_restricted
       - internal_error
       - invalid_request
       - not_found
@@ -1056,6 +1327,7 @@ components:
       - server_unavailable
       - session_expired
       - sign_in_expired
+      - submission_rejected
     Error:
       type: object
       properties:

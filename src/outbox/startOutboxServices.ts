@@ -1,9 +1,48 @@
+import type { FormServices } from '../forms/startFormServices';
 import type { AccountContext } from '../services/serviceContext';
+import { Outbox } from './Outbox';
+import { SubmissionStorage } from './SubmissionStorage';
 
-export type OutboxServices = object;
+export interface OutboxServices {
+  outbox: Outbox;
+}
 
 export async function startOutboxServices(
-  _context: AccountContext,
+  context: AccountContext & Pick<FormServices, 'formCache'>,
 ): Promise<OutboxServices> {
-  return {};
+  const { api, account, session, platform, formCache, onDispose } = context;
+  const storage = new SubmissionStorage(context.storage);
+  const hasSession = (): boolean => {
+    const state = session.getState();
+    return (
+      !!state?.tokens && state.account.providerUserId === account.providerUserId
+    );
+  };
+  const outbox = new Outbox(
+    {
+      api,
+      storage,
+      hasSession,
+      isOnline: platform.network.isOnline.getState,
+      getCachedForm: formId => formCache.getState().get(formId),
+    },
+    await storage.readSubmissions(),
+  );
+
+  for (const store of [
+    platform.network.isOnline,
+    platform.isForeground,
+    session,
+  ]) {
+    onDispose(
+      store.subscribe(() => {
+        if (store.getState()) {
+          outbox.sendQueuedSubmissions();
+        }
+      }),
+    );
+  }
+  onDispose(() => outbox.stopSending());
+  outbox.sendQueuedSubmissions();
+  return { outbox };
 }

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from formfern.submissions import views
+
+urlpatterns = [
+    path("forms/<slug:form_id>/responderRules", views.ResponderRulesView.as_view()),
+    path("forms/<slug:form_id>/submissions", views.SubmissionsView.as_view()),
+]

@@ -1,0 +1,208 @@
+import { v4 as createUuid } from 'uuid';
+import type { Form } from '../forms/types';
+import { AttemptScheduler } from './AttemptScheduler';
+import { postSubmission, type DeliveryContext } from './postSubmission';
+import { collectQuestionTitles } from './questionTitles';
+import { applyOutcome } from './retrySchedule';
+import {
+  isAmbiguous,
+  isCorrectable,
+  type NewSubmission,
+  type Submission,
+  type UnsentSubmission,
+} from './submission';
+import { SubmissionIndex } from './SubmissionIndex';
+import type { StoredSubmissions, SubmissionStorage } from './SubmissionStorage';
+
+const INITIAL_DELIVERY_STATE = {
+  state: 'queued',
+  attemptCount: 0,
+  nextAttemptAtMs: null,
+  lastError: null,
+} as const;
+
+export interface OutboxContext extends DeliveryContext {
+  storage: SubmissionStorage;
+  hasSession: () => boolean;
+  getCachedForm: (formId: string) => Form | undefined;
+}
+
+/** The durable queue of submissions. Only a confirmed delivery or the owner removes answers. */
+export class Outbox extends SubmissionIndex {
+  private readonly pendingEnqueues = new Map<string, Promise<void>>();
+  private readonly unreadableLocalIds: string[];
+  private readonly scheduler = new AttemptScheduler(
+    () => this.context.isOnline() && this.context.hasSession(),
+    localId => this.runAttempt(localId),
+  );
+
+  constructor(
+    private readonly context: OutboxContext,
+    stored: StoredSubmissions,
+  ) {
+    super(stored);
+    this.unreadableLocalIds = stored.unreadableLocalIds;
+  }
+
+  /** Resolves once `submission` is in storage. A repeated localId adds nothing. */
+  async enqueueSubmission(submission: NewSubmission): Promise<void> {
+    const { localId } = submission;
+    if (!this.hasSubmission(localId) && !this.pendingEnqueues.has(localId)) {
+      const enqueue = this.createSubmission(submission).finally(() =>
+        this.pendingEnqueues.delete(localId),
+      );
+      this.pendingEnqueues.set(localId, enqueue);
+    }
+    await this.pendingEnqueues.get(localId);
+  }
+
+  /** Sends every queued submission without waiting for its retry time. */
+  sendQueuedSubmissions(): void {
+    for (const { localId, state } of this.listUnsentSubmissions()) {
+      if (state === 'queued') {
+        this.scheduler.scheduleAttempt(localId);
+      }
+    }
+  }
+
+  /** Sends the matching submissions now. A failed one starts the retry schedule again. */
+  async retrySubmissions(
+    isMatch: (submission: UnsentSubmission) => boolean = () => true,
+  ): Promise<void> {
+    const matches = this.listUnsentSubmissions().filter(
+      submission => isMatch(submission) && !isAmbiguous(submission),
+    );
+    const failed = matches.filter(({ state }) => state === 'failed');
+    const queued = matches.filter(({ state }) => state === 'queued');
+    queued.forEach(({ localId }) => this.scheduler.scheduleAttempt(localId));
+    this.scheduler.resumeAttempts();
+    if (failed.length > 0) {
+      await this.requeueSubmissions(failed);
+    }
+  }
+
+  /** Sends an ambiguous submission under a new localId, because the server refuses the old one. */
+  async resendSubmission(localId: string): Promise<void> {
+    const original = this.getSubmission(localId);
+    if (original && isAmbiguous(original)) {
+      await this.replaceSubmission(original, {
+        ...original,
+        ...INITIAL_DELIVERY_STATE,
+        localId: createUuid(),
+      });
+    }
+  }
+
+  async deleteSubmission(localId: string): Promise<void> {
+    const submission = this.getSubmission(localId);
+    if (submission) {
+      await this.removeDuringWrite(
+        submission,
+        this.context.storage.deleteSubmissions([localId]),
+      );
+    }
+  }
+
+  async deleteUnreadableRecords(): Promise<void> {
+    await this.context.storage.deleteSubmissions(this.unreadableLocalIds);
+    this.setState({ ...this.getState(), unreadable: 0 });
+  }
+
+  stopSending(): void {
+    this.scheduler.stopAttempts();
+  }
+
+  private async createSubmission({
+    replacesLocalId,
+    ...content
+  }: NewSubmission): Promise<void> {
+    const form = this.context.getCachedForm(content.formId);
+    const submission = {
+      ...content,
+      ...INITIAL_DELIVERY_STATE,
+      createdAtMs: Date.now(),
+      questionTitles: collectQuestionTitles(form, content.answers),
+    };
+    if (!replacesLocalId || !this.hasSubmission(replacesLocalId)) {
+      await this.context.storage.insertSubmission(submission);
+      return this.trackSubmission(submission);
+    }
+    const original = this.getSubmission(replacesLocalId);
+    if (!original || !isCorrectable(original)) {
+      throw new Error(`localId=${replacesLocalId} is not correctable`);
+    }
+    const { source, createdAtMs } = original;
+    await this.replaceSubmission(original, {
+      ...submission,
+      source,
+      createdAtMs,
+    });
+  }
+
+  private async replaceSubmission(
+    original: UnsentSubmission,
+    replacement: UnsentSubmission,
+  ): Promise<void> {
+    await this.removeDuringWrite(
+      original,
+      this.context.storage.insertSubmission(replacement, original.localId),
+    );
+    this.trackSubmission(replacement);
+  }
+
+  /** Storage comes first, or a restart would offer to correct a submission that was resent. */
+  private async requeueSubmissions(failed: UnsentSubmission[]): Promise<void> {
+    const requeued = failed.map(submission => ({
+      ...submission,
+      ...INITIAL_DELIVERY_STATE,
+    }));
+    const write = this.context.storage.writeSubmissions(requeued);
+    await Promise.all(
+      failed.map(submission => this.removeDuringWrite(submission, write)),
+    );
+    requeued.forEach(submission => this.trackSubmission(submission));
+  }
+
+  /** Nothing can send or change `submission` while `write` runs. A failed write restores it. */
+  private async removeDuringWrite(
+    submission: UnsentSubmission,
+    write: Promise<void>,
+  ): Promise<void> {
+    this.removeSubmission(submission.localId);
+    try {
+      await write;
+    } catch (error) {
+      const state = submission.state === 'failed' ? 'failed' : 'queued';
+      this.trackSubmission({ ...submission, state });
+      throw error;
+    }
+  }
+
+  private trackSubmission(submission: Submission): void {
+    this.setSubmission(submission);
+    if (submission.state === 'queued') {
+      const delayMs = (submission.nextAttemptAtMs ?? 0) - Date.now();
+      this.scheduler.scheduleAttempt(submission.localId, delayMs);
+    }
+  }
+
+  private async runAttempt(localId: string): Promise<void> {
+    const submission = this.getSubmission(localId);
+    if (submission?.state !== 'queued') {
+      return;
+    }
+    // This state is never stored, so after a restart the submission is queued again.
+    const sending = { ...submission, state: 'sending' } as const;
+    this.setSubmission(sending);
+    const outcome = await postSubmission(this.context, submission);
+    if (outcome.type === 'rateLimited') {
+      this.scheduler.pauseAttempts(outcome.delayMs);
+    }
+    // The owner may have deleted the submission during the request.
+    if (this.getSubmission(localId) === sending) {
+      const result = applyOutcome(submission, outcome, Date.now());
+      this.trackSubmission(result);
+      await this.context.storage.writeAttemptResult(result);
+    }
+  }
+}
