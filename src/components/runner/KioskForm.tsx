@@ -1,0 +1,88 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useIsPro } from '../../hooks/useIsPro';
+import type { Readiness } from '../../hooks/useReadiness';
+import { useSubmitResponse } from '../../hooks/useSubmitResponse';
+import { FormSession } from '../../runner/FormSession';
+import type { KioskCycle } from '../../runner/KioskCycle';
+import type { RunnableForm } from '../../runner/readiness';
+import { ScrollColumn, Skeleton, StatusView } from '../ui';
+import { FormRunner } from './FormRunner';
+
+interface Props {
+  readiness: Readiness;
+  cycle: KioskCycle;
+  hasRespondent: boolean;
+}
+
+/** The form for one respondent. A changed form or an expired plan applies only before they begin. */
+export function KioskForm({
+  readiness,
+  cycle,
+  hasRespondent,
+}: Props): ReactNode {
+  const isPro = useIsPro();
+  const latestForm = isPro ? readiness.runnableForm : null;
+  const [runnableForm, setRunnableForm] = useState(latestForm);
+  if (runnableForm !== latestForm && !(runnableForm && hasRespondent)) {
+    setRunnableForm(latestForm);
+  }
+
+  if (runnableForm) {
+    return <KioskRunner runnableForm={runnableForm} cycle={cycle} />;
+  }
+  if (isPro && readiness.blockers.length === 0 && !readiness.error) {
+    return (
+      <ScrollColumn>
+        <Skeleton />
+      </ScrollColumn>
+    );
+  }
+  return (
+    <StatusView
+      icon={CirclePause}
+      tone="neutral"
+      title="Not taking answers right now"
+      message={`Please tell the organiser that ${describePauseReason(isPro, readiness)}.`}
+    />
+  );
+}
+
+function describePauseReason(isPro: boolean, { blockers }: Readiness): string {
+  if (!isPro) {
+    return 'their Formfern Pro has ended';
+  }
+  if (blockers.includes('closed')) {
+    return 'the form is closed';
+  }
+  return blockers.length > 0
+    ? 'the form’s settings have changed'
+    : 'the form couldn’t be loaded';
+}
+
+function KioskRunner({
+  runnableForm,
+  cycle,
+}: {
+  runnableForm: RunnableForm;
+  cycle: KioskCycle;
+}): ReactNode {
+  const session = useMemo(() => {
+    const newSession = new FormSession(runnableForm);
+    // Typing and system pickers cause no touch on the app's own views.
+    newSession.subscribe(cycle.recordActivity);
+    return newSession;
+  }, [runnableForm, cycle]);
+  const submitResponse = useSubmitResponse(session, {
+    source: 'kiosk',
+    onQueued: cycle.showThankYou,
+  });
+  return (
+    <FormRunner
+      session={session}
+      isSharedDevice
+      onSubmit={submitResponse}
+      onStartOver={cycle.resetForm}
+    />
+  );
+}

@@ -1,0 +1,143 @@
+import { useMutation } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import type { Form } from '../../forms/types';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { Readiness } from '../../hooks/useReadiness';
+import { useServices } from '../../hooks/useServices';
+import type { Blocker } from '../../runner/readiness';
+import { getErrorMessage } from '../../services/api/errorMessages';
+import { spacing } from '../../theme';
+import { runInBackground } from '../../utils/logging';
+import { ErrorView } from '../ErrorView';
+import {
+  Button,
+  FieldError,
+  ListGroup,
+  ListItem,
+  Skeleton,
+  StatusView,
+} from '../ui';
+
+const BLOCKER_TEXTS: Record<Blocker, { title: string; detail: string }> = {
+  signInRequired: {
+    title: 'People must sign in',
+    detail: 'In Google Forms, set who can respond to “Anyone with the link”.',
+  },
+  oneResponseOnly: {
+    title: 'It allows one response each',
+    detail: 'In Google Forms settings, turn off “Limit to 1 response”.',
+  },
+  fileUpload: {
+    title: 'It asks for a file',
+    detail: 'Delete the file upload question.',
+  },
+  verifiedEmail: {
+    title: 'It collects verified emails',
+    detail: 'In the form’s settings, let people type their email instead.',
+  },
+  responseCopy: {
+    title: 'It always emails a copy',
+    detail:
+      'In Google Forms settings, turn off “Send responders a copy of their response”.',
+  },
+  unknownQuestion: {
+    title: 'It has a question Formfern can’t show',
+    detail: 'Delete that question, or share the form’s link instead.',
+  },
+  noQuestions: {
+    title: 'It has no questions',
+    detail: 'Add a question first.',
+  },
+  closed: {
+    title: 'It isn’t accepting responses',
+    detail: 'Turn on “Accepting responses”.',
+  },
+};
+
+/** Why a form cannot be collected yet: it is loading, it failed to load, or it must be changed. */
+export function NotReadyView({
+  readiness,
+}: {
+  readiness: Readiness;
+}): ReactNode {
+  const { form, blockers, error, isChecking, checkAgain } = readiness;
+  if (!form || blockers.length === 0) {
+    return error && !isChecking ? (
+      <ErrorView
+        title="Couldn’t check this form"
+        error={error}
+        onRetry={checkAgain}
+      />
+    ) : (
+      <Skeleton cardCount={3} />
+    );
+  }
+  const isOnlyClosed = blockers.every(blocker => blocker === 'closed');
+  if (isOnlyClosed && form.publishState !== 'legacy') {
+    return <ClosedFormView form={form} />;
+  }
+  return (
+    <View style={styles.container}>
+      <View>
+        <StatusView
+          icon={CircleAlert}
+          tone="warning"
+          title="This form isn’t ready to collect"
+          message="Google wouldn’t accept answers collected on this device."
+        />
+      </View>
+      <ListGroup>
+        {blockers.map(blocker => (
+          <ListItem key={blocker} {...BLOCKER_TEXTS[blocker]} />
+        ))}
+      </ListGroup>
+      <Button label="Check again" isBusy={isChecking} onPress={checkAgain} />
+      <Button
+        label="Open in Google Forms"
+        variant="secondary"
+        icon={ExternalLink}
+        onPress={() =>
+          runInBackground('openWebEditor', Linking.openURL(form.editorUri))
+        }
+      />
+      <FieldError message={error && getErrorMessage(error)} />
+    </View>
+  );
+}
+
+function ClosedFormView({ form }: { form: Form }): ReactNode {
+  const { publishing, responderRules } = useServices();
+  const isOnline = useIsOnline();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: async () => {
+      await publishing.setAcceptingResponses(form.formId, true);
+      await responderRules.waitForLatestFetch(form.formId);
+    },
+  });
+  const instruction = isOnline
+    ? 'Reopen it to collect answers. People with its link can then answer too.'
+    : 'Reconnect to reopen it.';
+  return (
+    <StatusView
+      icon={Lock}
+      tone={error ? 'error' : 'warning'}
+      title={error ? 'Couldn’t reopen this form' : 'This form is closed'}
+      message={error ? getErrorMessage(error) : instruction}
+    >
+      <Button
+        label="Reopen form"
+        isBusy={isPending}
+        isDisabled={!isOnline}
+        onPress={mutate}
+      />
+    </StatusView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+});

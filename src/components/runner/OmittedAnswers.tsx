@@ -1,0 +1,37 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { OmittedAnswer } from '../../runner/restoreAnswers';
+import { AppText, Card, ListItem } from '../ui';
+
+interface Props {
+  answers: readonly OmittedAnswer[];
+}
+
+export function OmittedAnswerList({ answers }: Props): ReactNode {
+  return answers.map(({ title, values }, index) => (
+    <View key={index}>
+      <AppText variant="caption" color="mutedForeground">
+        {title ?? 'Removed question'}
+      </AppText>
+      <AppText selectable>{values.join(', ')}</AppText>
+    </View>
+  ));
+}
+
+export function RejectedAnswersCard({ answers }: Props): ReactNode {
+  return (
+    answers.length > 0 && (
+      <Card>
+        <ListItem
+          layout="flush"
+          icon={TriangleAlert}
+          iconTone="warning"
+          title="These answers no longer fit"
+          detail="The form changed after they were given."
+        />
+        <OmittedAnswerList answers={answers} />
+      </Card>
+    )
+  );
+}

@@ -1,0 +1,126 @@
+import { FlashList } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../../theme';
+import { normalizeSearchText } from '../../utils/text';
+import { AppText, Button, SearchField, Sheet } from '../ui';
+import { OptionButton } from './OptionButton';
+import { PickerButton } from './PickerButton';
+
+const MAX_OPTION_COUNT_WITHOUT_SEARCH = 10;
+
+interface Props {
+  label: string;
+  options: readonly string[];
+  selectedValues: readonly string[];
+  isMultiple: boolean;
+  onSelect: (value: string) => void;
+}
+
+/** A dropdown. Its options open in a sheet, with a search field when there are many. */
+export function OptionPicker({
+  label,
+  options,
+  selectedValues,
+  isMultiple,
+  onSelect,
+}: Props): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const hasSearch = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
+  const closeSheet = (): void => setIsOpen(false);
+
+  function renderOption(value: string): ReactElement {
+    return (
+      <OptionButton
+        label={value}
+        isMultiple={isMultiple}
+        isSelected={selectedValues.includes(value)}
+        onPress={() => {
+          onSelect(value);
+          if (!isMultiple) {
+            closeSheet();
+          }
+        }}
+      />
+    );
+  }
+
+  return (
+    <View>
+      <PickerButton
+        label={label}
+        placeholder="Choose"
+        valueText={selectedValues.join(', ')}
+        icon={ChevronDown}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        isOpen={isOpen}
+        title={label}
+        onClose={closeSheet}
+        isScrollable={!hasSearch}
+        footer={isMultiple && <Button label="Done" onPress={closeSheet} />}
+      >
+        {hasSearch ? (
+          <SearchableOptionList options={options} renderOption={renderOption} />
+        ) : (
+          options.map((value, index) => (
+            <View key={index}>{renderOption(value)}</View>
+          ))
+        )}
+      </Sheet>
+    </View>
+  );
+}
+
+interface ListProps {
+  options: readonly string[];
+  renderOption: (value: string) => ReactElement;
+}
+
+function SearchableOptionList({ options, renderOption }: ListProps): ReactNode {
+  const { height } = useWindowDimensions();
+  const [query, setQuery] = useState('');
+  const searchTexts = useMemo(
+    () => options.map(normalizeSearchText),
+    [options],
+  );
+  const normalizedQuery = normalizeSearchText(query);
+  const matches = options.filter((_, index) =>
+    searchTexts[index]?.includes(normalizedQuery),
+  );
+  return (
+    <View style={[styles.searchableList, { height }]}>
+      <SearchField
+        label="Search options"
+        value={query}
+        onChangeText={setQuery}
+      />
+      <FlashList
+        data={matches}
+        renderItem={({ item }) => (
+          <View style={styles.row}>{renderOption(item)}</View>
+        )}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <AppText color="mutedForeground" isCentered style={styles.emptyText}>
+            No option matches. Try fewer letters.
+          </AppText>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchableList: {
+    flexShrink: 1,
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  row: { paddingBottom: spacing.sm },
+  emptyText: { paddingVertical: spacing.xxl },
+});

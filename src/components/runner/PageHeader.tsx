@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getDisplayTitle } from '../../forms/formRef';
+import type { FormSession } from '../../runner/FormSession';
+import { spacing } from '../../theme';
+import { AppText, ProgressBar } from '../ui';
+
+const MAX_LARGE_TITLE_LENGTH = 60;
+
+interface Props {
+  session: FormSession;
+  pageIndex: number;
+  children?: ReactNode;
+}
+
+export function PageHeader({ session, pageIndex, children }: Props): ReactNode {
+  const { form, pages } = session;
+  const page = pages[pageIndex];
+  const title = page?.title || getDisplayTitle(form);
+  const progressLabel = `Page ${pageIndex + 1} of ${pages.length}`;
+  return (
+    <View style={styles.header}>
+      {pages.length > 1 && (
+        <View style={styles.progress}>
+          <AppText variant="caption" color="mutedForeground" isTabular>
+            {progressLabel}
+          </AppText>
+          <ProgressBar
+            label={progressLabel}
+            ratio={(pageIndex + 1) / pages.length}
+          />
+        </View>
+      )}
+      <AppText
+        role="heading"
+        aria-live="polite"
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
+      >
+        {title}
+      </AppText>
+      {page?.description ? (
+        <AppText color="mutedForeground">{page.description}</AppText>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingBottom: spacing.lg },
+  progress: { gap: spacing.sm, paddingBottom: spacing.md },
+});

@@ -1,0 +1,55 @@
+import Heart from 'lucide-react-native/icons/heart';
+import Star from 'lucide-react-native/icons/star';
+import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../theme';
+import { Touchable } from '../ui';
+import type { ValueInputProps } from './inputProps';
+
+const RATING_ICONS = { star: Star, heart: Heart, thumbUp: ThumbsUp };
+// Five touch targets are the most that fit on a 320-point screen.
+const MAX_COLUMN_COUNT = 5;
+
+export function RatingInput({
+  question,
+  label,
+  value,
+  onChange,
+}: ValueInputProps<'rating'>): ReactNode {
+  const { colors } = useTheme();
+  const { ratingMax, ratingIcon } = question;
+  const RatingIcon = RATING_ICONS[ratingIcon];
+  const rowCount = Math.ceil(ratingMax / MAX_COLUMN_COUNT);
+  const widthPercentage = Math.floor(100 / Math.ceil(ratingMax / rowCount));
+  const ratings = Array.from({ length: ratingMax }, (_, index) => index + 1);
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.ratings}>
+      {ratings.map(rating => {
+        const isFilled = rating <= Number(value);
+        return (
+          <Touchable
+            key={rating}
+            role="radio"
+            aria-label={`${rating} of ${ratingMax}`}
+            aria-checked={rating === Number(value)}
+            onPress={() => onChange(String(rating))}
+            style={[styles.rating, { width: `${widthPercentage}%` }]}
+          >
+            <RatingIcon
+              size={40}
+              strokeWidth={1.75}
+              color={isFilled ? colors.primaryText : colors.mutedForeground}
+              fill={isFilled ? colors.primary : colors.transparent}
+            />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ratings: { flexDirection: 'row', flexWrap: 'wrap' },
+  rating: { height: 52, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,99 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStoreSelector } from '../../hooks/useStore';
+import type { FormSession } from '../../runner/FormSession';
+import { cornerRadius, spacing, useTheme } from '../../theme';
+import {
+  Button,
+  ConfirmSheet,
+  FieldError,
+  IconButton,
+  ScreenFooter,
+} from '../ui';
+
+interface Props {
+  session: FormSession;
+  onSubmit: () => void;
+  onStartOver?: () => void;
+}
+
+export function RunnerFooter({
+  session,
+  onSubmit,
+  onStartOver,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const status = useStoreSelector(session, state => state.status);
+  const canGoBack = useStoreSelector(
+    session,
+    state => state.pageHistory.length > 1,
+  );
+  const isLastPage = useStoreSelector(
+    session,
+    () => session.getNextPageIndex() === null,
+  );
+
+  return (
+    <View>
+      <ScreenFooter>
+        {status === 'saveFailed' && (
+          <FieldError message="Couldn’t save this response. The answers are still here. Check that this device has free space, then submit again." />
+        )}
+        <View style={styles.buttons}>
+          {canGoBack && (
+            <View
+              style={[styles.backButton, { backgroundColor: colors.control }]}
+            >
+              <IconButton
+                icon={ChevronLeft}
+                label="Previous page"
+                onPress={() => session.goToPreviousPage()}
+              />
+            </View>
+          )}
+          {onStartOver && (
+            <Button
+              label="Start over"
+              variant="secondary"
+              onPress={() =>
+                session.hasInput() ? setIsConfirming(true) : onStartOver()
+              }
+            />
+          )}
+          <View style={styles.mainButton}>
+            <Button
+              label={isLastPage ? 'Submit' : 'Next'}
+              isBusy={status === 'saving'}
+              onPress={isLastPage ? onSubmit : () => session.goToNextPage()}
+            />
+          </View>
+        </View>
+      </ScreenFooter>
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title="Start over?"
+        message="This clears every answer in this response."
+        confirmLabel="Clear answers"
+        cancelLabel="Keep going"
+        isDestructive
+        onConfirm={() => {
+          setIsConfirming(false);
+          onStartOver?.();
+        }}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  backButton: {
+    padding: 2,
+    alignSelf: 'center',
+    borderRadius: cornerRadius.pill,
+  },
+  mainButton: { flexGrow: 1 },
+});
