@@ -6,6 +6,7 @@ from collections.abc import Callable
 from dev.fake_google.api import ApiCall, build_api_route
 from dev.fake_google.errors import GoogleError, check_argument
 from dev.fake_google.forms import generate_revision_id
+from dev.fake_google.images import fetch_source_images, replace_source_uris
 from dev.fake_google.item_rules import check_item, check_item_kind
 from dev.fake_google.items import (
     ITEM_KINDS,
@@ -18,8 +19,10 @@ from dev.fake_google.update_masks import apply_update_mask
 from dev.fake_google.wire_format import omit_defaults
 
 
-def batch_update(call: ApiCall) -> Json:
+async def batch_update(call: ApiCall) -> Json:
     stored = call.get_editable_form()
+    # Awaited first, so that no other request runs between the revision check and the write.
+    content_uris = await fetch_source_images(call.state, stored.form, call.body.get("requests", []))
     revision_id = call.body.get("writeControl", {}).get("requiredRevisionId")
     check_argument(revision_id in (None, stored.form["revisionId"]), "Invalid argument.")
     check_argument(call.body.get("requests"), "Must specify at least one request.")
@@ -34,6 +37,7 @@ def batch_update(call: ApiCall) -> Json:
         except GoogleError as error:
             raise GoogleError(400, f"Invalid requests[{index}]: {error}") from error
 
+    replace_source_uris(form, content_uris)
     stored.form = omit_defaults(form) | {"revisionId": generate_revision_id()}
     stored.modified_at = get_current_time()
     reply = {"replies": replies, "writeControl": {"requiredRevisionId": stored.form["revisionId"]}}

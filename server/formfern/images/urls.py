@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from formfern.images import views
+
+urlpatterns = [
+    path("images", views.ImageUploadView.as_view()),
+    path("images/<str:file_name>", views.serve_image, name="image"),
+]
