@@ -18,7 +18,7 @@ QUERY_PATTERN = re.compile(
 def list_files(call: ApiCall) -> Json:
     query = call.request.query_params
     match = QUERY_PATTERN.fullmatch(query.get("q", ""))
-    if match is None:
+    if match is None or not query.get("pageToken", "0").isdecimal():
         raise GoogleError(400, "Invalid Value", reason="invalid")
     prefix = re.sub(r"\\(.)", r"\1", match[1] or "")
     # `name contains` matches only from the start of a word.

@@ -10,6 +10,7 @@ from rest_framework import serializers
 
 from formfern.core.serializers import MAX_ID_LENGTH, Serializer, TextField, build_union_field
 from formfern.forms import types
+from formfern.forms.fields import BoundedListField
 
 
 class ImageSerializer(Serializer):
@@ -37,11 +38,16 @@ class BaseQuestionSerializer(Serializer):
     questionId = TextField(max_length=MAX_ID_LENGTH, help_text="Empty until Google assigns it.")
     points = serializers.IntegerField()
     feedbackGeneral = TextField()
+    linkedFeedback = BoundedListField(
+        child=serializers.ChoiceField(get_args(types.FeedbackName)),
+        required=False,
+        help_text="The feedback fields that also hold links or videos. Absent if there are none.",
+    )
 
 
 class ShortQuestionSerializer(BaseQuestionSerializer):
     type = serializers.ChoiceField(["short"])
-    correctAnswers = serializers.ListField(child=TextField())
+    correctAnswers = BoundedListField(child=TextField())
 
 
 class ParagraphQuestionSerializer(BaseQuestionSerializer):
@@ -50,9 +56,9 @@ class ParagraphQuestionSerializer(BaseQuestionSerializer):
 
 class ChoiceQuestionSerializer(BaseQuestionSerializer):
     type = serializers.ChoiceField(get_args(types.ChoiceType))
-    options = OptionSerializer(many=True)
+    options = BoundedListField(child=OptionSerializer())
     shuffle = serializers.BooleanField()
-    correctAnswers = serializers.ListField(child=TextField())
+    correctAnswers = BoundedListField(child=TextField())
     feedbackRight = TextField()
     feedbackWrong = TextField()
 
@@ -103,13 +109,13 @@ class GridRowSerializer(Serializer):
     questionId = TextField(max_length=MAX_ID_LENGTH, help_text="Empty until Google assigns it.")
     title = TextField()
     points = serializers.IntegerField()
-    correctAnswers = serializers.ListField(child=TextField())
+    correctAnswers = BoundedListField(child=TextField())
 
 
 class GridQuestionSerializer(Serializer):
     type = serializers.ChoiceField(["grid"])
-    gridRows = GridRowSerializer(many=True)
-    gridColumns = serializers.ListField(child=TextField())
+    gridRows = BoundedListField(child=GridRowSerializer())
+    gridColumns = BoundedListField(child=TextField())
     gridMultiple = serializers.BooleanField()
 
 
@@ -169,7 +175,15 @@ ItemField = build_union_field(
 )
 
 
-class FormSerializer(Serializer):
+class PublishStateSerializer(Serializer):
+    publishState = serializers.ChoiceField(
+        get_args(types.PublishState),
+        help_text="A `legacy` form has no publish settings that Google's API can read or change.",
+    )
+    acceptingResponses = serializers.BooleanField()
+
+
+class FormSerializer(PublishStateSerializer):
     formId = serializers.CharField()
     revisionId = serializers.CharField()
     responderUri = serializers.CharField()
@@ -178,9 +192,4 @@ class FormSerializer(Serializer):
     description = TextField()
     isQuiz = serializers.BooleanField()
     emailCollection = serializers.ChoiceField(get_args(types.EmailCollection))
-    publishState = serializers.ChoiceField(
-        get_args(types.PublishState),
-        help_text="A `legacy` form has no publish settings that Google's API can read or change.",
-    )
-    acceptingResponses = serializers.BooleanField()
     items = serializers.ListField(child=ItemField(), help_text="An item's position is its index.")

@@ -1,6 +1,7 @@
 """The API's form model. `item_serializers.py` validates it and declares its OpenAPI schema."""
 
-from typing import Literal, TypedDict
+from datetime import datetime
+from typing import Literal, NotRequired, TypedDict
 
 EmailCollection = Literal["off", "typed", "verified"]
 PublishState = Literal["published", "unpublished", "legacy"]
@@ -8,6 +9,7 @@ ChoiceType = Literal["radio", "checkbox", "dropdown"]
 RatingIcon = Literal["star", "heart", "thumbUp"]
 JumpAction = Literal["next", "restart", "submit", "section"]
 UnsupportedType = Literal["video", "fileUpload", "unknown"]
+FeedbackName = Literal["feedbackGeneral", "feedbackRight", "feedbackWrong"]
 
 
 class Image(TypedDict):
@@ -31,6 +33,7 @@ class BaseQuestion(TypedDict):
     questionId: str
     points: int
     feedbackGeneral: str
+    linkedFeedback: NotRequired[list[FeedbackName]]
 
 
 class ShortQuestion(BaseQuestion):
@@ -144,15 +147,26 @@ class UnsupportedItem(BaseItem):
 Item = QuestionItem | GridItem | SectionItem | TextItem | ImageItem | UnsupportedItem
 
 
-class Form(TypedDict):
-    formId: str
-    revisionId: str
-    responderUri: str
-    editorUri: str
+class FormDraft(TypedDict):
     title: str
     description: str
     isQuiz: bool
     emailCollection: EmailCollection
+    items: list[Item]
+
+
+class PublishSettings(TypedDict):
     publishState: PublishState
     acceptingResponses: bool
-    items: list[Item]
+
+
+class Form(FormDraft, PublishSettings):
+    formId: str
+    revisionId: str
+    responderUri: str
+    editorUri: str
+
+
+class FormOverview(Form):
+    responseCount: int
+    modifiedAt: datetime | None

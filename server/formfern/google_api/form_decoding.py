@@ -28,12 +28,16 @@ EMAIL_COLLECTIONS: dict[str, types.EmailCollection] = {
     "RESPONDER_INPUT": "typed",
     "VERIFIED": "verified",
 }
+FEEDBACK_NAMES: dict[str, types.FeedbackName] = {
+    "generalFeedback": "feedbackGeneral",
+    "whenRight": "feedbackRight",
+    "whenWrong": "feedbackWrong",
+}
 
 
 def decode_form(form: GoogleJson) -> types.Form:
     info = form.get("info", {})
     form_settings = form.get("settings", {})
-    publish_state, is_accepting = decode_publish_settings(form.get("publishSettings"))
     return {
         "formId": form["formId"],
         "revisionId": form["revisionId"],
@@ -43,20 +47,22 @@ def decode_form(form: GoogleJson) -> types.Form:
         "description": info.get("description", ""),
         "isQuiz": form_settings.get("quizSettings", {}).get("isQuiz", False),
         "emailCollection": EMAIL_COLLECTIONS.get(form_settings.get("emailCollectionType"), "off"),
-        "publishState": publish_state,
-        "acceptingResponses": is_accepting,
+        **decode_publish_settings(form),
         "items": [decode_item(item) for item in form.get("items", [])],
     }
 
 
-def decode_publish_settings(publish_settings: GoogleJson | None) -> tuple[types.PublishState, bool]:
-    """Return the publish state, and whether the form accepts responses (assumed if legacy)."""
-    if publish_settings is None:
-        return "legacy", True
-    state = publish_settings.get("publishState", {})
+def decode_publish_settings(form: GoogleJson) -> types.PublishSettings:
+    """A legacy form is assumed to accept responses, because the API cannot tell."""
+    if "publishSettings" not in form:
+        return {"publishState": "legacy", "acceptingResponses": True}
+    state = form["publishSettings"].get("publishState", {})
     if not state.get("isPublished"):
-        return "unpublished", False
-    return "published", state.get("isAcceptingResponses", False)
+        return {"publishState": "unpublished", "acceptingResponses": False}
+    return {
+        "publishState": "published",
+        "acceptingResponses": state.get("isAcceptingResponses", False),
+    }
 
 
 def decode_item(item: GoogleJson) -> types.Item:
@@ -103,6 +109,10 @@ def _decode_question(question: GoogleJson) -> types.Question | None:
         "points": _decode_points(question),
         "feedbackGeneral": grading.get("generalFeedback", {}).get("text", ""),
     }
+    if linked_feedback := [
+        name for key, name in FEEDBACK_NAMES.items() if "material" in grading.get(key, {})
+    ]:
+        base["linkedFeedback"] = linked_feedback
     match question:
         case {"textQuestion": {"paragraph": True}}:
             return {**base, "type": "paragraph"}
