@@ -38,6 +38,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /ai/draft:
+    post:
+      operationId: draftForm
+      tags:
+      - ai
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DraftRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Draft'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/authorize:
     get:
       operationId: requestConsent
@@ -205,6 +231,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /drive/forms:
+    get:
+      operationId: listDriveForms
+      parameters:
+      - in: query
+        name: pageToken
+        schema:
+          type: string
+          default: ''
+          maxLength: 4000
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - drive
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DriveFormPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /entitlement:
     get:
       operationId: getEntitlement
@@ -218,6 +277,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Entitlement'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /forms:
+    post:
+      operationId: createForm
+      description: Create and publish a form. Any number of requests with one key
+        leave one form.
+      tags:
+      - forms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FormCreation'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Form'
           description: ''
         default:
           description: Error
@@ -244,6 +331,96 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Form'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /forms/{formId}/batchUpdate:
+    post:
+      operationId: batchUpdateForm
+      parameters:
+      - in: path
+        name: formId
+        schema:
+          type: string
+        required: true
+      tags:
+      - forms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BatchUpdate'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Form'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /forms/{formId}/overview:
+    get:
+      operationId: getFormOverview
+      parameters:
+      - in: path
+        name: formId
+        schema:
+          type: string
+        required: true
+      tags:
+      - forms
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FormOverview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /forms/{formId}/publishState:
+    put:
+      operationId: setPublishState
+      parameters:
+      - in: path
+        name: formId
+        schema:
+          type: string
+        required: true
+      tags:
+      - forms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PublishStateChange'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublishState'
           description: ''
         default:
           description: Error
@@ -375,6 +552,58 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /images:
+    post:
+      operationId: uploadImage
+      tags:
+      - images
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImageUpload'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadedImage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports:
+    post:
+      operationId: importForm
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FormImport'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Form'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     Account:
@@ -403,6 +632,21 @@ components:
       required:
       - jump
       - sectionId
+    BatchUpdate:
+      type: object
+      properties:
+        revisionId:
+          type: string
+          maxLength: 200
+        edits:
+          type: array
+          items:
+            $ref: '#/components/schemas/Edit'
+          maxItems: 100
+          minItems: 1
+      required:
+      - edits
+      - revisionId
     ChoiceQuestion:
       type: object
       properties:
@@ -415,6 +659,17 @@ components:
         feedbackGeneral:
           type: string
           maxLength: 100000
+        linkedFeedback:
+          type: array
+          items:
+            enum:
+            - feedbackGeneral
+            - feedbackRight
+            - feedbackWrong
+            type: string
+          description: The feedback fields that also hold links or videos. Absent
+            if there are none.
+          maxItems: 5000
         type:
           enum:
           - radio
@@ -425,6 +680,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Option'
+          maxItems: 5000
         shuffle:
           type: boolean
         correctAnswers:
@@ -432,6 +688,7 @@ components:
           items:
             type: string
             maxLength: 100000
+          maxItems: 5000
         feedbackRight:
           type: string
           maxLength: 100000
@@ -461,6 +718,24 @@ components:
       required:
       - code
       - codeVerifier
+    CreateItemEdit:
+      type: object
+      description: Google assigns new ids, so those of `item` are ignored.
+      properties:
+        type:
+          enum:
+          - createItem
+          type: string
+        index:
+          type: integer
+          maximum: 5000
+          minimum: 0
+        item:
+          $ref: '#/components/schemas/Item'
+      required:
+      - index
+      - item
+      - type
     DateQuestion:
       type: object
       properties:
@@ -473,6 +748,17 @@ components:
         feedbackGeneral:
           type: string
           maxLength: 100000
+        linkedFeedback:
+          type: array
+          items:
+            enum:
+            - feedbackGeneral
+            - feedbackRight
+            - feedbackWrong
+            type: string
+          description: The feedback fields that also hold links or videos. Absent
+            if there are none.
+          maxItems: 5000
         type:
           enum:
           - date
@@ -488,6 +774,99 @@ components:
       - points
       - questionId
       - type
+    DeleteItemEdit:
+      type: object
+      properties:
+        type:
+          enum:
+          - deleteItem
+          type: string
+        index:
+          type: integer
+          maximum: 5000
+          minimum: 0
+      required:
+      - index
+      - type
+    Draft:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 100000
+        description:
+          type: string
+          maxLength: 100000
+        isQuiz:
+          type: boolean
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Item'
+      required:
+      - description
+      - isQuiz
+      - items
+      - title
+    DraftRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          maxLength: 1000
+          minLength: 10
+      required:
+      - text
+    DriveForm:
+      type: object
+      properties:
+        formId:
+          type: string
+        title:
+          type: string
+          maxLength: 100000
+        modifiedAt:
+          type: string
+          format: date-time
+      required:
+      - formId
+      - modifiedAt
+      - title
+    DriveFormPage:
+      type: object
+      properties:
+        forms:
+          type: array
+          items:
+            $ref: '#/components/schemas/DriveForm'
+        nextPageToken:
+          type:
+          - string
+          - 'null'
+        canListAllForms:
+          type: boolean
+          description: False when the list holds only the forms that this app created.
+      required:
+      - canListAllForms
+      - forms
+      - nextPageToken
+    Edit:
+      oneOf:
+      - $ref: '#/components/schemas/UpdateInfoEdit'
+      - $ref: '#/components/schemas/UpdateSettingsEdit'
+      - $ref: '#/components/schemas/CreateItemEdit'
+      - $ref: '#/components/schemas/UpdateItemEdit'
+      - $ref: '#/components/schemas/MoveItemEdit'
+      - $ref: '#/components/schemas/DeleteItemEdit'
+      discriminator:
+        propertyName: type
+        mapping:
+          updateInfo: '#/components/schemas/UpdateInfoEdit'
+          updateSettings: '#/components/schemas/UpdateSettingsEdit'
+          createItem: '#/components/schemas/CreateItemEdit'
+          updateItem: '#/components/schemas/UpdateItemEdit'
+          moveItem: '#/components/schemas/MoveItemEdit'
+          deleteItem: '#/components/schemas/DeleteItemEdit'
     Entitlement:
       type: object
       properties:
@@ -525,6 +904,16 @@ components:
     Form:
       type: object
       properties:
+        publishState:
+          enum:
+          - published
+          - unpublished
+          - legacy
+          type: string
+          description: A `legacy` form has no publish settings that Google's API can
+            read or change.
+        acceptingResponses:
+          type: boolean
         formId:
           type: string
         revisionId:
@@ -548,16 +937,6 @@ components:
           - typed
           - verified
           type: string
-        publishState:
-          enum:
-          - published
-          - unpublished
-          - legacy
-          type: string
-          description: A `legacy` form has no publish settings that Google's API can
-            read or change.
-        acceptingResponses:
-          type: boolean
         items:
           type: array
           items:
@@ -574,6 +953,87 @@ components:
       - publishState
       - responderUri
       - revisionId
+      - title
+    FormCreation:
+      type: object
+      properties:
+        idempotencyKey:
+          type: string
+          maxLength: 200
+        title:
+          type: string
+          maxLength: 300
+        description:
+          type: string
+          default: ''
+          maxLength: 100000
+        isQuiz:
+          type: boolean
+          default: false
+        emailCollection:
+          enum:
+          - 'off'
+          - typed
+          - verified
+          type: string
+          default: 'off'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Item'
+          description: Ids are ignored, except that a jump names its section by itemId.
+          maxItems: 1000
+      required:
+      - idempotencyKey
+      - title
+    FormImport:
+      type: object
+      properties:
+        text:
+          type: string
+          description: Any text that holds a link.
+          maxLength: 10000
+      required:
+      - text
+    FormOverview:
+      type: object
+      properties:
+        publishState:
+          enum:
+          - published
+          - unpublished
+          - legacy
+          type: string
+          description: A `legacy` form has no publish settings that Google's API can
+            read or change.
+        acceptingResponses:
+          type: boolean
+        formId:
+          type: string
+        title:
+          type: string
+          maxLength: 100000
+        isQuiz:
+          type: boolean
+        responderUri:
+          type: string
+        responseCount:
+          type: integer
+          description: Up to a minute old.
+        modifiedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: Null when Drive does not show the form to this app.
+      required:
+      - acceptingResponses
+      - formId
+      - isQuiz
+      - modifiedAt
+      - publishState
+      - responderUri
+      - responseCount
       - title
     FormResponse:
       type: object
@@ -659,11 +1119,13 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/GridRow'
+          maxItems: 5000
         gridColumns:
           type: array
           items:
             type: string
             maxLength: 100000
+          maxItems: 5000
         gridMultiple:
           type: boolean
       required:
@@ -688,6 +1150,7 @@ components:
           items:
             type: string
             maxLength: 100000
+          maxItems: 5000
       required:
       - correctAnswers
       - points
@@ -738,6 +1201,15 @@ components:
       - itemId
       - kind
       - title
+    ImageUpload:
+      type: object
+      properties:
+        image:
+          type: string
+          format: binary
+          description: JPEG, PNG, WebP or GIF; at most 10 MB and 50 megapixels.
+      required:
+      - image
     Item:
       oneOf:
       - $ref: '#/components/schemas/QuestionItem'
@@ -774,6 +1246,31 @@ components:
       required:
       - action
       - sectionId
+    MoveItemEdit:
+      type: object
+      description: '`toIndex` is the item''s index after the move. A move must be
+        the last edit of its batch.'
+      properties:
+        type:
+          enum:
+          - moveItem
+          type: string
+        itemId:
+          type: string
+          maxLength: 200
+        fromIndex:
+          type: integer
+          maximum: 5000
+          minimum: 0
+        toIndex:
+          type: integer
+          maximum: 5000
+          minimum: 0
+      required:
+      - fromIndex
+      - itemId
+      - toIndex
+      - type
     Option:
       type: object
       properties:
@@ -808,6 +1305,17 @@ components:
         feedbackGeneral:
           type: string
           maxLength: 100000
+        linkedFeedback:
+          type: array
+          items:
+            enum:
+            - feedbackGeneral
+            - feedbackRight
+            - feedbackWrong
+            type: string
+          description: The feedback fields that also hold links or videos. Absent
+            if there are none.
+          maxItems: 5000
         type:
           enum:
           - paragraph
@@ -817,6 +1325,29 @@ components:
       - points
       - questionId
       - type
+    PublishState:
+      type: object
+      properties:
+        publishState:
+          enum:
+          - published
+          - unpublished
+          - legacy
+          type: string
+          description: A `legacy` form has no publish settings that Google's API can
+            read or change.
+        acceptingResponses:
+          type: boolean
+      required:
+      - acceptingResponses
+      - publishState
+    PublishStateChange:
+      type: object
+      properties:
+        acceptingResponses:
+          type: boolean
+      required:
+      - acceptingResponses
     Question:
       oneOf:
       - $ref: '#/components/schemas/ShortQuestion'
@@ -882,6 +1413,17 @@ components:
         feedbackGeneral:
           type: string
           maxLength: 100000
+        linkedFeedback:
+          type: array
+          items:
+            enum:
+            - feedbackGeneral
+            - feedbackRight
+            - feedbackWrong
+            type: string
+          description: The feedback fields that also hold links or videos. Absent
+            if there are none.
+          maxItems: 5000
         type:
           enum:
           - rating
@@ -973,6 +1515,17 @@ components:
         feedbackGeneral:
           type: string
           maxLength: 100000
+        linkedFeedback:
+          type: array
+          items:
+            enum:
+            - feedbackGeneral
+            - feedbackRight
+            - feedbackWrong
+            type: string
+          description: The feedback fields that also hold links or videos. Absent
+            if there are none.
+          maxItems: 5000
         type:
           enum:
           - scale
@@ -1050,6 +1603,17 @@ components:
         feedbackGeneral:
           type: string
           maxLength: 100000
+        linkedFeedback:
+          type: array
+          items:
+            enum:
+            - feedbackGeneral
+            - feedbackRight
+            - feedbackWrong
+            type: string
+          description: The feedback fields that also hold links or videos. Absent
+            if there are none.
+          maxItems: 5000
         type:
           enum:
           - short
@@ -1059,6 +1623,7 @@ components:
           items:
             type: string
             maxLength: 100000
+          maxItems: 5000
       required:
       - correctAnswers
       - feedbackGeneral
@@ -1217,6 +1782,17 @@ components:
         feedbackGeneral:
           type: string
           maxLength: 100000
+        linkedFeedback:
+          type: array
+          items:
+            enum:
+            - feedbackGeneral
+            - feedbackRight
+            - feedbackWrong
+            type: string
+          description: The feedback fields that also hold links or videos. Absent
+            if there are none.
+          maxItems: 5000
         type:
           enum:
           - time
@@ -1266,6 +1842,69 @@ components:
       - questionId
       - title
       - unsupportedType
+    UpdateInfoEdit:
+      type: object
+      properties:
+        type:
+          enum:
+          - updateInfo
+          type: string
+        title:
+          type: string
+          maxLength: 100000
+        description:
+          type: string
+          maxLength: 100000
+      required:
+      - type
+    UpdateItemEdit:
+      type: object
+      description: Writes only the fields that differ. A change to or from a grid
+        replaces the item.
+      properties:
+        type:
+          enum:
+          - updateItem
+          type: string
+        index:
+          type: integer
+          maximum: 5000
+          minimum: 0
+        previousItem:
+          $ref: '#/components/schemas/Item'
+        updatedItem:
+          $ref: '#/components/schemas/Item'
+      required:
+      - index
+      - previousItem
+      - type
+      - updatedItem
+    UpdateSettingsEdit:
+      type: object
+      properties:
+        type:
+          enum:
+          - updateSettings
+          type: string
+        isQuiz:
+          type: boolean
+          description: False erases all grading.
+        emailCollection:
+          enum:
+          - 'off'
+          - typed
+          - verified
+          type: string
+      required:
+      - type
+    UploadedImage:
+      type: object
+      properties:
+        uri:
+          type: string
+          description: Valid for 15 minutes, as the `image.uri` of an item.
+      required:
+      - uri
     ValidationRule:
       type: object
       properties:
@@ -1312,22 +1951,39 @@ components:
     ErrorCode:
       type: string
       enum:
+      - creation_in_progress
       - delivery_ambiguous
+      - draft_failed
+      - drafting_not_configured
+      - drafting_unavailable
+      - drive_listing_required
       - form_closed
       - form_not_found
+      - form_not_importable
       - form_restricted
+      - image_invalid
+      - image_too_large
+      - import_search_incomplete
       - internal_error
       - invalid_request
+      - legacy_form
+      - link_not_recognized
       - not_found
+      - pro_required
       - provider_rejected
       - provider_unavailable
+      - purchase_already_claimed
+      - purchase_invalid
       - rate_limited
       - request_too_large
+      - revision_conflict
       - scope_missing
       - server_unavailable
       - session_expired
       - sign_in_expired
+      - store_unavailable
       - submission_rejected
+      - web_editor_required
     Error:
       type: object
       properties:

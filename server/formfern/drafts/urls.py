@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from formfern.drafts import views
+
+urlpatterns = [path("ai/draft", views.DraftView.as_view())]
