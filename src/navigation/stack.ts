@@ -22,6 +22,7 @@ export type RouteParams = {
   CheckIn: { formId: string };
   Outbox: undefined;
   Settings: undefined;
+  Notifications: undefined;
   About: undefined;
 };
 

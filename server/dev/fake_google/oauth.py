@@ -75,6 +75,8 @@ def revoke_grant(state: GoogleState, email: str) -> None:
     state.emails_by_refresh_token = {
         key: owner for key, owner in state.emails_by_refresh_token.items() if owner != email
     }
+    for stored in state.forms_by_id.values():
+        stored.watches = [entry for entry in stored.watches if entry["email"] != email]
 
 
 async def show_consent_page(request: Request) -> Response:
