@@ -4,7 +4,9 @@ import type { Answers, Item, Question } from '../forms/types';
 export interface AnswerField {
   questionId: string;
   title: string;
-  /** Null for a removed question, and for one that the app cannot edit, such as a file upload. */
+  /** Null for a removed question. */
+  item: Item | null;
+  /** Also null for a question that the app cannot edit, such as a file upload. */
   question: Question | null;
   points: number;
   correctAnswers: readonly string[];
@@ -34,6 +36,7 @@ export function listAnswerFields(
   const removedFields = [...removedIds].map((questionId, index) => ({
     questionId,
     title: index === 0 ? 'Removed question' : `Removed question ${index + 1}`,
+    item: null,
     question: null,
     points: 0,
     correctAnswers: [],
@@ -60,19 +63,29 @@ function listItemFields(item: Item): AnswerField[] {
       const { questionId, points } = question;
       const correctAnswers =
         'correctAnswers' in question ? question.correctAnswers : [];
-      return [{ questionId, title, question, points, correctAnswers }];
+      return [{ questionId, title, item, question, points, correctAnswers }];
     }
     case 'grid':
       return item.question.gridRows.map(row => ({
         ...row,
         title: `${title} [${row.title}]`,
+        item,
         question: item.question,
       }));
     case 'unsupported': {
       const { questionId, points } = item;
       return questionId === null
         ? []
-        : [{ questionId, title, question: null, points, correctAnswers: [] }];
+        : [
+            {
+              questionId,
+              title,
+              item,
+              question: null,
+              points,
+              correctAnswers: [],
+            },
+          ];
     }
     case 'section':
     case 'text':

@@ -53,7 +53,9 @@ export async function writeCsvFile<Row>(
         columns.map(column => column.getCell(row)),
       );
       await file.appendText(encodeLines(lines));
-      onProgress?.(endIndex);
+      if (!signal?.aborted) {
+        onProgress?.(endIndex);
+      }
     },
   );
   return file;

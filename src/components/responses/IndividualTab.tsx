@@ -1,0 +1,116 @@
+import List from 'lucide-react-native/icons/list';
+import User from 'lucide-react-native/icons/user';
+import {
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useResponseView } from '../../hooks/useResponseView';
+import type { RespondentIndex } from '../../responses/RespondentIndex';
+import {
+  sortRespondents,
+  type RespondentOrder,
+} from '../../responses/respondents';
+import type { FormResponse } from '../../responses/types';
+import { contentColumn, cornerRadius, spacing, useTheme } from '../../theme';
+import { runInBackground } from '../../utils/logging';
+import { IconButton, SearchField } from '../ui';
+import { RespondentList } from './RespondentList';
+import { RespondentPager } from './RespondentPager';
+
+interface Props {
+  responseId: string | null;
+  respondentIndex: RespondentIndex;
+  order: RespondentOrder;
+  onChangeOrder: (order: RespondentOrder) => void;
+}
+
+/** The list and the pager show the same respondents in the same order. */
+export function IndividualTab({
+  responseId,
+  respondentIndex,
+  order,
+  onChangeOrder,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const { fields, responses, openRespondent } = useResponseView();
+  const [isListShown, setIsListShown] = useState(false);
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    runInBackground(
+      'indexResponses',
+      respondentIndex.indexResponses(responses, controller.signal),
+    );
+    return () => controller.abort();
+  }, [respondentIndex, responses]);
+
+  const sorted = useMemo(
+    () => sortRespondents(responses, order, fields),
+    [responses, order, fields],
+  );
+  const respondents = useMemo(
+    () => respondentIndex.searchResponses(sorted, deferredQuery),
+    [respondentIndex, sorted, deferredQuery],
+  );
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    setIsListShown(true);
+  }
+
+  function selectRespondent(response: FormResponse): void {
+    Keyboard.dismiss();
+    openRespondent(response);
+    setIsListShown(false);
+  }
+
+  return (
+    <>
+      <View style={styles.toolbar}>
+        <View style={styles.search}>
+          <SearchField
+            label="Search people and answers"
+            value={query}
+            onChangeText={changeQuery}
+          />
+        </View>
+        <View style={[styles.toggle, { backgroundColor: colors.control }]}>
+          <IconButton
+            icon={isListShown ? User : List}
+            label={isListShown ? 'Show one at a time' : 'Show as a list'}
+            isDisabled={respondents.length === 0}
+            onPress={() => setIsListShown(!isListShown)}
+          />
+        </View>
+      </View>
+      {isListShown || respondents.length === 0 ? (
+        <RespondentList
+          respondents={respondents}
+          query={deferredQuery}
+          order={order}
+          onChangeOrder={onChangeOrder}
+          onSelect={selectRespondent}
+        />
+      ) : (
+        <RespondentPager respondents={respondents} responseId={responseId} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    ...contentColumn,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+  search: { flex: 1 },
+  toggle: { justifyContent: 'center', borderRadius: cornerRadius.field },
+});

@@ -1,0 +1,62 @@
+import { useEffect, type ReactNode } from 'react';
+import { useResponseView } from '../../hooks/useResponseView';
+import type { FormResponse } from '../../responses/types';
+import { ListGroup } from '../ui';
+import { AnswerCard } from './AnswerCard';
+import { PagerFooter, type PagerProps } from './PagerFooter';
+import { RespondentRow } from './RespondentRow';
+import { SwipePager } from './SwipePager';
+import { TabList } from './TabList';
+
+interface Props {
+  respondents: readonly FormResponse[];
+  responseId: string | null;
+}
+
+export function RespondentPager({ respondents, responseId }: Props): ReactNode {
+  const { fields, openRespondent } = useResponseView();
+  const index = Math.max(
+    respondents.findIndex(response => response.responseId === responseId),
+    0,
+  );
+  const response = respondents[index];
+
+  // Selecting the page on screen keeps it there when a new response takes its position.
+  useEffect(() => {
+    if (response && response.responseId !== responseId) {
+      openRespondent(response);
+    }
+  }, [response, responseId, openRespondent]);
+
+  if (!response) {
+    return null;
+  }
+  const pagerProps: PagerProps = {
+    index,
+    count: respondents.length,
+    onChangeIndex: nextIndex =>
+      openRespondent(respondents[nextIndex] ?? response),
+  };
+  const shownFields = fields.filter(
+    ({ item, questionId }) => item !== null || questionId in response.answers,
+  );
+  return (
+    <>
+      <SwipePager {...pagerProps}>
+        <TabList
+          scrollResetKey={response.responseId}
+          layout="cards"
+          rows={shownFields}
+          renderRow={field => <AnswerCard field={field} response={response} />}
+          keyExtractor={field => field.questionId}
+          header={
+            <ListGroup>
+              <RespondentRow response={response} />
+            </ListGroup>
+          }
+        />
+      </SwipePager>
+      <PagerFooter {...pagerProps} pageName="respondent" />
+    </>
+  );
+}

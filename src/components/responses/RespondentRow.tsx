@@ -1,0 +1,36 @@
+import User from 'lucide-react-native/icons/user';
+import type { ReactNode } from 'react';
+import { useResponseView } from '../../hooks/useResponseView';
+import type { FormResponse } from '../../responses/types';
+import { formatDayAndTime } from '../../utils/time';
+import { ListItem } from '../ui';
+import { ScoreText } from './GradeMarks';
+
+interface Props {
+  response: FormResponse;
+  /** Set for a row of the list, and absent for the header of a page. */
+  onPress?: () => void;
+}
+
+export function RespondentRow({ response, onPress }: Props): ReactNode {
+  const { form, getName } = useResponseView();
+  const name = getName(response);
+  const time = formatDayAndTime(response.submittedAt);
+  const { email = name } = response;
+  return (
+    <ListItem
+      icon={User}
+      title={name}
+      detail={email === name ? time : `${email}\n${time}`}
+      onPress={onPress}
+      accessory={
+        form.isQuiz ? (
+          <ScoreText
+            response={response}
+            variant={onPress ? 'bodyStrong' : 'title'}
+          />
+        ) : undefined
+      }
+    />
+  );
+}

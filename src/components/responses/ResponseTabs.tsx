@@ -1,0 +1,166 @@
+import FunnelX from 'lucide-react-native/icons/funnel-x';
+import { memo, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getTotalPoints } from '../../forms/points';
+import type { Form } from '../../forms/types';
+import type { ResponseFilters } from '../../hooks/useResponseFilters';
+import {
+  ResponseViewContext,
+  type ResponseView,
+} from '../../hooks/useResponseView';
+import { listAnswerFields } from '../../responses/answerFields';
+import { applyFilters } from '../../responses/filters';
+import { RespondentIndex } from '../../responses/RespondentIndex';
+import {
+  findNameField,
+  getRespondentName,
+  type RespondentOrder,
+} from '../../responses/respondents';
+import type { FormResponse } from '../../responses/types';
+import { contentColumn, spacing } from '../../theme';
+import { formatNumber } from '../../utils/text';
+import {
+  AppText,
+  Button,
+  ScrollColumn,
+  SegmentedControl,
+  StatusView,
+} from '../ui';
+import { ChipRow, FilterChip } from './Chip';
+import { IndividualTab } from './IndividualTab';
+import { QuestionTab } from './QuestionTab';
+import { SummaryTab } from './SummaryTab';
+
+const TABS = [
+  { value: 'summary', label: 'Summary' },
+  { value: 'question', label: 'Question' },
+  { value: 'individual', label: 'Individual' },
+] as const;
+
+type Tab = (typeof TABS)[number]['value'];
+
+interface Props {
+  form: Form;
+  allResponses: readonly FormResponse[];
+  responseFilters: ResponseFilters;
+  refreshResponses: () => Promise<unknown>;
+}
+
+function UnmemoizedResponseTabs({
+  form,
+  allResponses,
+  responseFilters,
+  refreshResponses,
+}: Props): ReactNode {
+  const { filters, removeFilter, clearFilters } = responseFilters;
+  const [tab, setTab] = useState<Tab>('summary');
+  const [questionId, setQuestionId] = useState<string | null>(null);
+  const [responseId, setResponseId] = useState<string | null>(null);
+  const [order, setOrder] = useState<RespondentOrder>('newest');
+  const [respondentIndex] = useState(() => new RespondentIndex());
+
+  const fields = useMemo(
+    () => listAnswerFields(form.items, allResponses),
+    [form.items, allResponses],
+  );
+  const view = useMemo((): ResponseView => {
+    const nameField = findNameField(fields);
+    return {
+      form,
+      fields,
+      totalPoints: getTotalPoints(form.items),
+      responses: applyFilters(allResponses, responseFilters.filters),
+      getName: response => getRespondentName(response, nameField, allResponses),
+      isFilterApplied: responseFilters.isFilterApplied,
+      toggleFilter: responseFilters.toggleFilter,
+      openQuestion: field => {
+        setQuestionId(field.questionId);
+        setTab('question');
+      },
+      openRespondent: response => {
+        setResponseId(response.responseId);
+        setTab('individual');
+      },
+      refreshResponses,
+    };
+  }, [form, fields, allResponses, responseFilters, refreshResponses]);
+
+  function renderTab(): ReactNode {
+    switch (tab) {
+      case 'summary':
+        return <SummaryTab />;
+      case 'question':
+        return <QuestionTab questionId={questionId} />;
+      case 'individual':
+        return (
+          <IndividualTab
+            responseId={responseId}
+            respondentIndex={respondentIndex}
+            order={order}
+            onChangeOrder={setOrder}
+          />
+        );
+    }
+  }
+
+  return (
+    <ResponseViewContext value={view}>
+      <View style={styles.header}>
+        <SegmentedControl segments={TABS} value={tab} onChange={setTab} />
+        {filters.length > 0 && (
+          <View style={styles.filters}>
+            <ChipRow>
+              {filters.map(({ key, label }) => (
+                <FilterChip
+                  key={key}
+                  label={label}
+                  onPress={() => removeFilter(key)}
+                />
+              ))}
+            </ChipRow>
+            <AppText
+              variant="caption"
+              color="mutedForeground"
+              isTabular
+              aria-live="polite"
+            >
+              {formatNumber(view.responses.length)} of{' '}
+              {formatNumber(allResponses.length)}
+            </AppText>
+          </View>
+        )}
+      </View>
+      {view.responses.length > 0 ? (
+        renderTab()
+      ) : (
+        <ScrollColumn>
+          <StatusView
+            icon={FunnelX}
+            tone="neutral"
+            title="No matching responses"
+            message="Nobody’s response fits these filters."
+          >
+            <Button
+              label="Clear filters"
+              variant="secondary"
+              onPress={clearFilters}
+            />
+          </StatusView>
+        </ScrollColumn>
+      )}
+    </ResponseViewContext>
+  );
+}
+
+// The screen renders for each step of a load or an export, and the tabs must not follow.
+export const ResponseTabs = memo(UnmemoizedResponseTabs);
+
+const styles = StyleSheet.create({
+  header: { ...contentColumn, gap: spacing.xs, paddingBottom: spacing.sm },
+  filters: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: -spacing.xs,
+  },
+});
