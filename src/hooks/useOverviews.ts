@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { OVERVIEW_MAX_AGE_MS } from '../forms/FormList';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
+import { useUnsentCount } from './useUnsentCount';
 
 // Each overview spends Google quota, so rows that only pass during a scroll or a search are skipped.
 const MIN_VISIBLE_DURATION_MS = 250;
@@ -19,6 +20,7 @@ export function useOverviews(visibleFormIds: readonly string[]): Overviews {
   const { formList, notifications, queryClient } = useServices();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
+  const isOutboxEmpty = useUnsentCount() === 0;
   const formIds = useDebouncedValue(visibleFormIds, MIN_VISIBLE_DURATION_MS);
 
   const error = useQueries({
@@ -39,11 +41,19 @@ export function useOverviews(visibleFormIds: readonly string[]): Overviews {
     [notifications, queryClient],
   );
 
-  return {
-    error,
-    refreshOverviews: () =>
-      queryClient.invalidateQueries({ queryKey: ['overview'] }),
-  };
+  const refreshOverviews = useCallback(
+    () => queryClient.invalidateQueries({ queryKey: ['overview'] }),
+    [queryClient],
+  );
+
+  // Delivered submissions raise the response counts.
+  useEffect(() => {
+    if (isOutboxEmpty) {
+      refreshOverviews();
+    }
+  }, [isOutboxEmpty, refreshOverviews]);
+
+  return { error, refreshOverviews };
 }
 
 function findFirstError(results: UseQueryResult[]): Error | null {

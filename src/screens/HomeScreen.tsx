@@ -6,8 +6,10 @@ import Settings from 'lucide-react-native/icons/settings';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ShareSheet } from '../components/editor/ShareSheet';
 import { FormMenuSheet } from '../components/home/FormMenuSheet';
 import { FormRowList } from '../components/home/FormRowList';
+import { CollectSheet } from '../components/runner/CollectSheet';
 import {
   Banner,
   Button,
@@ -22,6 +24,7 @@ import type { FormRef } from '../forms/formRef';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useServices } from '../hooks/useServices';
 import { useStore } from '../hooks/useStore';
+import { useUnsentCount } from '../hooks/useUnsentCount';
 import { contentColumn, spacing } from '../theme';
 
 interface Props {
@@ -42,10 +45,13 @@ export function HomeScreen({
   onOpenSettings,
   onOpenForm,
   onOpenResponses,
+  onOpenOfflineFill,
+  onOpenCheckIn,
 }: Props): ReactNode {
   const { formList } = useServices();
   const formRefs = useStore(formList);
   const isOnline = useIsOnline();
+  const unsentCount = useUnsentCount();
   // It stays set after a sheet closes, so that the content remains during the animation.
   const [selectedFormRef, setSelectedFormRef] = useState<FormRef>();
   const [openSheet, setOpenSheet] = useState<'menu' | 'share' | 'collect'>();
@@ -82,7 +88,12 @@ export function HomeScreen({
   return (
     <Screen>
       <LargeAppBar title="Forms">
-        <IconButton icon={Inbox} label="Outbox" onPress={onOpenOutbox} />
+        <IconButton
+          icon={Inbox}
+          label={unsentCount > 0 ? `Outbox, ${unsentCount} unsent` : 'Outbox'}
+          badgeCount={unsentCount}
+          onPress={onOpenOutbox}
+        />
         <IconButton icon={Settings} label="Settings" onPress={onOpenSettings} />
       </LargeAppBar>
       {!isOnline && (
@@ -126,6 +137,16 @@ export function HomeScreen({
             }}
             onShare={() => setOpenSheet('share')}
             onCollect={() => setOpenSheet('collect')}
+          />
+          <ShareSheet
+            formId={openSheet === 'share' ? selectedFormRef.formId : null}
+            onClose={closeSheet}
+          />
+          <CollectSheet
+            formId={openSheet === 'collect' ? selectedFormRef.formId : null}
+            onClose={closeSheet}
+            onOpenOfflineFill={onOpenOfflineFill}
+            onOpenCheckIn={onOpenCheckIn}
           />
         </>
       )}

@@ -1,14 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DriveFormRow } from '../components/import/DriveFormRow';
 import { DriveListStatus } from '../components/import/DriveListStatus';
 import { LinkField } from '../components/import/LinkField';
 import { ShowAllFormsCard } from '../components/import/ShowAllFormsCard';
+import { OfflineBanner } from '../components/OfflineBanner';
 import {
   AppBar,
-  Banner,
   Button,
   GroupLabel,
   ListGroupRow,
@@ -125,7 +124,7 @@ export function ImportScreen({
   return (
     <Screen>
       <AppBar title="Import" onBack={onBack} />
-      {!isOnline && <Banner icon={WifiOff} message="Reconnect to import" />}
+      <OfflineBanner message="Reconnect to import" />
       <FlashList
         data={drive.forms}
         keyExtractor={form => form.formId}
