@@ -21,15 +21,23 @@ export interface StackUrls {
 export interface TemporaryStack extends StackUrls {
   /** The variables that every process of the stack runs with. */
   environment: Environment;
-  serverProcess: ChildProcess;
   /** Builds the preview and serves it at `previewUrl`. */
   startPreview(): Promise<void>;
+  /** Kills the server as a crash would, and starts it again. */
+  restartServer(): Promise<void>;
   stopStack(): Promise<void>;
 }
+
+// Each is a list of uvicorn arguments.
+const DEFAULT_APPLICATIONS = {
+  server: ['formfern.asgi:application'],
+  fakes: ['--factory', 'dev.fakes:create_app'],
+};
 
 /** Starts the server and the seeded fakes on free ports, with a database of their own. */
 export async function startTemporaryStack(
   overrides: Environment = {},
+  applications = DEFAULT_APPLICATIONS,
 ): Promise<TemporaryStack> {
   const [serverPort, fakesPort, previewPort] = await Promise.all([
     findFreePort(),
@@ -47,14 +55,12 @@ export async function startTemporaryStack(
     ...overrides,
   };
   runManagementCommand(['prepare_database'], environment);
-  const serverProcess = startUvicorn(
-    ['formfern.asgi:application'],
-    serverPort,
-    environment,
-  );
+  const startServer = (): ChildProcess =>
+    startUvicorn(applications.server, serverPort, environment);
+  let serverProcess = startServer();
   const children = [
     serverProcess,
-    startUvicorn(['--factory', 'dev.fakes:create_app'], fakesPort, environment),
+    startUvicorn(applications.fakes, fakesPort, environment),
   ];
   process.once('exit', () => children.forEach(child => child.kill()));
   await waitForPorts([serverPort, fakesPort]);
@@ -64,7 +70,6 @@ export async function startTemporaryStack(
     fakesUrl: buildLoopbackUrl(fakesPort),
     previewUrl: buildLoopbackUrl(previewPort),
     environment,
-    serverProcess,
     async startPreview() {
       const outputOption = `--outDir=${path.join(directory, 'preview')}`;
       const [exitCode] = await once(
@@ -76,6 +81,13 @@ export async function startTemporaryStack(
       }
       children.push(startVite(['preview', outputOption], environment));
       await waitForPorts([previewPort]);
+    },
+    async restartServer() {
+      serverProcess.kill('SIGKILL');
+      await once(serverProcess, 'exit');
+      serverProcess = startServer();
+      children.push(serverProcess);
+      await waitForPorts([serverPort]);
     },
     async stopStack() {
       await stopProcesses(children);
