@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import type { Toast } from '../services/ToastStore';
 import { logError } from '../utils/logging';
-import { WritableStore } from '../utils/Store';
+import { WritableStore, type Unsubscribe } from '../utils/Store';
 import { applyEdit } from './applyEdit';
 import {
   CONFLICT_MESSAGE,
@@ -15,6 +15,9 @@ import { RemoteForm, type EditorContext } from './RemoteForm';
 import { SaveQueue } from './SaveQueue';
 import { UndoHistory } from './UndoHistory';
 
+// Nobody loads, fills in and submits a form this soon after a question was added to it.
+const MIN_ANSWER_DELAY_MS = 15_000;
+
 /** Everything that the Editor does with one form. It outlives the screen, so queued edits finish. */
 export class EditorSession {
   readonly queue: SaveQueue;
@@ -23,12 +26,11 @@ export class EditorSession {
   readonly hasConflict = new WritableStore(false);
   /** Set by the screen. While it is false, a toast stands in for the screen's own messages. */
   isScreenFocused = false;
-  /** Set by the screen. A reload under an open sheet is a conflict, as with a pending edit. */
-  isItemSheetOpen = false;
+  private openDraftCount = 0;
   private undoToast: Toast | null = null;
 
   constructor(
-    formId: string,
+    readonly formId: string,
     private readonly context: EditorContext,
   ) {
     this.queue = new SaveQueue(new RemoteForm(formId, context), {
@@ -59,6 +61,14 @@ export class EditorSession {
     }
   };
 
+  /** Registers an open sheet or field. A reload under one is a conflict, as under a pending edit. */
+  registerOpenDraft(): Unsubscribe {
+    this.openDraftCount += 1;
+    return () => {
+      this.openDraftCount -= 1;
+    };
+  }
+
   undoLastEdit = (): void => {
     const entry = this.history.getLastEntry();
     if (entry) {
@@ -67,11 +77,11 @@ export class EditorSession {
     }
   };
 
-  /** Returns true when undoing would remove a saved question or grid row. */
+  /** Returns true when undoing would remove a question or grid row that could have answers. */
   isUndoDetachingAnswers(): boolean {
     const { form } = this.queue.getState();
     const entry = this.history.getLastEntry();
-    if (!form || !entry) {
+    if (!form || !entry || Date.now() - entry.timeMs < MIN_ANSWER_DELAY_MS) {
       return false;
     }
     const itemId = getTargetId(entry.edit);
@@ -113,7 +123,7 @@ export class EditorSession {
 
   private handleChangeElsewhere(hasDroppedEdits: boolean): void {
     this.history.clearEntries();
-    if (!hasDroppedEdits && !this.isItemSheetOpen) {
+    if (!hasDroppedEdits && this.openDraftCount === 0) {
       return;
     }
     this.hasConflict.setState(true);

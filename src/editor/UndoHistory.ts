@@ -8,6 +8,7 @@ const MAX_ENTRY_COUNT = 100;
 interface UndoEntry {
   edit: Edit;
   inverseEdits: readonly Edit[];
+  timeMs: number;
 }
 
 /** The edits that can be undone, oldest first. */
@@ -19,7 +20,8 @@ export class UndoHistory extends Store<readonly UndoEntry[]> {
   /** `form` does not hold `edit` yet. An edit without an inverse ends the history. */
   recordEdit(form: FormDraft, edit: Edit): void {
     const inverseEdits = invertEdit(form, edit);
-    const entries = [...this.getState(), { edit, inverseEdits }];
+    const entry = { edit, inverseEdits, timeMs: Date.now() };
+    const entries = [...this.getState(), entry];
     this.setState(
       inverseEdits.length > 0 ? entries.slice(-MAX_ENTRY_COUNT) : [],
     );

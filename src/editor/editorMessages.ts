@@ -10,6 +10,7 @@ import { getKindName, quoteItemTitle } from './itemNames';
 import { listItemsJumpingTo } from './jumps';
 
 export const CONFLICT_MESSAGE = 'This form changed elsewhere; reloaded';
+export const OFFLINE_MESSAGE = 'Reconnect to edit';
 
 const EDIT_ERROR_MESSAGES: ErrorMessages = {
   invalid_request: 'Google Forms doesn’t allow this change.',
@@ -25,11 +26,18 @@ export function getEditErrorMessage(error: unknown): string {
 
 /** Names what was not saved, and why. */
 export function describeFailure(
-  { edits, error }: Failure,
+  failure: Failure,
   items: readonly Item[],
 ): string {
-  const [subject] = edits.map(edit => describeTarget(edit, items));
-  return `Couldn’t save ${subject}. ${getEditErrorMessage(error)}`;
+  return `${describeFailedTarget(failure, items)} ${getEditErrorMessage(failure.error)}`;
+}
+
+export function describeFailedTarget(
+  { edits }: Failure,
+  items: readonly Item[],
+): string {
+  const [target] = edits.map(edit => describeTarget(edit, items));
+  return `Couldn’t save ${target}.`;
 }
 
 export function describeDeletion(item: Item, items: readonly Item[]): string {

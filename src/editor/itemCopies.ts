@@ -5,27 +5,44 @@ import {
   type Item,
   type Question,
 } from '../forms/types';
+import { buildCreateEdit, findItemIndex, type Edit } from './edits';
 import { removeGrading } from './grading';
+import { getItemTitle } from './itemNames';
+import { convertToSingleLine } from './typedText';
 
 /** Returns what can be created again once `item` is deleted, or null when nothing can. */
 export function buildRestoredItem(item: Item): Item | null {
   if (item.kind === 'unsupported' || item.kind === 'image') {
     return null;
   }
+  const title = getWritableTitle(item);
   return isAnswerableItem(item)
     ? replaceQuestion(
-        { ...item, image: null },
+        { ...item, title, image: null },
         removeUnwritableContent(item.question),
       )
-    : item;
+    : { ...item, title };
 }
 
-/** Returns a copy of `item` that shares no id with it. */
-export function duplicateItem(item: Item): Item {
-  const copy = { ...item, itemId: createLocalItemId() };
+/** Returns the edit that adds a copy of `item` below it. */
+export function buildDuplicateEdit(items: readonly Item[], item: Item): Edit {
+  const index = findItemIndex(items, item.itemId) + 1;
+  return buildCreateEdit(items, copyItem(item), index);
+}
+
+function copyItem(item: Item): Item {
+  const title = getWritableTitle(item);
+  const copy = { ...item, title, itemId: createLocalItemId() };
   return isAnswerableItem(copy)
     ? replaceQuestion(copy, resetIds(removeUnwritableContent(copy.question)))
     : copy;
+}
+
+/** The web editor saves multi-line titles and untitled questions, which a new item cannot have. */
+function getWritableTitle(item: Item): string {
+  return convertToSingleLine(
+    isAnswerableItem(item) ? getItemTitle(item) : item.title,
+  );
 }
 
 function removeUnwritableContent(question: Question): Question {

@@ -3,11 +3,14 @@ import { replaceQuestion } from '../forms/itemDefaults';
 import {
   getItemImage,
   isAnswerableItem,
+  isChoiceType,
   type Item,
   type ItemImage,
   type Question,
 } from '../forms/types';
+import { getFieldErrors, type FieldErrors } from '../forms/validation';
 import { buildQuestion } from './buildQuestion';
+import { hasAnswerKey } from './grading';
 import { createQuestionDraft, type QuestionDraft } from './questionDraft';
 import { convertToSingleLine } from './typedText';
 
@@ -51,13 +54,36 @@ export function applyItemDraft(item: Item, draft: ItemDraft): Item {
     : updatedItem;
 }
 
+/** With `isSaved`, only the fields that `draft` changes in `item` are checked. */
+export function getDraftErrors(
+  item: Item,
+  draft: ItemDraft,
+  { isSaved }: { isSaved: boolean },
+): FieldErrors {
+  const updatedItem = applyItemDraft(item, draft);
+  const errors = getFieldErrors(updatedItem, isSaved ? item : undefined);
+  const { question } = draft;
+  if (question && isChoiceType(question.type) && !hasAnswerKey(updatedItem)) {
+    // Google would drop the typed feedback.
+    const initialQuestion = createItemDraft(item).question;
+    for (const name of ['feedbackRight', 'feedbackWrong'] as const) {
+      if (question[name].trim() && question[name] !== initialQuestion?.[name]) {
+        errors[name] = 'Tick a correct answer to give this feedback.';
+      }
+    }
+  }
+  return errors;
+}
+
 function applyQuestionDraft(
   question: Question,
   draft: QuestionDraft,
 ): Question {
   const updatedQuestion = buildQuestion(draft);
-  if (draft.type !== question.type) {
-    return updatedQuestion;
+  if (updatedQuestion.type !== question.type) {
+    return updatedQuestion.type === 'grid' || question.type === 'grid'
+      ? updatedQuestion
+      : { ...updatedQuestion, questionId: question.questionId };
   }
   const untouchedFields: Record<string, unknown> = buildQuestion(
     createQuestionDraft(question),

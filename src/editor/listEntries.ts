@@ -12,13 +12,24 @@ export interface ListEntry {
   jump: Jump | null;
 }
 
+export type EntryAction =
+  /** Each of `nextTexts`, the later lines of a paste, becomes an entry. */
+  | { type: 'setText'; text: string; nextTexts: string[] }
+  /** The return key, which adds a blank entry below. */
+  | { type: 'submit' }
+  | { type: 'remove' }
+  | { type: 'move'; offset: number }
+  /** With `isExclusive`, marking an entry correct unmarks the others. */
+  | { type: 'toggleCorrect'; isExclusive: boolean };
+
 export function createEntry(text = ''): ListEntry {
   const key = createLocalItemId();
   return { key, text, savedText: null, isCorrect: false, jump: null };
 }
 
-export function createSavedEntry(text: string): ListEntry {
-  return { ...createEntry(text), savedText: text };
+export function createSavedEntry(text: string, index: number): ListEntry {
+  const key = `saved-${index}`;
+  return { key, text, savedText: text, isCorrect: false, jump: null };
 }
 
 /** Drops blank entries and trims typed ones. Saved text stays exact, because answers match on it. */
@@ -42,38 +53,44 @@ export function updateEntry(
   );
 }
 
-export function insertEntriesAfter(
+export function applyEntryAction(
   entries: readonly ListEntry[],
   key: string,
-  newEntries: readonly ListEntry[],
+  action: EntryAction,
 ): ListEntry[] {
-  return entries.flatMap(entry =>
-    entry.key === key ? [entry, ...newEntries] : [entry],
-  );
+  const index = entries.findIndex(entry => entry.key === key);
+  const entry = entries[index];
+  const result = [...entries];
+  if (!entry) {
+    return result;
+  }
+  switch (action.type) {
+    case 'setText':
+      return [
+        ...entries.slice(0, index),
+        { ...entry, text: action.text },
+        ...action.nextTexts.map(text => createEntry(text)),
+        ...entries.slice(index + 1),
+      ];
+    case 'submit':
+      result.splice(index + 1, 0, createEntry());
+      return result;
+    case 'remove':
+      result.splice(index, 1);
+      return result;
+    case 'move':
+      result.splice(index, 1);
+      result.splice(Math.max(index + action.offset, 0), 0, entry);
+      return result;
+    case 'toggleCorrect': {
+      const isCorrect = !entry.isCorrect;
+      const otherEntries =
+        isCorrect && action.isExclusive ? result.map(markIncorrect) : result;
+      return updateEntry(otherEntries, key, { isCorrect });
+    }
+  }
 }
 
-export function moveEntry(
-  entries: readonly ListEntry[],
-  key: string,
-  toIndex: number,
-): ListEntry[] {
-  const result = entries.filter(entry => entry.key !== key);
-  result.splice(toIndex, 0, ...entries.filter(entry => entry.key === key));
-  return result;
-}
-
-/** Unless `isMultiple`, marking one entry correct unmarks the others. */
-export function toggleCorrectEntry(
-  entries: readonly ListEntry[],
-  key: string,
-  isMultiple: boolean,
-): ListEntry[] {
-  const isCorrect = !entries.find(entry => entry.key === key)?.isCorrect;
-  const otherEntries =
-    isCorrect && !isMultiple
-      ? entries.map(entry =>
-          entry.isCorrect ? { ...entry, isCorrect: false } : entry,
-        )
-      : entries;
-  return updateEntry(otherEntries, key, { isCorrect });
+function markIncorrect(entry: ListEntry): ListEntry {
+  return entry.isCorrect ? { ...entry, isCorrect: false } : entry;
 }

@@ -1,5 +1,7 @@
 import { getItemImage, type Item } from '../forms/types';
+import { listItemErrors } from '../forms/validation';
 import { hasAnswerKey } from './grading';
+import { buildRestoredItem } from './itemCopies';
 import { hasLinkedFeedback, hasReadOnlyStructure } from './restrictions';
 
 /** Something that an edit takes away, and that the user confirms first. */
@@ -9,7 +11,10 @@ export function listDeletionLosses(item: Item): Loss[] {
   return listTrueKeys({
     answers: detachesAnswers(item, undefined),
     image: getItemImage(item) !== null,
-    webEditorContent: hasReadOnlyStructure(item) || hasLinkedFeedback(item),
+    webEditorContent:
+      hasReadOnlyStructure(item) ||
+      hasLinkedFeedback(item) ||
+      exceedsLimits(item),
   });
 }
 
@@ -29,6 +34,12 @@ export function detachesAnswers(
 ): boolean {
   const remainingIds = listQuestionIds(updatedItem);
   return listQuestionIds(item).some(id => id && !remainingIds.includes(id));
+}
+
+/** The web editor saves items, such as one with 250 options, that cannot be created here. */
+function exceedsLimits(item: Item): boolean {
+  const restoredItem = buildRestoredItem(item);
+  return restoredItem !== null && listItemErrors(restoredItem).length > 0;
 }
 
 function listQuestionIds(item: Item | undefined): (string | null)[] {

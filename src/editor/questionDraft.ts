@@ -49,32 +49,30 @@ export function createQuestionDraft(question: Question): QuestionDraft {
   const optionEntries = isChoiceQuestion(question)
     ? options
         .filter(option => !option.isOther)
-        .map(({ value, jump }) => ({
-          ...createSavedEntry(value),
+        .map(({ value, jump }, index) => ({
+          ...createSavedEntry(value, index),
           jump,
           isCorrect: correctAnswers.includes(value),
         }))
     : gridColumns.map(createSavedEntry);
-  const rowEntries = gridRows.map(({ title, questionId }) => {
-    const entry = createSavedEntry(title);
+  const rowEntries = gridRows.map(({ title, questionId }, index) => {
+    const entry = createSavedEntry(title, index);
     return { ...entry, key: questionId || entry.key };
   });
   return {
     ...fields,
-    options: padEntries(optionEntries, 2),
+    options: padEntries(optionEntries),
     otherOption: options.find(option => option.isOther) ?? null,
     hasJumps: options.some(option => option.jump !== null),
-    rows: padEntries(rowEntries, 2),
-    acceptedAnswers: padEntries(correctAnswers.map(createSavedEntry), 1),
+    rows: padEntries(rowEntries),
+    acceptedAnswers: padEntries(correctAnswers.map(createSavedEntry)),
     // Google drops general feedback once a choice has a correct answer, so it becomes both kinds.
     feedbackRight: fields.feedbackRight || fields.feedbackGeneral,
     feedbackWrong: fields.feedbackWrong || fields.feedbackGeneral,
   };
 }
 
-/** An empty list starts with `blankCount` entries to type into. */
-function padEntries(entries: ListEntry[], blankCount: number): ListEntry[] {
-  return entries.length > 0
-    ? entries
-    : Array.from({ length: blankCount }, () => createEntry());
+/** An empty list starts with a blank entry to type into. */
+function padEntries(entries: ListEntry[]): ListEntry[] {
+  return entries.length > 0 ? entries : [createEntry()];
 }

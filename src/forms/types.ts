@@ -31,14 +31,14 @@ export function isAnswerableItem(item: Item): item is AnswerableItem {
   return item.kind === 'question' || item.kind === 'grid';
 }
 
+export function isChoiceType(type: QuestionType): boolean {
+  return type === 'radio' || type === 'checkbox' || type === 'dropdown';
+}
+
 export function isChoiceQuestion(
   question: Question,
 ): question is ChoiceQuestion {
-  return (
-    question.type === 'radio' ||
-    question.type === 'checkbox' ||
-    question.type === 'dropdown'
-  );
+  return isChoiceType(question.type);
 }
 
 /** Returns the options of a choice question, and none for any other item. */

@@ -1,49 +1,93 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
-import { EditorToolbar } from '../components/editor/EditorToolbar';
-import { ItemPreviewList } from '../components/editor/ItemPreviewList';
-import { ShareSheet } from '../components/editor/ShareSheet';
-import { AppBar, Screen, ScrollColumn, Skeleton } from '../components/ui';
-import { useForm } from '../hooks/useForm';
+import { EditorBanners } from '../components/editor/EditorBanners';
+import {
+  EditorContent,
+  type EditorNavigation,
+} from '../components/editor/EditorContent';
+import { FormSettingsSheet } from '../components/editor/FormSettingsSheet';
+import { UndoButton } from '../components/editor/UndoButton';
+import { ErrorView } from '../components/ErrorView';
+import {
+  AppBar,
+  IconButton,
+  Screen,
+  ScrollColumn,
+  Skeleton,
+} from '../components/ui';
+import { SETTINGS_TARGET_ID } from '../editor/edits';
+import { findFailure } from '../editor/failures';
+import {
+  EditorSessionContext,
+  useEditorSession,
+} from '../hooks/useEditorSession';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useStore } from '../hooks/useStore';
+import { hasErrorCode } from '../services/api/ApiError';
 
-interface Props {
+interface Props extends EditorNavigation {
   formId: string;
   isFocused: boolean;
   onBack: () => void;
-  onOpenPreview: () => void;
-  onOpenResponses: () => void;
-  onOpenOfflineFill: () => void;
-  onOpenCheckIn: () => void;
 }
 
 export function EditorScreen({
   formId,
+  isFocused,
   onBack,
-  onOpenPreview,
-  onOpenResponses,
+  ...navigation
 }: Props): ReactNode {
-  const { form } = useForm(formId);
+  const session = useEditorSession(formId, isFocused);
+  const { form, failures, readError } = useStore(session.queue);
   const isOnline = useIsOnline();
-  const [openSheet, setOpenSheet] = useState<string | null>(null);
+  const [isSettingsOpen, setIsSettingsOpen] = useState(false);
+  const isReadOnly =
+    !form || !isOnline || hasErrorCode(readError, 'form_not_found');
+  if (isReadOnly && isSettingsOpen) {
+    setIsSettingsOpen(false);
+  }
+
   return (
     <Screen>
-      <AppBar title="Edit form" onBack={onBack} />
-      <ScrollColumn>
-        {form ? <ItemPreviewList items={form.items} /> : <Skeleton />}
-      </ScrollColumn>
-      <EditorToolbar
-        formId={formId}
-        isReadOnly={!isOnline}
-        onPreview={onOpenPreview}
-        onShare={() => setOpenSheet('share')}
-        onAdd={() => setOpenSheet('add')}
-        onCollect={() => setOpenSheet('collect')}
-        onOpenResponses={onOpenResponses}
-      />
-      <ShareSheet
-        formId={openSheet === 'share' ? formId : null}
-        onClose={() => setOpenSheet(null)}
-      />
+      <AppBar title="Edit form" onBack={onBack}>
+        <UndoButton session={session} isDisabled={isReadOnly} />
+        <IconButton
+          icon={SlidersHorizontal}
+          label="Form settings"
+          isDisabled={isReadOnly}
+          onPress={() => setIsSettingsOpen(true)}
+        />
+      </AppBar>
+      {form && (
+        <EditorSessionContext value={session}>
+          <EditorBanners session={session} />
+          <EditorContent
+            session={session}
+            form={form}
+            isReadOnly={isReadOnly}
+            {...navigation}
+          />
+          <FormSettingsSheet
+            isOpen={isSettingsOpen}
+            form={form}
+            failure={findFailure(failures, SETTINGS_TARGET_ID)}
+            onEdit={session.submitEdit}
+            onClose={() => setIsSettingsOpen(false)}
+          />
+        </EditorSessionContext>
+      )}
+      {!form && readError !== null && (
+        <ErrorView
+          title="Couldn’t open this form"
+          error={readError}
+          onRetry={session.queue.requestRead}
+        />
+      )}
+      {!form && readError === null && (
+        <ScrollColumn>
+          <Skeleton cardCount={5} />
+        </ScrollColumn>
+      )}
     </Screen>
   );
 }

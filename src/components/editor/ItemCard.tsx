@@ -1,0 +1,125 @@
+import { memo, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import type { Edit } from '../../editor/edits';
+import type { Failure } from '../../editor/failures';
+import { getItemTitle } from '../../editor/itemNames';
+import { isGradedGrid } from '../../editor/restrictions';
+import { isAnswerableItem, type Item } from '../../forms/types';
+import { cornerRadius, MIN_TOUCH_TARGET, spacing, useTheme } from '../../theme';
+import { AppText, Spinner, Switch, Touchable } from '../ui';
+import { FailureNotice } from './FailureNotice';
+import { ItemSummary, ItemTypeLine } from './ItemSummary';
+import { DragHandle } from './SortableList';
+
+/** The callbacks must keep their identity, so that an edit re-renders only its own card. */
+interface Props {
+  item: Item;
+  sectionNumber: number | undefined;
+  isSaving: boolean;
+  isReadOnly: boolean;
+  failure: Failure | undefined;
+  onOpen: (item: Item) => void;
+  onEdit: (edit: Edit) => void;
+  onMoveBy: (itemId: string, offset: number) => void;
+}
+
+function ItemCardView({
+  item,
+  sectionNumber,
+  isSaving,
+  isReadOnly,
+  failure,
+  onOpen,
+  onEdit,
+  onMoveBy,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const { itemId } = item;
+  const title = getItemTitle(item);
+  const isSection = item.kind === 'section';
+  return (
+    <View
+      role="group"
+      aria-label={title}
+      style={[
+        styles.card,
+        { backgroundColor: isSection ? colors.background : colors.card },
+      ]}
+    >
+      <DragHandle
+        label={title}
+        isDisabled={isReadOnly}
+        onMoveBy={offset => onMoveBy(itemId, offset)}
+      />
+      <View style={styles.content}>
+        <View style={styles.titleRow}>
+          <Touchable
+            aria-label={`Edit ${title}`}
+            onPress={() => onOpen(item)}
+            style={[styles.summary, isSection && styles.sectionSummary]}
+          >
+            <ItemSummary item={item} sectionNumber={sectionNumber} />
+          </Touchable>
+          <View style={styles.spinner}>
+            {isSaving && <Spinner label="Saving" />}
+          </View>
+        </View>
+        {failure && <FailureNotice failure={failure} />}
+        {!isSection && (
+          <View style={styles.details}>
+            {/* Extends the touch target of the title, which screen readers use. */}
+            <Pressable
+              accessible={false}
+              onPress={() => onOpen(item)}
+              style={styles.typeLine}
+            >
+              <ItemTypeLine item={item} />
+            </Pressable>
+            {isAnswerableItem(item) && (
+              <>
+                <AppText
+                  aria-hidden
+                  variant="caption"
+                  color="mutedForeground"
+                  maxFontSizeMultiplier={1.3}
+                >
+                  Required
+                </AppText>
+                <Switch
+                  label="Required"
+                  value={item.required}
+                  isDisabled={isReadOnly || isGradedGrid(item)}
+                  onChange={required =>
+                    onEdit({
+                      type: 'updateItem',
+                      itemId,
+                      changes: { required },
+                    })
+                  }
+                />
+              </>
+            )}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export const ItemCard = memo(ItemCardView);
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    borderRadius: cornerRadius.card,
+  },
+  content: { flex: 1, marginLeft: -spacing.xs, marginRight: spacing.lg },
+  titleRow: { flexDirection: 'row', gap: spacing.xs },
+  summary: { flex: 1, paddingTop: spacing.md },
+  sectionSummary: { paddingVertical: 11 },
+  // Always takes its width, so that the title does not wrap again during a save.
+  spinner: { width: 20, paddingTop: spacing.md },
+  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  typeLine: { flex: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+});
