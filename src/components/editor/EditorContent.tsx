@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { EditorSession } from '../../editor/EditorSession';
 import type { Form } from '../../forms/types';
 import { useStore } from '../../hooks/useStore';
+import { CollectSheet } from '../runner/CollectSheet';
 import { EditableForm } from './EditableForm';
 import { EditorToolbar } from './EditorToolbar';
 import { ShareSheet } from './ShareSheet';
@@ -27,6 +28,8 @@ export function EditorContent({
   isReadOnly,
   onOpenPreview,
   onOpenResponses,
+  onOpenOfflineFill,
+  onOpenCheckIn,
 }: Props): ReactNode {
   const { formId } = form;
   const { pendingEdits, failures } = useStore(session.queue);
@@ -60,6 +63,12 @@ export function EditorContent({
       <ShareSheet
         formId={openSheet === 'share' ? formId : null}
         onClose={closeSheet}
+      />
+      <CollectSheet
+        formId={openSheet === 'collect' ? formId : null}
+        onClose={closeSheet}
+        onOpenOfflineFill={onOpenOfflineFill}
+        onOpenCheckIn={onOpenCheckIn}
       />
     </>
   );

@@ -40,8 +40,7 @@ export function EditorToolbar({
   return (
     <View style={[styles.toolbar, { borderTopColor: colors.separator }]}>
       <AcceptingSwitchRow formId={formId} isDisabled={isReadOnly} />
-      {/* Dismissing the keyboard saves a title or description that is being typed. */}
-      <View style={styles.buttons} onTouchStart={Keyboard.dismiss}>
+      <View style={styles.buttons}>
         <ToolbarButton icon={Eye} label="Preview" onPress={onPreview} />
         <ToolbarButton icon={Share} label="Share" onPress={onShare} />
         <Touchable
@@ -76,8 +75,14 @@ interface ButtonProps {
 }
 
 function ToolbarButton({ icon, label, onPress }: ButtonProps): ReactNode {
+  function handlePress(): void {
+    // Saves a title or description that is being typed.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+    <Touchable aria-label={label} onPress={handlePress} style={styles.button}>
       <Icon icon={icon} size={iconSize.large} />
       <AppText
         variant="footnote"
