@@ -11,7 +11,7 @@ export class AttemptScheduler {
   private readonly timersByLocalId = new Map<string, Timer>();
   private pauseTimer: Timer | undefined;
   private activeAttemptCount = 0;
-  private isStopped = false;
+  isStopped = false;
 
   constructor(
     private readonly canSend: () => boolean,

@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import type { Form } from '../forms/types';
 import { AttemptScheduler } from './AttemptScheduler';
 import { postSubmission, type DeliveryContext } from './postSubmission';
-import { collectQuestionTitles } from './questionTitles';
+import { collectQuestionTitles } from './submissionFields';
 import { applyOutcome } from './retrySchedule';
 import {
   isAmbiguous,
@@ -23,7 +23,6 @@ const INITIAL_DELIVERY_STATE = {
 
 export interface OutboxContext extends DeliveryContext {
   storage: SubmissionStorage;
-  hasSession: () => boolean;
   getCachedForm: (formId: string) => Form | undefined;
 }
 
@@ -32,7 +31,7 @@ export class Outbox extends SubmissionIndex {
   private readonly pendingEnqueues = new Map<string, Promise<void>>();
   private readonly unreadableLocalIds: string[];
   private readonly scheduler = new AttemptScheduler(
-    () => this.context.isOnline() && this.context.hasSession(),
+    () => this.context.canSend(),
     localId => this.runAttempt(localId),
   );
 
@@ -96,8 +95,9 @@ export class Outbox extends SubmissionIndex {
   async deleteSubmission(localId: string): Promise<void> {
     const submission = this.getSubmission(localId);
     if (submission) {
-      await this.removeDuringWrite(
-        submission,
+      this.removeSubmission(localId);
+      await this.restoreOnFailure(
+        [submission],
         this.context.storage.deleteSubmissions([localId]),
       );
     }
@@ -143,11 +143,13 @@ export class Outbox extends SubmissionIndex {
     original: UnsentSubmission,
     replacement: UnsentSubmission,
   ): Promise<void> {
-    await this.removeDuringWrite(
-      original,
+    this.markSending(original);
+    await this.restoreOnFailure(
+      [original],
       this.context.storage.insertSubmission(replacement, original.localId),
     );
     this.trackSubmission(replacement);
+    this.removeSubmission(original.localId);
   }
 
   /** Storage comes first, or a restart would offer to correct a submission that was resent. */
@@ -156,26 +158,34 @@ export class Outbox extends SubmissionIndex {
       ...submission,
       ...INITIAL_DELIVERY_STATE,
     }));
-    const write = this.context.storage.writeSubmissions(requeued);
-    await Promise.all(
-      failed.map(submission => this.removeDuringWrite(submission, write)),
+    requeued.forEach(submission => this.markSending(submission));
+    await this.restoreOnFailure(
+      failed,
+      this.context.storage.writeSubmissions(requeued),
     );
     requeued.forEach(submission => this.trackSubmission(submission));
   }
 
-  /** Nothing can send or change `submission` while `write` runs. A failed write restores it. */
-  private async removeDuringWrite(
-    submission: UnsentSubmission,
+  private async restoreOnFailure(
+    submissions: UnsentSubmission[],
     write: Promise<void>,
   ): Promise<void> {
-    this.removeSubmission(submission.localId);
     try {
       await write;
     } catch (error) {
-      const state = submission.state === 'failed' ? 'failed' : 'queued';
-      this.trackSubmission({ ...submission, state });
+      for (const submission of submissions) {
+        const state = submission.state === 'failed' ? 'failed' : 'queued';
+        this.trackSubmission({ ...submission, state });
+      }
       throw error;
     }
+  }
+
+  /** Nothing else sends or corrects it then. The state is never stored, so a restart clears it. */
+  private markSending(submission: UnsentSubmission): UnsentSubmission {
+    const sending = { ...submission, state: 'sending' } as const;
+    this.setSubmission(sending);
+    return sending;
   }
 
   private trackSubmission(submission: Submission): void {
@@ -191,15 +201,13 @@ export class Outbox extends SubmissionIndex {
     if (submission?.state !== 'queued') {
       return;
     }
-    // This state is never stored, so after a restart the submission is queued again.
-    const sending = { ...submission, state: 'sending' } as const;
-    this.setSubmission(sending);
+    const sending = this.markSending(submission);
     const outcome = await postSubmission(this.context, submission);
     if (outcome.type === 'rateLimited') {
       this.scheduler.pauseAttempts(outcome.delayMs);
     }
-    // The owner may have deleted the submission during the request.
-    if (this.getSubmission(localId) === sending) {
+    // The owner may have deleted the submission, or signed out, during the request.
+    if (this.getSubmission(localId) === sending && !this.scheduler.isStopped) {
       const result = applyOutcome(submission, outcome, Date.now());
       this.trackSubmission(result);
       await this.context.storage.writeAttemptResult(result);

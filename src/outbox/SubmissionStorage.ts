@@ -6,8 +6,6 @@ import { SUBMISSION_FORMAT } from './submissionFormat';
 
 const KEY_PREFIX = 'outbox/';
 const SENT_RETENTION_MS = 7 * 24 * 3_600_000;
-// At 3 bytes a character, this stays below the 1 MB that every Android device can read back.
-const MAX_RECORD_LENGTH = 300_000;
 
 export interface StoredSubmissions {
   /** Oldest first. */
@@ -61,11 +59,6 @@ export class SubmissionStorage {
     replacedLocalId?: string,
   ): Promise<void> {
     const text = encodeRecord(SUBMISSION_FORMAT, submission);
-    if (text.length > MAX_RECORD_LENGTH) {
-      throw new RangeError(
-        `submission length=${text.length} exceeds ${MAX_RECORD_LENGTH}`,
-      );
-    }
     const textsByKey = { [getSubmissionKey(submission.localId)]: text };
     if (replacedLocalId) {
       textsByKey[getSubmissionKey(replacedLocalId)] = encodeRecord(
@@ -76,12 +69,16 @@ export class SubmissionStorage {
     await this.storage.writeEncodedRecords(textsByKey);
   }
 
-  writeSubmissions(submissions: Submission[]): Promise<void> {
-    const entries = submissions.map(submission => [
-      getSubmissionKey(submission.localId),
-      encodeRecord(SUBMISSION_FORMAT, submission),
-    ]);
-    return this.storage.writeEncodedRecords(Object.fromEntries(entries));
+  async writeSubmissions(submissions: Submission[]): Promise<void> {
+    await Promise.all(
+      submissions.map(submission =>
+        this.storage.writeRecord(
+          getSubmissionKey(submission.localId),
+          SUBMISSION_FORMAT,
+          submission,
+        ),
+      ),
+    );
   }
 
   /** Full storage refuses even a smaller record, so delivered answers are then erased by deletion. */

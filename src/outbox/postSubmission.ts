@@ -19,7 +19,8 @@ export type DeliveryOutcome =
   | { type: 'permanentError' | 'transientError'; error: DeliveryError };
 
 export interface DeliveryContext extends Pick<AccountContext, 'api'> {
-  isOnline: () => boolean;
+  /** False while the device is offline or the session is expired. */
+  canSend: () => boolean;
 }
 
 const replySchema = v.variant('status', [
@@ -34,7 +35,7 @@ const rejectionSchema = v.object({ problem: problemSchema });
 
 /** Sends `submission` once. It never rejects. */
 export async function postSubmission(
-  { api, isOnline }: DeliveryContext,
+  { api, canSend }: DeliveryContext,
   { formId, localId, answers, pageHistory, email }: UnsentSubmission,
 ): Promise<DeliveryOutcome> {
   try {
@@ -46,7 +47,7 @@ export async function postSubmission(
     );
     return classifyReply(reply, localId);
   } catch (error) {
-    return isOnline() ? classifyError(error) : { type: 'interrupted' };
+    return canSend() ? classifyError(error) : { type: 'interrupted' };
   }
 }
 
@@ -62,9 +63,6 @@ function classifyReply(reply: unknown, localId: string): DeliveryOutcome {
 
 function classifyError(error: unknown): DeliveryOutcome {
   const apiError = error instanceof ApiError ? error : null;
-  if (apiError?.code === 'session_expired') {
-    return { type: 'interrupted' };
-  }
   if (apiError?.code === 'rate_limited') {
     const delayMs = apiError.retryAfterMs ?? DEFAULT_RATE_LIMIT_DELAY_MS;
     return { type: 'rateLimited', delayMs };

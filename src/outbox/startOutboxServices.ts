@@ -22,18 +22,14 @@ export async function startOutboxServices(
     {
       api,
       storage,
-      hasSession,
-      isOnline: platform.network.isOnline.getState,
+      canSend: () => platform.network.isOnline.getState() && hasSession(),
       getCachedForm: formId => formCache.getState().get(formId),
     },
     await storage.readSubmissions(),
   );
 
-  for (const store of [
-    platform.network.isOnline,
-    platform.isForeground,
-    session,
-  ]) {
+  const triggers = [platform.network.isOnline, platform.isForeground, session];
+  for (const store of triggers) {
     onDispose(
       store.subscribe(() => {
         if (store.getState()) {

@@ -1,3 +1,21 @@
-import { Stack } from '../stack';
+import type { ReactNode } from 'react';
+import { OutboxScreen } from '../../screens/OutboxScreen';
+import { Stack, type RouteProps } from '../stack';
 
-export const outboxRoutes = <Stack.Group>{null}</Stack.Group>;
+function OutboxRoute({ navigation }: RouteProps<'Outbox'>): ReactNode {
+  return (
+    <OutboxScreen
+      onBack={navigation.goBack}
+      onEditAnswers={(formId, localId) =>
+        navigation.navigate('OfflineFill', { formId, localId })
+      }
+      onOpenResponses={formId => navigation.navigate('Responses', { formId })}
+    />
+  );
+}
+
+export const outboxRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="Outbox" component={OutboxRoute} />
+  </Stack.Group>
+);
