@@ -40,7 +40,7 @@ export class SubmissionIndex extends Store<OutboxCounts> {
     );
   }
 
-  protected hasSubmission(localId: string): boolean {
+  hasSubmission(localId: string): boolean {
     return this.submissionsByLocalId.has(localId);
   }
 

@@ -5,6 +5,7 @@ from datetime import timedelta
 from django.utils import timezone
 
 from formfern.accounts.models import User
+from formfern.forms.overview import invalidate_overview
 from formfern.google_api.errors import FormNotFoundError
 from formfern.google_api.responder_post import (
     POST_TIMEOUT_SECONDS,
@@ -58,6 +59,7 @@ def _post_submission(user: User, submission: Submission, digest: str) -> None:
     if outcome == "recorded":
         window_end = timezone.now() + WINDOW_MARGIN
         record_query.update(state=DeliveryState.DELIVERED, window_end=window_end)
+        invalidate_overview(user.pk, form_id)
         return
 
     record_query.update(state=DeliveryState.UNSENT)
