@@ -1,0 +1,32 @@
+import {
+  formatDateLabel,
+  formatPickedDate,
+  formatPickedTime,
+  getPickerDate,
+  getPickerTime,
+} from '../../src/runner/dateAnswers';
+
+const NOW = new Date(2027, 2, 14);
+
+test.each([
+  ['2026-03-01', true],
+  ['1986-12-31', true],
+  ['02-29', false],
+  ['01-01', false],
+])('the date %s survives a round trip through the picker', (date, hasYear) => {
+  expect(formatPickedDate(getPickerDate(date, NOW), hasYear)).toBe(date);
+});
+
+test.each(['00:00', '02:30', '23:59'])(
+  'the time %s survives a round trip through the picker',
+  time => {
+    expect(formatPickedTime(getPickerTime(time, NOW))).toBe(time);
+  },
+);
+
+test.each([
+  ['2026-03-01', '1 March 2026'],
+  ['02-29', '29 February'],
+])('labels %s as %s', (date, expected) => {
+  expect(formatDateLabel(date)).toBe(expected);
+});
