@@ -1,0 +1,108 @@
+import { createLayoutItem } from '../itemDefaults';
+import { getTotalPoints } from '../points';
+import type { FormDraft, Item } from '../types';
+import { findPointsPerQuestion, findTrueFalseOptions } from './annotations';
+import { separateAnswerKey } from './answerKey';
+import {
+  splitInlineAnswer,
+  splitInlineBoxes,
+  splitInlineOptions,
+} from './inlineParts';
+import { splitLines, type Line } from './lines';
+import { addMissingDelimiters, removeEmphasis } from './markerRepair';
+import { assignKeyEntries, type HeadingBlock, type Outline } from './outline';
+import { OutlineBuilder } from './OutlineBuilder';
+import { buildQuestionItem, type QuestionDefaults } from './questionItems';
+import { fitTitle } from './titles';
+import { disambiguateTokens, tokenizeLine } from './tokens';
+import { joinWrappedLines } from './wrapping';
+
+// Page numbers, copyright footers, and the "Name: ____" line of a worksheet.
+const PRINT_ONLY_LINE =
+  /^(?:page \d+(?: (?:of|\/) \d+)?|\d+ \| p ?a ?g ?e|- \d+ -)$|^©|^(?:(?:student |full )?name|date|class|period|score) ?:? ?_{3}/i;
+
+export interface ParsedQuestions {
+  draft: FormDraft;
+  /** The lines that belong to no item, in the order that they were pasted. */
+  unplacedLines: string[];
+}
+
+/** Turns the text of a quiz or a questionnaire into a draft, in time linear in its length. */
+export function parsePastedQuestions(pastedText: string): ParsedQuestions {
+  const lines = splitLines(pastedText).map(removeEmphasis);
+  const contentLines = lines.filter(line => !isPrintOnly(line));
+  const key = separateAnswerKey(
+    addMissingDelimiters(contentLines).map(tokenizeLine),
+  );
+  const paragraphs = joinWrappedLines(key.bodyTokens);
+  const tokens = splitInlineOptions(
+    paragraphs.flatMap(splitInlineAnswer).flatMap(splitInlineBoxes),
+  );
+  const outline = new OutlineBuilder(disambiguateTokens(tokens)).buildOutline();
+  assignKeyEntries(outline, key.keyEntries);
+
+  const unplacedLines = [
+    ...lines.filter(isPrintOnly),
+    ...key.unplacedTokens,
+    ...outline.unplacedTokens,
+  ];
+  const items = buildItems(outline, line => unplacedLines.push(line));
+  return {
+    draft: buildDraft(outline, items),
+    unplacedLines: unplacedLines
+      .sort((left, right) => left.sourceIndex - right.sourceIndex)
+      .map(line => line.text),
+  };
+}
+
+function isPrintOnly(line: Line): boolean {
+  return PRINT_ONLY_LINE.test(line.text);
+}
+
+function buildItems(
+  { header, blocks }: Outline,
+  reportUnplaced: (line: Line) => void,
+): Item[] {
+  const formDefaults = readDefaults(header);
+  let defaults = formDefaults;
+  return blocks.map((block, index) => {
+    if (block.kind === 'question') {
+      return buildQuestionItem(block, defaults, reportUnplaced);
+    }
+    defaults = readDefaults(block);
+    defaults.points ??= formDefaults.points;
+    // A section break before the first question would leave the first page empty.
+    return createLayoutItem(
+      index === 0 ? 'text' : 'section',
+      fitTitle(block.title, block.descriptionLines),
+    );
+  });
+}
+
+function readDefaults(heading: HeadingBlock): QuestionDefaults {
+  const { title, descriptionLines } = heading;
+  return {
+    points: findPointsPerQuestion([title, ...descriptionLines].join(' ')),
+    trueFalseOptions: findTrueFalseOptions(title),
+  };
+}
+
+function buildDraft({ header, blocks }: Outline, items: Item[]): FormDraft {
+  const isQuiz =
+    getTotalPoints(items) > 0 ||
+    blocks.some(
+      block =>
+        block.kind === 'question' &&
+        block.answers.length + block.explanationLines.length > 0,
+    );
+  const defaultTitle = isQuiz ? 'Untitled quiz' : 'Untitled form';
+  return {
+    ...fitTitle(
+      header.title.replace(/^title: /i, '') || defaultTitle,
+      header.descriptionLines,
+    ),
+    isQuiz,
+    emailCollection: 'off',
+    items,
+  };
+}
