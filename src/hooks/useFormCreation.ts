@@ -1,0 +1,61 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
+import { getDraftError } from '../forms/drafts';
+import type { FormDraft } from '../forms/types';
+import {
+  getErrorMessage,
+  type ErrorMessages,
+} from '../services/api/errorMessages';
+import { useServices } from './useServices';
+
+// The server makes four Google calls in sequence: create, fill, publish and share.
+const CREATION_TIMEOUT_MS = 30_000;
+
+const CREATION_ERROR_MESSAGES: ErrorMessages = {
+  creation_in_progress:
+    'This form is still being created. Try again in a moment.',
+  provider_rejected:
+    'Google didn’t accept this form. Check the questions and try again.',
+};
+
+export interface FormCreation {
+  createForm: (draft: FormDraft) => void;
+  isCreating: boolean;
+  errorMessage: string | null;
+}
+
+/** Every attempt of one component carries the same idempotency key, so it creates one form. */
+export function useFormCreation(
+  onCreated: (formId: string) => void,
+): FormCreation {
+  const { api, formCache, formList } = useServices();
+  const [idempotencyKey] = useState(() => createUuid());
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { mutate, isPending } = useMutation({
+    mutationFn: (draft: FormDraft) => {
+      const body = { ...draft, title: draft.title.trim(), idempotencyKey };
+      return api.sendRequest(client => client.POST('/forms', { body }), {
+        timeoutMs: CREATION_TIMEOUT_MS,
+      });
+    },
+    // Unlike the callbacks passed to `mutate`, this also runs after the screen has closed.
+    onSuccess: form => {
+      formList.addForm(form);
+      formList.markResponsesSeen(form.formId, 0);
+      formCache.storeForm(form, 'write');
+    },
+    onError: error =>
+      setErrorMessage(getErrorMessage(error, CREATION_ERROR_MESSAGES)),
+  });
+
+  function createForm(draft: FormDraft): void {
+    const draftError = getDraftError(draft);
+    setErrorMessage(draftError);
+    if (draftError === null && !isPending) {
+      mutate(draft, { onSuccess: form => onCreated(form.formId) });
+    }
+  }
+
+  return { createForm, isCreating: isPending, errorMessage };
+}

@@ -1,0 +1,93 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CreateFooter } from '../components/creation/CreateFooter';
+import { UnplacedLinesCard } from '../components/creation/UnplacedLinesCard';
+import { DiscardGuard } from '../components/DiscardGuard';
+import { DraftEditor } from '../components/editor/DraftEditor';
+import { OfflineBanner } from '../components/OfflineBanner';
+import { AppBar, AppText, Banner, Screen } from '../components/ui';
+import { countMissingAnswerKeys, formatDraftSummary } from '../forms/drafts';
+import { createQuestion, createQuestionItem } from '../forms/itemDefaults';
+import { fitTitle } from '../forms/pasting/titles';
+import type { FormDraft } from '../forms/types';
+import { useFormCreation } from '../hooks/useFormCreation';
+import { useServices } from '../hooks/useServices';
+import { spacing } from '../theme';
+import { formatCount } from '../utils/text';
+
+interface Props {
+  initialDraft: FormDraft;
+  initialUnplacedLines: readonly string[];
+  onBack: () => void;
+  onCreated: (formId: string) => void;
+}
+
+export function DraftScreen({
+  initialDraft,
+  initialUnplacedLines,
+  onBack,
+  onCreated,
+}: Props): ReactNode {
+  const { toasts } = useServices();
+  const [draft, setDraft] = useState(initialDraft);
+  const [unplacedLines, setUnplacedLines] = useState(initialUnplacedLines);
+  const creation = useFormCreation(onCreated);
+  const missingKeyCount = countMissingAnswerKeys(draft);
+
+  function dismissLine(lineIndex: number): void {
+    setUnplacedLines(unplacedLines.filter((_, index) => index !== lineIndex));
+  }
+
+  function addLine(line: string, lineIndex: number): void {
+    const item = createQuestionItem(createQuestion('short'), fitTitle(line));
+    setDraft({ ...draft, items: [...draft.items, item] });
+    dismissLine(lineIndex);
+    toasts.showToast({ message: 'Added as the last question' });
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <AppText variant="caption" color="mutedForeground">
+        {formatDraftSummary(draft)}
+      </AppText>
+      {missingKeyCount > 0 && (
+        <Banner
+          isInset
+          icon={TriangleAlert}
+          message={`${formatCount(missingKeyCount, 'question has', 'questions have')} no correct answer yet`}
+        />
+      )}
+      {unplacedLines.length > 0 && (
+        <UnplacedLinesCard
+          lines={unplacedLines}
+          onAddLine={addLine}
+          onDismissLine={dismissLine}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen>
+      <AppBar title="Draft" onBack={onBack} />
+      <OfflineBanner message="Reconnect to create this form" />
+      {/* An edit made during the request would be missing from the created form. */}
+      <View style={[styles.editor, creation.isCreating && styles.locked]}>
+        <DraftEditor draft={draft} onChange={setDraft} header={header} />
+      </View>
+      <CreateFooter draft={draft} creation={creation} />
+      <DiscardGuard
+        isDirty
+        title="Discard this draft?"
+        message="It hasn’t been created yet, so your changes to it will be lost."
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  editor: { flex: 1 },
+  locked: { pointerEvents: 'none' },
+});
