@@ -284,6 +284,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /entitlement/verify:
+    post:
+      operationId: verifyPurchase
+      tags:
+      - entitlement
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Purchase'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /forms:
     post:
       operationId: createForm
@@ -598,6 +624,79 @@ paths:
               schema:
                 $ref: '#/components/schemas/Form'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /watches:
+    get:
+      operationId: listWatches
+      description: List the forms whose notifications are on for this device.
+      tags:
+      - watches
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/WatchRegistration'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: registerWatch
+      description: Turn a form's notifications on for this device, or renew them for
+        seven days.
+      tags:
+      - watches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WatchRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WatchRegistration'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /watches/{registrationId}:
+    delete:
+      operationId: deleteWatch
+      parameters:
+      - in: path
+        name: registrationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - watches
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -1348,6 +1447,22 @@ components:
           type: boolean
       required:
       - acceptingResponses
+    Purchase:
+      type: object
+      properties:
+        store:
+          enum:
+          - googlePlay
+          - appStore
+          type: string
+        purchaseToken:
+          type: string
+          description: Google Play's purchase token, or StoreKit's signed transaction.
+          maxLength: 20000
+          pattern: ^[A-Za-z0-9_-][!-~]*$
+      required:
+      - purchaseToken
+      - store
     Question:
       oneOf:
       - $ref: '#/components/schemas/ShortQuestion'
@@ -1948,6 +2063,34 @@ components:
       - arguments
       - message
       - type
+    WatchRegistration:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        formId:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - expiresAt
+      - formId
+      - id
+    WatchRequest:
+      type: object
+      properties:
+        formId:
+          type: string
+          maxLength: 200
+          pattern: ^[-a-zA-Z0-9_]+$
+        pushToken:
+          type: string
+          maxLength: 4096
+      required:
+      - formId
+      - pushToken
     ErrorCode:
       type: string
       enum:
@@ -1969,11 +2112,13 @@ components:
       - legacy_form
       - link_not_recognized
       - not_found
+      - notifications_unavailable
       - pro_required
       - provider_rejected
       - provider_unavailable
       - purchase_already_claimed
       - purchase_invalid
+      - push_token_invalid
       - rate_limited
       - request_too_large
       - revision_conflict
@@ -1983,6 +2128,7 @@ components:
       - sign_in_expired
       - store_unavailable
       - submission_rejected
+      - watch_limit_reached
       - web_editor_required
     Error:
       type: object

@@ -1,5 +1,6 @@
 """The environment that points the server at the local fakes. None of these values is a secret."""
 
+import json
 import os
 
 FAKES_URL = os.environ.get("FAKES_URL", "http://127.0.0.1:8010")
@@ -19,10 +20,12 @@ DEFAULT_ENVIRONMENT = {
     "GOOGLE_APIS_URL": FAKES_URL,
     "GOOGLE_FORMS_URL": FAKES_URL,
     "GOOGLE_DOCS_URL": FAKES_URL,
+    "GOOGLE_PLAY_URL": FAKES_URL,
     "GOOGLE_FORMS_GLE_URL": f"{FAKES_URL}/forms.gle",
     "GOOGLE_GOO_GL_URL": f"{FAKES_URL}/goo.gl",
     "PUBSUB_TOPIC": "projects/formfern-development/topics/form-events",
     "PUBSUB_SERVICE_ACCOUNT": "pubsub-push@formfern-development.iam.gserviceaccount.com",
+    "EMAIL_BACKEND": "django.core.mail.backends.console.EmailBackend",
     "DRAFT_API_URL": f"{FAKES_URL}/model/v1",
     "DRAFT_API_KEY": "development-model-key",
     "DRAFT_MODEL": "fake-model",
@@ -32,3 +35,7 @@ DEFAULT_ENVIRONMENT = {
 def apply_default_environment() -> None:
     for name, value in DEFAULT_ENVIRONMENT.items():
         os.environ.setdefault(name, value)
+
+
+if __name__ == "__main__":
+    print(json.dumps(DEFAULT_ENVIRONMENT))

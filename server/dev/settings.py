@@ -1,5 +1,6 @@
 """Development settings: the production settings, with the fakes and without Redis."""
 
+from dev import store_credentials
 from dev.environment import PREVIEW_PORT, apply_default_environment
 
 apply_default_environment()
@@ -24,7 +25,14 @@ CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}
 CELERY_BROKER_URL = "memory://"
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
-EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
+
+GOOGLE_PLAY_SERVICE_ACCOUNT = store_credentials.build_service_account()
+APP_STORE_CLIENT_CLASS = "dev.app_store_client.LocalAppStoreClient"
+APP_STORE_PRIVATE_KEY = store_credentials.encode_private_key(store_credentials.APP_STORE_API_KEY)
+APP_STORE_KEY_ID = APP_STORE_ISSUER_ID = "development"
+APP_STORE_ROOT_CERTIFICATES = store_credentials.build_certificate_chain()[-1:]
+APP_STORE_IS_SANDBOX = True
+APP_STORE_CHECKS_REVOCATION = False
 
 # The preview signs in through a popup, which this policy would cut off from its opener.
 SECURE_CROSS_ORIGIN_OPENER_POLICY = None

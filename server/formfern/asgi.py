@@ -1,7 +1,18 @@
 import os
 
+from channels.routing import ProtocolTypeRouter, URLRouter
+from channels.security.websocket import WebsocketDenier
 from django.core.asgi import get_asgi_application
+from django.urls import path, re_path
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "formfern.settings")
 
-application = get_asgi_application()
+http_application = get_asgi_application()
+
+# The consumer imports models, which needs the setup that get_asgi_application performs.
+from formfern.notifications.consumers import EventConsumer  # noqa: E402
+
+websocket_application = URLRouter(
+    [path("events", EventConsumer.as_asgi()), re_path("", WebsocketDenier.as_asgi())]
+)
+application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})

@@ -82,17 +82,22 @@ CACHES: dict[str, dict[str, Any]] = {
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
-        "CONFIG": {"hosts": [REDIS_URL]},
+        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_connect_timeout": 1}]},
     }
 }
 CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
+# Without Redis the webhook fails at once instead of holding a thread, and Pub/Sub redelivers.
+CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 1, "max_retries": 0}
 CELERY_BEAT_SCHEDULE = {
     task_name: {"task": task_name, "schedule": interval}
     for task_name, interval in {
         "formfern.accounts.tasks.delete_expired_sign_in_records": timedelta(hours=1),
+        "formfern.billing.tasks.refresh_stale_entitlements": timedelta(hours=1),
         "formfern.forms.tasks.delete_expired_form_creations": timedelta(hours=1),
         "formfern.images.tasks.delete_expired_images": timedelta(minutes=5),
+        "formfern.notifications.tasks.delete_unused_records": timedelta(hours=1),
+        "formfern.notifications.tasks.renew_expiring_watches": timedelta(hours=1),
     }.items()
 }
 
@@ -121,6 +126,40 @@ GOOGLE_SHORT_LINK_URLS: dict[str, str] = {
     "forms.gle": env.str("GOOGLE_FORMS_GLE_URL", "https://forms.gle"),
     "goo.gl": env.str("GOOGLE_GOO_GL_URL", "https://goo.gl"),
 }
+
+PRO_PRODUCT_IDS: list[str] = env.list("PRO_PRODUCT_IDS", default=["pro_monthly", "pro_yearly"])
+# The Android package name and the iOS bundle id.
+STORE_APPLICATION_ID: str = env.str("STORE_APPLICATION_ID", "app.formfern")
+GOOGLE_PLAY_URL: str = env.str("GOOGLE_PLAY_URL", "https://androidpublisher.googleapis.com")
+# The content of the service account's JSON key file.
+GOOGLE_PLAY_SERVICE_ACCOUNT: dict[str, str] = env.json("GOOGLE_PLAY_SERVICE_ACCOUNT", default={})
+APP_STORE_PRIVATE_KEY: str = env.str("APP_STORE_PRIVATE_KEY", "", multiline=True)
+APP_STORE_KEY_ID: str = env.str("APP_STORE_KEY_ID", "")
+APP_STORE_ISSUER_ID: str = env.str("APP_STORE_ISSUER_ID", "")
+APP_STORE_APPLE_ID: int = env.int("APP_STORE_APPLE_ID", default=0)
+APP_STORE_IS_SANDBOX: bool = env.bool("APP_STORE_IS_SANDBOX", default=False)
+APP_STORE_ROOT_CERTIFICATES = [
+    Path(path).read_bytes() for path in env.list("APP_STORE_ROOT_CERTIFICATE_PATHS", default=[])
+]
+APP_STORE_CHECKS_REVOCATION = True
+APP_STORE_CLIENT_CLASS = "appstoreserverlibrary.api_client.AppStoreServerAPIClient"
+
+# Without the topic and the push subscription's service account, notifications are unavailable.
+PUBSUB_TOPIC: str = env.str("PUBSUB_TOPIC", "")
+PUBSUB_SERVICE_ACCOUNT: str = env.str("PUBSUB_SERVICE_ACCOUNT", "")
+PUBSUB_AUDIENCE: str = env.str("PUBSUB_AUDIENCE", f"{PUBLIC_URL}/webhooks/pubsub")
+PUSH_BACKEND: str = env.str("PUSH_BACKEND", "formfern.notifications.push.ChannelsPushBackend")
+
+DEFAULT_FROM_EMAIL: str = env.str(
+    "DEFAULT_FROM_EMAIL", f"Formfern <notifications@{urlsplit(PUBLIC_URL).hostname}>"
+)
+EMAIL_BACKEND: str = env.str("EMAIL_BACKEND", "django.core.mail.backends.smtp.EmailBackend")
+EMAIL_HOST: str = env.str("EMAIL_HOST", "localhost")
+EMAIL_PORT: int = env.int("EMAIL_PORT", default=587)
+EMAIL_HOST_USER: str = env.str("EMAIL_HOST_USER", "")
+EMAIL_HOST_PASSWORD: str = env.str("EMAIL_HOST_PASSWORD", "")
+EMAIL_USE_TLS: bool = env.bool("EMAIL_USE_TLS", default=True)
+EMAIL_TIMEOUT = 30
 
 # A chat-completions endpoint. Without all three, the server reports that drafting is not set up.
 DRAFT_API_URL: str = env.str("DRAFT_API_URL", "").rstrip("/")

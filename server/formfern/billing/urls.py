@@ -4,4 +4,5 @@ from formfern.billing import views
 
 urlpatterns = [
     path("entitlement", views.EntitlementView.as_view()),
+    path("entitlement/verify", views.PurchaseVerificationView.as_view()),
 ]

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from formfern.notifications import views
+
+urlpatterns = [
+    path("watches", views.WatchListView.as_view()),
+    path("watches/<uuid:registration_id>", views.WatchView.as_view()),
+    path("webhooks/pubsub", views.PubSubWebhookView.as_view()),
+    path("unsubscribe/<str:token>", views.handle_unsubscribe_request, name="unsubscribe"),
+]
