@@ -37,7 +37,7 @@ async def fetch_source_images(
     ]
     content_uris = {}
     for image in _find_images(written_items):
-        source_uri = image.get("sourceUri")
+        source_uri = image.get("sourceUri", "")
         check_argument(source_uri, "image.sourceUri is required")
         is_stored = any(stored.get("contentUri") == source_uri for stored in _find_images(form))
         content_uris[source_uri] = (

@@ -7,6 +7,7 @@ from formfern.forms.write_guards import check_lossless_creation, check_lossless_
 from formfern.google_api.client import GoogleClient
 from formfern.google_api.errors import ProviderRejectedError
 from formfern.google_api.forms import fetch_form, send_edits
+from formfern.submissions.structure import invalidate_structure
 
 INTERCHANGEABLE_KINDS = {"question", "grid"}
 
@@ -15,7 +16,11 @@ def apply_edits(client: GoogleClient, form_id: str, revision_id: str, edits: lis
     """Apply all of `edits` or none, with one call to Google unless something goes wrong."""
     for edit in edits:
         _check_edit(edit)
-    form = _write_edits(client, form_id, revision_id, edits)
+    try:
+        form = _write_edits(client, form_id, revision_id, edits)
+    finally:
+        # Also after a failure, because a write whose reply was lost may have landed.
+        invalidate_structure(client.user_id, form_id)
     last_edit = edits[-1]
     return _confirm_move(client, form, last_edit) if last_edit["type"] == "moveItem" else form
 

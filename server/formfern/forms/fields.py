@@ -11,7 +11,7 @@ class BoundedListField(serializers.ListField):
     def __init__(self, *, max_length: int = MAX_LIST_LENGTH, **kwargs: Any) -> None:  # noqa: ANN401
         super().__init__(max_length=max_length, **kwargs)
 
-    def run_child_validation(self, data: list[object]) -> list[object]:
+    def run_child_validation(self, data: list[Any]) -> list[Any]:
         self.run_validators(data)
         elements = []
         for index, element in enumerate(data):

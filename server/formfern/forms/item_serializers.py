@@ -157,7 +157,7 @@ class ImageItemSerializer(BaseItemSerializer):
 class UnsupportedItemSerializer(BaseItemSerializer):
     kind = serializers.ChoiceField(["unsupported"])
     unsupportedType = serializers.ChoiceField(get_args(types.UnsupportedType))
-    questionId = serializers.CharField(max_length=MAX_ID_LENGTH, allow_null=True)
+    questionId = TextField(max_length=MAX_ID_LENGTH, allow_null=True)
     points = serializers.IntegerField()
 
 

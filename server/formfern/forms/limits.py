@@ -119,6 +119,8 @@ def _check_grid(grid: types.GridQuestion, previous: Fields) -> None:
     if has_changed(previous, grid, "gridRows"):
         _check_count("gridRows", grid["gridRows"], previous, MAX_GRID_SIZE)
         _check_labels("gridRows", [row["title"] for row in grid["gridRows"]])
+        row_ids = [row["questionId"] for row in grid["gridRows"] if row["questionId"]]
+        _check_unique("gridRows.questionId", row_ids)
     if has_changed(previous, grid, "gridColumns"):
         _check_count("gridColumns", grid["gridColumns"], previous, MAX_GRID_SIZE)
         _check_labels("gridColumns", grid["gridColumns"])

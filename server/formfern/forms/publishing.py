@@ -2,6 +2,7 @@ from formfern.forms.errors import LegacyFormError
 from formfern.forms.types import PublishSettings
 from formfern.google_api.client import GoogleClient
 from formfern.google_api.forms import fetch_form_without_items, publish_form
+from formfern.submissions.structure import invalidate_structure
 
 
 def set_accepting_responses(
@@ -14,4 +15,7 @@ def set_accepting_responses(
     if publish_state == "unpublished" and not is_accepting:
         # Writing the closed state would publish the form.
         return {"publishState": "unpublished", "acceptingResponses": False}
-    return publish_form(client, form_id, is_accepting=is_accepting)
+    try:
+        return publish_form(client, form_id, is_accepting=is_accepting)
+    finally:
+        invalidate_structure(client.user_id, form_id)

@@ -5,6 +5,16 @@ import json
 
 from dev.fake_google.items import list_item_questions
 from formfern.google_api.form_decoding import decode_item
+from tests.support.google_json import build_question_item
+
+GOOGLE_IMAGE = {
+    "contentUri": "https://lh3.googleusercontent.com/map",
+    "altText": "Map",
+    "properties": {"alignment": "CENTER", "width": 320},
+}
+VIDEO_ITEM = {"title": "Intro", "videoItem": {"video": {"youtubeUri": "https://youtu.be/intro"}}}
+UPLOAD_ITEM = build_question_item("Essay", fileUploadQuestion={"folderId": "1f", "maxFiles": 1})
+FEEDBACK_LINKS = [{"link": {"uri": "https://example.com/atlas", "displayText": "Atlas"}}]
 
 
 def build_item(google_item, item_id="local-1"):
