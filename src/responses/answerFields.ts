@@ -1,3 +1,4 @@
+import { getItemTitle } from '../editor/itemNames';
 import type { Answers, Item, Question } from '../forms/types';
 
 /** One question id that responses can answer: a question, a grid row or a removed question. */
@@ -10,10 +11,6 @@ export interface AnswerField {
   question: Question | null;
   points: number;
   correctAnswers: readonly string[];
-}
-
-export function getQuestionTitle(item: Item): string {
-  return item.title.trim() || 'Untitled question';
 }
 
 export function hasAnswerKey(field: AnswerField): boolean {
@@ -56,7 +53,7 @@ export function serializeAnswerKey(items: readonly Item[]): string {
 }
 
 function listItemFields(item: Item): AnswerField[] {
-  const title = getQuestionTitle(item);
+  const title = getItemTitle(item);
   switch (item.kind) {
     case 'question': {
       const { question } = item;

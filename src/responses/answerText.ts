@@ -42,7 +42,7 @@ export function formatAnswer(
   return (isDate ? values.map(formatDateAnswer) : values).join(', ');
 }
 
-function formatDateAnswer(value: string): string {
+export function formatDateAnswer(value: string): string {
   const parts = splitDateAnswer(value);
   if (!parts) {
     return value;

@@ -4,15 +4,14 @@ A load is a series of requests that ends when `has_more` is false. Each request 
 page of each of two lists, concurrently, so it lasts one Google call however large the form is.
 """
 
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 from django.utils import timezone
 from msgspec.structs import replace
 
 from formfern.google_api.client import GoogleClient
+from formfern.google_api.concurrency import GoogleCallExecutor
 from formfern.google_api.responses import MAX_PAGE_SIZE, fetch_response_page, fetch_version_page
-from formfern.google_api.transport import release_database_connection
 from formfern.responses.cursors import (
     Cursor,
     Download,
@@ -80,7 +79,7 @@ def _advance_load(
 ) -> tuple[list[FormResponse], Cursor]:
     if cursor.verification is None:
         return _download_page(client, form_id, cursor)
-    with ThreadPoolExecutor(max_workers=1) as executor:
+    with GoogleCallExecutor(max_workers=1) as executor:
         verification = executor.submit(_verify_page, client, form_id, cursor.verification)
         responses, cursor = _download_page(client, form_id, cursor)
         return responses, replace(cursor, verification=verification.result())
@@ -117,11 +116,7 @@ def _verify_page(
     client: GoogleClient, form_id: str, verification: Verification
 ) -> Verification | None:
     """Return the next page to verify, or None once every response matches the digest."""
-    try:
-        page = fetch_version_page(client, form_id, verification.page_token)
-    finally:
-        # A token refresh opens a connection that Django does not close on this worker thread.
-        release_database_connection()
+    page = fetch_version_page(client, form_id, verification.page_token)
     digest = extend_digest(verification.actual_digest, page.responses, verification.cutoff)
     if page.next_page_token:
         return replace(verification, actual_digest=digest, page_token=page.next_page_token)

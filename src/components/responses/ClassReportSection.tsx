@@ -25,6 +25,7 @@ export function ClassReportSection(): ReactNode {
     [fields, responses, totalPoints],
   );
   const gradedCount = responses.length - ungradedCount;
+  const totalText = `Out of ${formatCount(totalPoints, 'point')}`;
   return (
     <>
       <StatisticRow
@@ -38,8 +39,8 @@ export function ClassReportSection(): ReactNode {
         title="Scores"
         detail={
           ungradedCount > 0
-            ? `Without ${formatCount(ungradedCount, 'response')} not graded yet`
-            : `Out of ${formatCount(totalPoints, 'point')}`
+            ? `${totalText} · ${formatNumber(ungradedCount)} not graded`
+            : totalText
         }
       >
         {gradedCount > 0 && (

@@ -7,9 +7,9 @@ import {
   View,
 } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
+import { getItemTitle } from '../../editor/itemNames';
 import type { GridItem } from '../../forms/types';
 import { useResponseView } from '../../hooks/useResponseView';
-import { getQuestionTitle } from '../../responses/answerFields';
 import { formatPercentage, type Bar } from '../../responses/bars';
 import { summarizeGrid, type GridRowSummary } from '../../responses/summaries';
 import { cornerRadius, MIN_TOUCH_TARGET, spacing, useTheme } from '../../theme';
@@ -37,7 +37,7 @@ export function GridSummaryCard({ item }: { item: GridItem }): ReactNode {
   const width = columns.length * MIN_COLUMN_WIDTH * fontScale;
   return (
     <SummaryCard
-      title={getQuestionTitle(item)}
+      title={getItemTitle(item)}
       detail={formatCount(answerCount, 'answer')}
     >
       <ScrollView horizontal contentContainerStyle={styles.scrollContent}>
