@@ -1,13 +1,22 @@
 import { expect, test } from '@playwright/test';
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 import { FAULT_TYPES } from '../benchmarks/delivery/FaultInjector.mts';
-import { deliverWithFaults } from '../benchmarks/delivery/faultRun.mts';
-import { SEED } from '../benchmarks/support/conditions.mts';
+
+/** The run starts a stack of its own, because it kills the server. */
+async function deliverWithFaults(submissionCount: number) {
+  const { stdout } = await promisify(execFile)(process.execPath, [
+    '--import=tsx',
+    'e2e/support/faultRunProcess.mts',
+    String(submissionCount),
+  ]);
+  return JSON.parse(stdout.trim().split('\n').at(-1));
+}
 
 test('50 submissions reach Google exactly once through every type of fault', async () => {
-  // The run starts a stack of its own, because it kills the server.
   test.slow();
 
-  const result = await deliverWithFaults(50, SEED);
+  const result = await deliverWithFaults(50);
 
   expect(new Set(result.metFaults)).toEqual(new Set(FAULT_TYPES));
   expect(result).toMatchObject({

@@ -123,7 +123,7 @@ test('a correction replaces the rejected submission, also after a restart', asyn
   const restarted = await restartApp(platform);
 
   expect(restarted.outbox.listSubmissions()).toMatchObject([
-    { localId: 'local-2', state: 'queued' },
+    { localId: 'local-2', originalLocalId: 'local-1', state: 'queued' },
   ]);
   expect(readStoredText(platform)).not.toContain('Amara');
 });

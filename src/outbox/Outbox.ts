@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import type { Form } from '../forms/types';
+import type { Unsubscribe } from '../utils/Store';
 import { AttemptScheduler } from './AttemptScheduler';
 import { postSubmission, type DeliveryContext } from './postSubmission';
 import { collectQuestionTitles } from './submissionFields';
@@ -21,6 +22,8 @@ const INITIAL_DELIVERY_STATE = {
   lastError: null,
 } as const;
 
+type InsertListener = (submission: UnsentSubmission) => void;
+
 export interface OutboxContext extends DeliveryContext {
   storage: SubmissionStorage;
   getCachedForm: (formId: string) => Form | undefined;
@@ -29,6 +32,7 @@ export interface OutboxContext extends DeliveryContext {
 /** The durable queue of submissions. Only a confirmed delivery or the owner removes answers. */
 export class Outbox extends SubmissionIndex {
   private readonly pendingEnqueues = new Map<string, Promise<void>>();
+  private readonly insertListeners = new Set<InsertListener>();
   private readonly unreadableLocalIds: string[];
   private readonly scheduler = new AttemptScheduler(
     () => this.context.canSend(),
@@ -41,6 +45,14 @@ export class Outbox extends SubmissionIndex {
   ) {
     super(stored);
     this.unreadableLocalIds = stored.unreadableLocalIds;
+  }
+
+  /** `listener` receives each new or replacing submission once it is in storage. */
+  onSubmissionInserted(listener: InsertListener): Unsubscribe {
+    this.insertListeners.add(listener);
+    return () => {
+      this.insertListeners.delete(listener);
+    };
   }
 
   /** Resolves once `submission` is in storage. A repeated localId adds nothing. */
@@ -125,31 +137,33 @@ export class Outbox extends SubmissionIndex {
     };
     if (!replacesLocalId || !this.hasSubmission(replacesLocalId)) {
       await this.context.storage.insertSubmission(submission);
-      return this.trackSubmission(submission);
+      return this.trackInsertedSubmission(submission);
     }
     const original = this.getSubmission(replacesLocalId);
     if (!original || !isCorrectable(original)) {
       throw new Error(`localId=${replacesLocalId} is not correctable`);
     }
-    const { source, createdAtMs } = original;
-    await this.replaceSubmission(original, {
-      ...submission,
-      source,
-      createdAtMs,
-    });
+    await this.replaceSubmission(original, submission);
   }
 
   private async replaceSubmission(
     original: UnsentSubmission,
-    replacement: UnsentSubmission,
+    submission: UnsentSubmission,
   ): Promise<void> {
+    const {
+      localId,
+      originalLocalId = localId,
+      source,
+      createdAtMs,
+    } = original;
+    const replacement = { ...submission, originalLocalId, source, createdAtMs };
     this.markSending(original);
     await this.restoreOnFailure(
       [original],
-      this.context.storage.insertSubmission(replacement, original.localId),
+      this.context.storage.insertSubmission(replacement, localId),
     );
-    this.trackSubmission(replacement);
-    this.removeSubmission(original.localId);
+    this.trackInsertedSubmission(replacement);
+    this.removeSubmission(localId);
   }
 
   /** Storage comes first, or a restart would offer to correct a submission that was resent. */
@@ -186,6 +200,11 @@ export class Outbox extends SubmissionIndex {
     const sending = { ...submission, state: 'sending' } as const;
     this.setSubmission(sending);
     return sending;
+  }
+
+  private trackInsertedSubmission(submission: UnsentSubmission): void {
+    this.trackSubmission(submission);
+    this.insertListeners.forEach(listener => listener(submission));
   }
 
   private trackSubmission(submission: Submission): void {

@@ -1,5 +1,9 @@
 import type { DeliveryOutcome } from './postSubmission';
-import type { Submission, UnsentSubmission } from './submission';
+import type {
+  SentSubmission,
+  Submission,
+  UnsentSubmission,
+} from './submission';
 
 export const MAX_ATTEMPT_COUNT = 10;
 
@@ -18,10 +22,8 @@ export function applyOutcome(
 ): Submission {
   const queued = { ...submission, state: 'queued' } as const;
   switch (outcome.type) {
-    case 'delivered': {
-      const { localId, formId, formTitle, source, createdAtMs } = submission;
-      return { localId, formId, formTitle, source, createdAtMs, state: 'sent' };
-    }
+    case 'delivered':
+      return markSent(submission);
     case 'interrupted':
       return queued;
     case 'pending':
@@ -61,4 +63,16 @@ function isAheadOfSchedule(
 
 function markFailed(submission: UnsentSubmission): UnsentSubmission {
   return { ...submission, state: 'failed', nextAttemptAtMs: null };
+}
+
+function markSent(submission: UnsentSubmission): SentSubmission {
+  return {
+    state: 'sent',
+    localId: submission.localId,
+    originalLocalId: submission.originalLocalId,
+    formId: submission.formId,
+    formTitle: submission.formTitle,
+    source: submission.source,
+    createdAtMs: submission.createdAtMs,
+  };
 }

@@ -1,7 +1,7 @@
 import type { Answers } from '../forms/types';
 import type { Schemas } from '../services/api/types';
 
-export const SUBMISSION_SOURCES = ['kiosk', 'offlineFill'] as const;
+export const SUBMISSION_SOURCES = ['kiosk', 'offlineFill', 'walkIn'] as const;
 
 /** The failures that no automatic retry can fix. */
 export const PERMANENT_ERROR_CODES = [
@@ -36,6 +36,8 @@ interface SubmissionHeader {
   formId: string;
   formTitle: string;
   source: (typeof SUBMISSION_SOURCES)[number];
+  /** The first localId of a submission that was corrected or sent again. */
+  originalLocalId?: string;
 }
 
 interface SubmissionContent extends SubmissionHeader {

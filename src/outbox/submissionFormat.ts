@@ -31,6 +31,7 @@ const headerEntries = {
   formId: v.string(),
   formTitle: v.string(),
   source: v.picklist(SUBMISSION_SOURCES),
+  originalLocalId: v.optional(v.string()),
   createdAtMs: v.number(),
 };
 

@@ -12,6 +12,7 @@ import type {
 export const SOURCE_LABELS: Record<Submission['source'], string> = {
   kiosk: 'Kiosk',
   offlineFill: 'Offline fill',
+  walkIn: 'Walk-in',
 };
 
 interface FailureText {
