@@ -20,6 +20,9 @@ const questionEntries = {
   questionId: v.string(),
   points: v.number(),
   feedbackGeneral: v.string(),
+  linkedFeedback: v.optional(
+    v.array(v.picklist(['feedbackGeneral', 'feedbackRight', 'feedbackWrong'])),
+  ),
 };
 
 const questionSchema = v.variant('type', [
