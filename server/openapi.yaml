@@ -396,6 +396,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /forms/{formId}/checkIns:
+    post:
+      operationId: syncCheckIns
+      description: Needs no Pro, so that check-ins recorded before it expired still
+        reach the other phones.
+      parameters:
+      - in: path
+        name: formId
+        schema:
+          type: string
+        required: true
+      tags:
+      - forms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CheckInSync'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CheckInBatch'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /forms/{formId}/overview:
     get:
       operationId: getFormOverview
@@ -746,6 +780,102 @@ components:
       required:
       - edits
       - revisionId
+    CheckIn:
+      type: object
+      properties:
+        checkInId:
+          type: string
+          format: uuid
+          description: For a walk-in, the localId of its submission.
+        guestId:
+          type: string
+          description: A responseId, or the first localId of a walk-in.
+          maxLength: 200
+        checkedInAtMs:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+        isUndone:
+          type: boolean
+          description: Once true, it stays true.
+        isWalkIn:
+          type: boolean
+        responseId:
+          type: string
+          description: The response that Google made of a walk-in. Empty until it
+            is found.
+      required:
+      - checkInId
+      - checkedInAtMs
+      - guestId
+      - isUndone
+      - isWalkIn
+      - responseId
+    CheckInBatch:
+      type: object
+      properties:
+        checkIns:
+          type: array
+          items:
+            $ref: '#/components/schemas/CheckIn'
+        cursor:
+          type: integer
+        hasMore:
+          type: boolean
+        hasLinkingFailed:
+          type: boolean
+          description: Google could not be read, so a delivered walk-in may lack its
+            responseId.
+      required:
+      - checkIns
+      - cursor
+      - hasLinkingFailed
+      - hasMore
+    CheckInChange:
+      type: object
+      properties:
+        checkInId:
+          type: string
+          format: uuid
+          description: For a walk-in, the localId of its submission.
+        guestId:
+          type: string
+          description: A responseId, or the first localId of a walk-in.
+          maxLength: 200
+        checkedInAtMs:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+        isUndone:
+          type: boolean
+          description: Once true, it stays true.
+        isWalkIn:
+          type: boolean
+      required:
+      - checkInId
+      - checkedInAtMs
+      - guestId
+      - isUndone
+      - isWalkIn
+    CheckInSync:
+      type: object
+      properties:
+        checkIns:
+          type: array
+          items:
+            $ref: '#/components/schemas/CheckInChange'
+          maxItems: 250
+        cursor:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+          description: From the previous reply, or 0.
+      required:
+      - checkIns
+      - cursor
     ChoiceQuestion:
       type: object
       properties:
@@ -2094,6 +2224,7 @@ components:
     ErrorCode:
       type: string
       enum:
+      - check_in_limit_reached
       - creation_in_progress
       - delivery_ambiguous
       - draft_failed

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from formfern.checkins import views
+
+urlpatterns = [path("forms/<slug:form_id>/checkIns", views.CheckInsView.as_view())]

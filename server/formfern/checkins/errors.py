@@ -1,0 +1,6 @@
+from formfern.core.errors import ApiError
+
+
+class CheckInLimitError(ApiError):
+    status_code = 422
+    default_code = "check_in_limit_reached"
