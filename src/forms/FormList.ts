@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 import { hasErrorCode } from '../services/api/ApiError';
 import type { AccountContext } from '../services/serviceContext';
 import { runInBackground } from '../utils/logging';
-import { Store } from '../utils/Store';
+import { Store, type Unsubscribe } from '../utils/Store';
 import type { FormSource } from './FormCache';
 import {
   createFormRef,
@@ -22,6 +22,7 @@ export const OVERVIEW_MAX_AGE_MS = 60_000;
 export class FormList extends Store<readonly FormRef[]> {
   private readonly formRefsById = new Map<string, FormRef>();
   private readonly seenTimesMsById = new Map<string, number>();
+  private readonly removalListeners = new Set<(formId: string) => void>();
 
   constructor(
     private readonly context: Pick<AccountContext, 'api' | 'storage'>,
@@ -35,6 +36,13 @@ export class FormList extends Store<readonly FormRef[]> {
     const { values } = await storage.readRecords(keys, FORM_REF_FORMAT);
     values.forEach(formRef => this.formRefsById.set(formRef.formId, formRef));
     this.publishFormRefs();
+  }
+
+  onFormRemoved(listener: (formId: string) => void): Unsubscribe {
+    this.removalListeners.add(listener);
+    return () => {
+      this.removalListeners.delete(listener);
+    };
   }
 
   getFormRef(formId: string): FormRef | undefined {
@@ -67,6 +75,7 @@ export class FormList extends Store<readonly FormRef[]> {
       'removeForm',
       this.context.storage.deleteRecords([getFormRefKey(formId)]),
     );
+    this.removalListeners.forEach(listener => listener(formId));
   }
 
   updateFromForm(form: Form, source: FormSource): void {
