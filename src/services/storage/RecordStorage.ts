@@ -8,15 +8,30 @@ export interface RecordBatch<Value> {
   unreadableKeys: string[];
 }
 
+interface WriteQueue {
+  isDestroyed: boolean;
+  lastWrite: Promise<unknown>;
+}
+
 /** Versioned, validated records under one key prefix. */
 export class RecordStorage {
-  private isDestroyed = false;
-  private lastWrite: Promise<unknown> = Promise.resolve();
-
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly scopePrefix: string,
+    private readonly queue: WriteQueue = {
+      isDestroyed: false,
+      lastWrite: Promise.resolve(),
+    },
   ) {}
+
+  /** The records under `keyPrefix`. They are destroyed with this scope. */
+  createChildScope(keyPrefix: string): RecordStorage {
+    return new RecordStorage(
+      this.storage,
+      this.getScopedKey(keyPrefix),
+      this.queue,
+    );
+  }
 
   /** Returns null when the record is missing or unreadable. */
   async readRecord<Value>(
@@ -69,7 +84,7 @@ export class RecordStorage {
 
   /** Writes the results of `encodeRecord` in one transaction. */
   async writeEncodedRecords(textsByKey: Record<string, string>): Promise<void> {
-    if (this.isDestroyed) {
+    if (this.queue.isDestroyed) {
       throw new Error(`storage scope ${this.scopePrefix} is destroyed`);
     }
     const entries = Object.entries(textsByKey).map(([key, text]) => [
@@ -89,15 +104,15 @@ export class RecordStorage {
 
   /** Deletes every record and refuses later writes, so that a late reply cannot restore one. */
   async destroyScope(): Promise<void> {
-    this.isDestroyed = true;
-    await this.lastWrite;
+    this.queue.isDestroyed = true;
+    await this.queue.lastWrite;
     await this.deleteRecords(await this.listKeys(''));
   }
 
   // Native storage runs concurrent calls in any order, so writes are serialized here.
   private enqueueWrite(write: () => Promise<void>): Promise<void> {
-    const result = this.lastWrite.then(write);
-    this.lastWrite = Promise.allSettled([result]);
+    const result = this.queue.lastWrite.then(write);
+    this.queue.lastWrite = Promise.allSettled([result]);
     return result;
   }
 
