@@ -1,3 +1,4 @@
+import { assertWithinLimits } from '../../src/platform/native/storageLimits';
 import type {
   KeyValueStorage,
   SecureStorage,
@@ -19,6 +20,7 @@ export class MemoryStorage implements KeyValueStorage {
   }
 
   async setMany(entries: Record<string, string>): Promise<void> {
+    assertWithinLimits(entries);
     if (this.isFull) {
       throw new Error('database or disk is full');
     }

@@ -1,11 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { KeyValueStorage } from '../PlatformServices';
-import { countUtf8Bytes } from './utf8';
-
-// Each key is one SQL variable, and SQLite allows 999 in a statement before Android 12.
-const MAX_KEYS_PER_CALL = 999;
-// Android writes a row that exceeds its CursorWindow, and then fails every read that includes it.
-const MAX_VALUE_BYTES = 1_000_000;
+import { assertWithinLimits, MAX_KEYS_PER_CALL } from './storageLimits';
 
 function splitIntoBatches(keys: string[]): string[][] {
   const batches = [];
@@ -13,23 +8,6 @@ function splitIntoBatches(keys: string[]): string[][] {
     batches.push(keys.slice(start, start + MAX_KEYS_PER_CALL));
   }
   return batches;
-}
-
-function assertWithinLimits(entries: Record<string, string>): void {
-  const keyCount = Object.keys(entries).length;
-  if (keyCount > MAX_KEYS_PER_CALL) {
-    throw new RangeError(
-      `keyCount=${keyCount} exceeds ${MAX_KEYS_PER_CALL} in one transaction`,
-    );
-  }
-  for (const [key, value] of Object.entries(entries)) {
-    const byteCount = countUtf8Bytes(value);
-    if (byteCount > MAX_VALUE_BYTES) {
-      throw new RangeError(
-        `byteCount=${byteCount} exceeds ${MAX_VALUE_BYTES} for key=${key}`,
-      );
-    }
-  }
 }
 
 export function createKeyValueStorage(): KeyValueStorage {
