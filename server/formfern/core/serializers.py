@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from typing import Any
+from uuid import UUID
 
 from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema_field
 from rest_framework import serializers
@@ -24,6 +25,13 @@ class TextField(serializers.CharField):
 
     def __init__(self, *, max_length: int = MAX_TEXT_LENGTH, **kwargs: Any) -> None:  # noqa: ANN401
         super().__init__(allow_blank=True, trim_whitespace=False, max_length=max_length, **kwargs)
+
+
+class UuidField(serializers.UUIDField):
+    """Takes only strings. The base class also takes numbers and booleans."""
+
+    def to_internal_value(self, data: object) -> UUID:
+        return super().to_internal_value(str(data))
 
 
 def build_union_field(
