@@ -154,7 +154,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
     borderRadius: cornerRadius.pill,
   },
-  title: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  title: { marginTop: spacing.md, marginBottom: spacing.xs },
   content: { paddingTop: spacing.xs },
   footer: {
     gap: spacing.sm,
