@@ -75,7 +75,10 @@ test('editor: adding', async ({ app, editor, page }) => {
 });
 
 test('editor: item types', async ({ app, editor, page }) => {
-  await editor.openForm(readSeedForm('every-item'));
+  const form = readSeedForm('every-item');
+  const { options } = form.items[8].questionItem.question.choiceQuestion;
+  options[0].image = form.items[1].imageItem.image;
+  await editor.openForm(form);
   await editor.getCard('Your name').waitFor();
   await captureScreen(page, 'editor-every-item');
 
@@ -147,5 +150,27 @@ test('editor: deleted form', async ({ app, editor, google, page }) => {
   await google.deleteForm(editor.formId);
   await app.updateDeviceSettings({ isAirplaneMode: false });
   await page.getByText('This form was deleted').waitFor();
+  await captureScreen(page, 'editor-deleted');
+});
+
+test('editor: nothing cached', async ({ app, editor, google, page }) => {
+  // Storage refuses the form's structure, so only its row on Home survives the restart.
+  await page.addInitScript(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
+      return put.call(this, /\bform\//.test(String(key)) ? null : value, key);
+    };
+  });
+  await editor.openForm(readSeedForm('cafe'));
+  await google.addFault({
+    pathPattern: `${editor.formId}$`,
+    count: null,
+    latencyMs: 6_000,
+    status: 503,
+  });
+  await app.launchApp();
+  await app.pressButton(/^How was your visit/);
+  await captureScreen(page, 'editor-loading');
+  await page.getByText('Couldn’t open this form').waitFor();
   await captureScreen(page, 'editor-error');
 });

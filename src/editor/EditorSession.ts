@@ -1,7 +1,11 @@
 import { dequal } from 'dequal';
 import type { Toast } from '../services/ToastStore';
 import { logError } from '../utils/logging';
-import { WritableStore, type Unsubscribe } from '../utils/Store';
+import {
+  WritableStore,
+  type ReadableStore,
+  type Unsubscribe,
+} from '../utils/Store';
 import { applyEdit } from './applyEdit';
 import {
   CONFLICT_MESSAGE,
@@ -27,7 +31,6 @@ export class EditorSession {
   /** Set by the screen. While it is false, a toast stands in for the screen's own messages. */
   isScreenFocused = false;
   private openDraftCount = 0;
-  private undoToast: Toast | null = null;
 
   constructor(
     readonly formId: string,
@@ -37,12 +40,6 @@ export class EditorSession {
       onFailure: failure => this.handleFailure(failure),
       onChangedElsewhere: hasDroppedEdits =>
         this.handleChangeElsewhere(hasDroppedEdits),
-    });
-    // The toast's Undo applies to the last edit, so the toast ends when that changes.
-    this.history.subscribe(() => {
-      if (context.toasts.getState() === this.undoToast) {
-        context.toasts.dismissToast();
-      }
     });
   }
 
@@ -92,32 +89,52 @@ export class EditorSession {
     );
   }
 
-  /** Does nothing for a failure that is already resolved, which a toast can still offer. */
   retryFailure = (failure: Failure): void => {
-    if (this.queue.getState().failures.includes(failure)) {
-      this.queue.removeFailure(failure);
-      failure.edits.forEach(this.submitEdit);
-    }
+    this.queue.removeFailure(failure);
+    failure.edits.forEach(this.submitEdit);
   };
 
   private showUndoToast(message: string): void {
-    const action = { label: 'Undo', onPress: this.undoLastEdit };
-    this.undoToast = this.history.getLastEntry()
-      ? { message, action }
-      : { message };
-    this.context.toasts.showToast(this.undoToast);
+    const entry = this.history.getLastEntry();
+    const action = entry && { label: 'Undo', onPress: this.undoLastEdit };
+    this.showToastWhile(
+      { message, action },
+      this.history,
+      entries => entries.at(-1) === entry,
+    );
   }
 
   private handleFailure(failure: Failure): void {
     logError('saveEdit', failure.error);
     this.history.removeEdits(failure.edits);
     const items = this.queue.getState().form?.items ?? [];
-    this.context.toasts.showToast({
-      message: describeFailure(failure, items),
-      isError: true,
-      action: this.isScreenFocused
-        ? undefined
-        : { label: 'Retry', onPress: () => this.retryFailure(failure) },
+    const action = this.isScreenFocused
+      ? undefined
+      : { label: 'Retry', onPress: () => this.retryFailure(failure) };
+    this.showToastWhile(
+      { message: describeFailure(failure, items), isError: true, action },
+      this.queue,
+      ({ failures }) => failures.includes(failure),
+    );
+  }
+
+  /** Shows `toast` only as long as `isRelevant` holds for the state of `store`. */
+  private showToastWhile<State>(
+    toast: Toast,
+    store: ReadableStore<State>,
+    isRelevant: (state: State) => boolean,
+  ): void {
+    const { toasts } = this.context;
+    if (!isRelevant(store.getState())) {
+      return;
+    }
+    toasts.showToast(toast);
+    const unsubscribe = store.subscribe(() => {
+      if (toasts.getState() !== toast) {
+        unsubscribe();
+      } else if (!isRelevant(store.getState())) {
+        toasts.dismissToast();
+      }
     });
   }
 

@@ -29,7 +29,7 @@ export function describeFailure(
   failure: Failure,
   items: readonly Item[],
 ): string {
-  return `${describeFailedTarget(failure, items)} ${getEditErrorMessage(failure.error)}`;
+  return `${describeFailedTarget(failure, items)}\n${getEditErrorMessage(failure.error)}`;
 }
 
 export function describeFailedTarget(
@@ -37,7 +37,7 @@ export function describeFailedTarget(
   items: readonly Item[],
 ): string {
   const [target] = edits.map(edit => describeTarget(edit, items));
-  return `Couldn’t save ${target}.`;
+  return `Couldn’t save ${target}`;
 }
 
 export function describeDeletion(item: Item, items: readonly Item[]): string {

@@ -42,7 +42,7 @@ export function EditableForm({
 }: Props): ReactNode {
   const { items } = form;
   const scrollRef = useScrollRef();
-  const scrollProps = useScrollToAppendedItem(scrollRef, items);
+  const handleContentSizeChange = useScrollToAppendedItem(scrollRef, items);
   const sectionNumbers = getSectionNumbers(items);
   const savingIds = new Set(pendingEdits.map(getTargetId));
 
@@ -55,7 +55,7 @@ export function EditableForm({
   const handleOpen = useLatestCallback(onOpenItem);
 
   return (
-    <ScrollColumn ref={scrollRef} {...scrollProps}>
+    <ScrollColumn ref={scrollRef} onContentSizeChange={handleContentSizeChange}>
       {header}
       <FormHeaderCard
         form={form}

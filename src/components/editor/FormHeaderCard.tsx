@@ -44,6 +44,7 @@ export function FormHeaderCard({
           editable={!isReadOnly}
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
+          style={styles.title}
           getError={getTitleError}
           isSavedWhileTyping={isDraft}
           onSave={text =>
@@ -60,6 +61,7 @@ export function FormHeaderCard({
           variant="body"
           color="mutedForeground"
           editable={!isReadOnly}
+          style={styles.description}
           getError={getDescriptionError}
           isSavedWhileTyping={isDraft}
           onSave={text =>
@@ -92,18 +94,15 @@ export function FormHeaderCard({
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: 0,
-    paddingTop: spacing.sm,
-    paddingBottom: 0,
-    borderTopWidth: 4,
-  },
+  card: { gap: 0, paddingVertical: 2, borderTopWidth: 4 },
+  title: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  description: { paddingTop: 6, paddingBottom: spacing.md },
   fields: { marginRight: spacing.xxl },
-  spinner: { position: 'absolute', top: spacing.xl, right: spacing.lg },
+  spinner: { position: 'absolute', top: spacing.lg, right: spacing.lg },
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: 6,
-    paddingBottom: spacing.lg,
+    paddingBottom: 14,
   },
 });

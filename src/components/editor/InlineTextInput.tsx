@@ -9,7 +9,6 @@ import { useHasConflict } from '../../hooks/useEditorSession';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
 import {
   MIN_TOUCH_TARGET,
-  spacing,
   typography,
   useTheme,
   type ColorName,
@@ -37,6 +36,7 @@ export function InlineTextInput({
   getError,
   onSave,
   isSavedWhileTyping,
+  style,
   ...inputProps
 }: Props): ReactNode {
   const { colors, isDark } = useTheme();
@@ -99,6 +99,7 @@ export function InlineTextInput({
             color: colors[color],
             borderBottomColor: isFocused ? colors.primary : colors.transparent,
           },
+          style,
         ]}
       />
       <FieldError message={error} />
@@ -110,8 +111,6 @@ const styles = StyleSheet.create({
   input: {
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: 0,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.sm,
     borderBottomWidth: 1,
     textAlignVertical: 'top',
   },

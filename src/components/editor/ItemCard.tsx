@@ -37,6 +37,14 @@ function ItemCardView({
   const { itemId } = item;
   const title = getItemTitle(item);
   const isSection = item.kind === 'section';
+
+  // `disabled` would dim the title, which must stay readable offline.
+  function openItem(): void {
+    if (!isReadOnly) {
+      onOpen(item);
+    }
+  }
+
   return (
     <View
       role="group"
@@ -55,7 +63,8 @@ function ItemCardView({
         <View style={styles.titleRow}>
           <Touchable
             aria-label={`Edit ${title}`}
-            onPress={() => onOpen(item)}
+            aria-disabled={isReadOnly}
+            onPress={openItem}
             style={[styles.summary, isSection && styles.sectionSummary]}
           >
             <ItemSummary item={item} sectionNumber={sectionNumber} />
@@ -70,7 +79,7 @@ function ItemCardView({
             {/* Extends the touch target of the title, which screen readers use. */}
             <Pressable
               accessible={false}
-              onPress={() => onOpen(item)}
+              onPress={openItem}
               style={styles.typeLine}
             >
               <ItemTypeLine item={item} />

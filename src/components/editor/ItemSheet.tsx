@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { CONFLICT_MESSAGE, OFFLINE_MESSAGE } from '../../editor/editorMessages';
 import { findItem } from '../../editor/edits';
 import { isSameItem } from '../../editor/formContent';
@@ -38,6 +39,7 @@ export function ItemSheet({
   const { item, form, isNew, isOpen } = options;
   const editor = useItemEditor(options);
   const scrollRef = useScrollRef();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const isDraftForm = useContext(EditorSessionContext) === null;
   const isOffline = !useIsOnline() && !isDraftForm;
   const hasConflict = useHasConflict(isOpen);
@@ -87,11 +89,36 @@ export function ItemSheet({
     </View>
   );
 
+  const footer = (
+    <ButtonRow>
+      {!hasReadOnlyStructure(item) && (
+        <Button
+          label="Duplicate"
+          icon={Copy}
+          variant="secondary"
+          isFlexible
+          isDisabled={isDisabled || editor.isCheckingResponses}
+          onPress={editor.duplicateItem}
+        />
+      )}
+      <Button
+        label="Delete"
+        icon={Trash}
+        variant="destructive"
+        isFlexible
+        isBusy={editor.isCheckingResponses}
+        isDisabled={isDisabled || isUndeletable(form.items, item)}
+        onPress={editor.deleteItem}
+      />
+    </ButtonRow>
+  );
+
   return (
     <Sheet
       isOpen={isOpen}
       title={title}
       header={header}
+      footer={!isNew && !isKeyboardVisible && footer}
       scrollRef={scrollRef}
       onClose={editor.requestClose}
       onClosed={onClosed}
@@ -110,29 +137,6 @@ export function ItemSheet({
         <ItemSummary item={item} />
       )}
       <WebEditorNotice item={item} items={form.items} />
-      {!isNew && (
-        <ButtonRow>
-          {!hasReadOnlyStructure(item) && (
-            <Button
-              label="Duplicate"
-              icon={Copy}
-              variant="secondary"
-              isFlexible
-              isDisabled={isDisabled || editor.isCheckingResponses}
-              onPress={editor.duplicateItem}
-            />
-          )}
-          <Button
-            label="Delete"
-            icon={Trash}
-            variant="destructive"
-            isFlexible
-            isBusy={editor.isCheckingResponses}
-            isDisabled={isDisabled || isUndeletable(form.items, item)}
-            onPress={editor.deleteItem}
-          />
-        </ButtonRow>
-      )}
       {editor.confirmationSheet}
     </Sheet>
   );

@@ -11,7 +11,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { spacing } from '../../theme';
-import { Button, ButtonRow, FieldError, ListItem } from '../ui';
+import { Banner, Button, ButtonRow, FieldError, ListItem } from '../ui';
 import { QrCode } from './QrCode';
 
 const MAX_QR_CODE_SIZE = 480;
@@ -34,6 +34,10 @@ export function ShareOptions({ form, onShare }: Props): ReactNode {
   const openMutation = useMutation({
     mutationFn: () => publishing.setAcceptingResponses(form.formId, true),
   });
+  const openAction = {
+    label: openMutation.isPending ? 'Opening…' : 'Open form',
+    onPress: openMutation.mutate,
+  };
 
   return (
     <View style={styles.content}>
@@ -54,21 +58,11 @@ export function ShareOptions({ form, onShare }: Props): ReactNode {
           detail="Can answer, can’t edit"
         />
       ) : (
-        <ListItem
-          layout="flush"
+        <Banner
           icon={Lock}
-          iconTone="warning"
-          title="This form is closed"
-          detail={isOnline ? 'No one can answer it' : 'Reconnect to open it'}
-          accessory={
-            <Button
-              label="Open form"
-              isCompact
-              isBusy={openMutation.isPending}
-              isDisabled={!isOnline}
-              onPress={openMutation.mutate}
-            />
-          }
+          message="This form is closed. No one can answer."
+          action={isOnline ? openAction : undefined}
+          isInset
         />
       )}
       <FieldError

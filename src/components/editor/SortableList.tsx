@@ -55,6 +55,7 @@ export function SortableList<Row>({
         scrollableRef={scrollRef}
         customHandle
         dragActivationDelay={0}
+        dragActivationFailOffset={MIN_TOUCH_TARGET}
         enableActiveItemSnap={false}
         reorderTriggerOrigin="touch"
         overDrag="vertical"

@@ -7,6 +7,7 @@ import { TYPE_LABELS, type LayoutType } from './itemLabels';
 
 // Above this, a label such as "Checkboxes" no longer fits half of a phone's width.
 const MAX_MULTI_COLUMN_FONT_SCALE = 1.25;
+const NARROW_WINDOW_WIDTH = 360;
 
 interface Props<Type> {
   types: readonly Type[];
@@ -23,7 +24,9 @@ export function TypeGrid<Type extends QuestionType | LayoutType>({
   isCompact,
 }: Props<Type>): ReactNode {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
+  const labelVariant =
+    width < NARROW_WINDOW_WIDTH ? 'captionStrong' : 'bodyStrong';
   return (
     <View style={styles.grid}>
       {types.map(type => {
@@ -50,7 +53,7 @@ export function TypeGrid<Type extends QuestionType | LayoutType>({
             ) : (
               <IconTile icon={icon} size={32} />
             )}
-            <AppText variant="bodyStrong" style={styles.label}>
+            <AppText variant={labelVariant} style={styles.label}>
               {label}
             </AppText>
           </Touchable>

@@ -1,37 +1,31 @@
-import { useEffect, useRef } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { useLayoutEffect, useRef } from 'react';
 import { findItem } from '../../editor/edits';
 import { isLocalItemId } from '../../forms/itemDefaults';
 import type { Item } from '../../forms/types';
 import type { ScrollRef } from './SortableList';
 
-/**
- * Returns scroll view props that reveal an item that the user adds at the end. Cards mount and are
- * measured over several frames, so the view follows the end until the user touches it.
- */
+// A new card is mounted, measured and positioned over several frames.
+const MAX_LAYOUT_DURATION_MS = 1_000;
+
+/** Returns an `onContentSizeChange` handler that reveals an item that the user adds at the end. */
 export function useScrollToAppendedItem(
   scrollRef: ScrollRef,
   items: readonly Item[],
-): Pick<ScrollViewProps, 'onContentSizeChange' | 'onTouchStart'> {
+): () => void {
   const previousItemsRef = useRef(items);
-  const isFollowingEndRef = useRef(false);
+  const appendTimeMsRef = useRef(0);
 
-  useEffect(() => {
-    const lastItemId = items.at(-1)?.itemId ?? '';
-    isFollowingEndRef.current ||=
-      isLocalItemId(lastItemId) &&
-      !findItem(previousItemsRef.current, lastItemId);
+  useLayoutEffect(() => {
+    const itemId = items.at(-1)?.itemId ?? '';
+    if (isLocalItemId(itemId) && !findItem(previousItemsRef.current, itemId)) {
+      appendTimeMsRef.current = Date.now();
+    }
     previousItemsRef.current = items;
   }, [items]);
 
-  return {
-    onContentSizeChange() {
-      if (isFollowingEndRef.current) {
-        scrollRef.current?.scrollToEnd({ animated: false });
-      }
-    },
-    onTouchStart() {
-      isFollowingEndRef.current = false;
-    },
+  return () => {
+    if (Date.now() - appendTimeMsRef.current < MAX_LAYOUT_DURATION_MS) {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
   };
 }
