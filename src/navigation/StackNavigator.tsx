@@ -2,12 +2,15 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type InitialState,
 } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { UpgradeSheet } from '../components/pro/UpgradeSheet';
 import { ToastHost } from '../components/ToastHost';
 import { useTheme } from '../theme';
+import { PushMessageHost } from './PushMessageHost';
 import { checkInRoutes } from './routes/checkInRoutes';
 import { creationRoutes } from './routes/creationRoutes';
 import { editorRoutes } from './routes/editorRoutes';
@@ -16,7 +19,7 @@ import { outboxRoutes } from './routes/outboxRoutes';
 import { responseRoutes } from './routes/responseRoutes';
 import { runnerRoutes } from './routes/runnerRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
-import { Stack } from './stack';
+import { Stack, type RouteParams } from './stack';
 
 export interface NavigatorProps {
   initialState?: InitialState;
@@ -26,6 +29,8 @@ export interface NavigatorProps {
 export function StackNavigator({ initialState }: NavigatorProps): ReactNode {
   const { isDark, colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const navigation = useNavigationContainerRef<RouteParams>();
+  const [isReady, setIsReady] = useState(false);
   const theme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     return {
@@ -35,7 +40,12 @@ export function StackNavigator({ initialState }: NavigatorProps): ReactNode {
   }, [isDark, colors]);
 
   return (
-    <NavigationContainer theme={theme} initialState={initialState}>
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setIsReady(true)}
+      theme={theme}
+      initialState={initialState}
+    >
       <Stack.Navigator
         initialRouteName="Home"
         screenOptions={{
@@ -53,6 +63,8 @@ export function StackNavigator({ initialState }: NavigatorProps): ReactNode {
         {settingsRoutes}
       </Stack.Navigator>
       <ToastHost />
+      {isReady && <PushMessageHost navigation={navigation} />}
+      <UpgradeSheet />
     </NavigationContainer>
   );
 }

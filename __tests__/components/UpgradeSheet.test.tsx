@@ -1,0 +1,132 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { unavailablePurchaseService } from '../../src/platform/native/unavailablePurchaseService';
+import { EXPIRED_ENTITLEMENT, PRO_ENTITLEMENT } from '../support/entitlement';
+import { renderApp } from '../support/renderApp';
+import { createWatchingPlatform } from '../support/watches';
+
+const VERIFY_ROUTE = 'POST /entitlement/verify';
+const BUY_LABEL = 'Upgrade · $4.99 per month';
+
+let platform;
+
+beforeEach(async () => {
+  platform = await createWatchingPlatform({ isPro: false, registrations: [] });
+  platform.api.setHandler(VERIFY_ROUTE, ({ body }) =>
+    body.purchaseToken.startsWith('active.')
+      ? PRO_ENTITLEMENT
+      : EXPIRED_ENTITLEMENT,
+  );
+});
+
+async function openUpgradeSheet() {
+  const { user } = await renderApp({ platform, route: { name: 'Settings' } });
+  await user.press(screen.getByRole('switch'));
+  return user;
+}
+
+async function pressInUpgradeSheet(name) {
+  const user = await openUpgradeSheet();
+  await user.press(await screen.findByRole('button', { name }));
+  return user;
+}
+
+test('is named for the feature that was tapped, which does not run', async () => {
+  await openUpgradeSheet();
+
+  await screen.findByRole('button', { name: BUY_LABEL });
+  expect(screen.getByText('Get notified with Formfern Pro')).toBeOnTheScreen();
+  expect(platform.api.listRequests('POST /watches')).toEqual([]);
+});
+
+test('carries on with the feature after a purchase', async () => {
+  await pressInUpgradeSheet(BUY_LABEL);
+
+  expect(
+    await screen.findByRole('switch', { checked: true }),
+  ).toBeOnTheScreen();
+});
+
+test('carries on with the feature after a restore', async () => {
+  await platform.purchases.buy('pro_monthly');
+
+  await pressInUpgradeSheet('Restore purchase');
+
+  expect(
+    await screen.findByRole('switch', { checked: true }),
+  ).toBeOnTheScreen();
+});
+
+test('stays open without an error when the purchase is cancelled', async () => {
+  platform.purchases.result = 'cancelled';
+
+  await pressInUpgradeSheet(BUY_LABEL);
+
+  await screen.findByRole('button', { name: BUY_LABEL, disabled: false });
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('forgets the feature when it is dismissed', async () => {
+  const user = await pressInUpgradeSheet('Close');
+  await waitFor(() => expect(screen.queryByText(BUY_LABEL)).toBeNull());
+
+  await user.press(screen.getByRole('button', { name: 'Upgrade' }));
+  await user.press(await screen.findByRole('button', { name: BUY_LABEL }));
+  await waitFor(() => expect(screen.queryByText(BUY_LABEL)).toBeNull());
+
+  expect(screen.getByRole('switch')).not.toBeChecked();
+});
+
+test('explains an expired purchase', async () => {
+  platform.purchases.result = 'expired';
+
+  await pressInUpgradeSheet(BUY_LABEL);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/has expired/);
+});
+
+test.each([
+  ['purchase_already_claimed', /belongs to another Google account/],
+  ['store_unavailable', /won’t be charged twice/],
+])('explains the server error %s', async (code, expectedText) => {
+  platform.api.rejectNextRequest(VERIFY_ROUTE, code);
+
+  await pressInUpgradeSheet(BUY_LABEL);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(expectedText);
+});
+
+test('says when there is nothing to restore', async () => {
+  await pressInUpgradeSheet('Restore purchase');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/no active Pro/);
+});
+
+test('explains a store that fails during the purchase', async () => {
+  jest.spyOn(platform.purchases, 'buy').mockRejectedValue(new Error('E_STORE'));
+
+  await pressInUpgradeSheet(BUY_LABEL);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'The store isn’t responding. Try again.',
+  );
+});
+
+test('loads the price again after a store failure', async () => {
+  jest
+    .spyOn(platform.purchases, 'getProducts')
+    .mockRejectedValueOnce(new Error('E_STORE'));
+
+  await pressInUpgradeSheet('Retry');
+
+  expect(await screen.findByRole('button', { name: BUY_LABEL })).toBeEnabled();
+});
+
+test('says that the release build sells nothing', async () => {
+  platform.purchases = unavailablePurchaseService;
+
+  await openUpgradeSheet();
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    /Purchases aren’t available in this build/,
+  );
+});
