@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from formfern.core.serializers import MAX_ID_LENGTH, Serializer
+from formfern.core.serializers import MAX_ID_LENGTH, Serializer, UuidField
 
 MAX_CHECK_INS_PER_REQUEST = 250
 # The largest time that a JavaScript Date holds, and the largest exact JavaScript integer.
@@ -9,7 +9,7 @@ MAX_CURSOR = 2**53 - 1
 
 
 class CheckInChangeSerializer(Serializer):
-    checkInId = serializers.UUIDField(
+    checkInId = UuidField(
         source="check_in_id", help_text="For a walk-in, the localId of its submission."
     )
     guestId = serializers.CharField(

@@ -160,6 +160,7 @@ def test_account_at_its_limit_can_undo(api_client, monkeypatch):
     "fields",
     [
         {"checkInId": "1"},
+        {"checkInId": False},
         {"guestId": ""},
         {"guestId": "a" * 201},
         {"guestId": "a\x00"},
