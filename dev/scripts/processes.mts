@@ -1,4 +1,9 @@
-import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
+import {
+  execFileSync,
+  spawn,
+  spawnSync,
+  type ChildProcess,
+} from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
@@ -49,6 +54,17 @@ export function runManagementCommand(
   if (status !== 0) {
     process.exit(status ?? 1);
   }
+}
+
+export function readPythonModuleOutput(
+  moduleName: string,
+  environment: Environment,
+): string {
+  return execFileSync(PYTHON_PATH, ['-m', moduleName], {
+    ...buildPythonOptions(environment),
+    stdio: 'pipe',
+    encoding: 'utf8',
+  });
 }
 
 export function startPythonModule(

@@ -36,7 +36,7 @@ const DEFAULT_APPLICATIONS = {
 
 /** Starts the server and the seeded fakes on free ports, with a database of their own. */
 export async function startTemporaryStack(
-  overrides: Environment = {},
+  overrides: Environment | ((fakesUrl: string) => Environment) = {},
   applications = DEFAULT_APPLICATIONS,
 ): Promise<TemporaryStack> {
   const [serverPort, fakesPort, previewPort] = await Promise.all([
@@ -52,7 +52,9 @@ export async function startTemporaryStack(
     FAKES_STATE_FILE: path.join(directory, 'google.json'),
     MEDIA_ROOT: path.join(directory, 'media'),
     PREVIEW_PORT: String(previewPort),
-    ...overrides,
+    ...(typeof overrides === 'function'
+      ? overrides(buildLoopbackUrl(fakesPort))
+      : overrides),
   };
   runManagementCommand(['prepare_database'], environment);
   const startServer = (): ChildProcess =>
