@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AnswerField } from '../../src/runner/AnswerField';
+import { InputField } from '../../src/runner/InputField';
 import {
   buildChoiceQuestion,
   buildGrid,
@@ -111,7 +111,7 @@ test('typing in one answer re-renders only that question', async () => {
   );
   // The choice question calls this on each of its renders.
   const getDisplayedOptions = jest.spyOn(
-    AnswerField.prototype,
+    InputField.prototype,
     'getDisplayedOptions',
   );
 

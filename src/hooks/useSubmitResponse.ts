@@ -1,12 +1,13 @@
 import { getDisplayTitle } from '../forms/formRef';
-import type { FilledResponse, FormSession } from '../runner/FormSession';
+import type { NewSubmission } from '../outbox/submission';
+import type { FormSession } from '../runner/FormSession';
 import { useServices } from './useServices';
 
 interface Options {
-  source: 'kiosk' | 'offlineFill';
+  source: NewSubmission['source'];
   replacesLocalId?: string;
   /** Runs once the response is durably in the Outbox. */
-  onQueued: (response: FilledResponse) => void;
+  onQueued: () => void;
 }
 
 /** Returns the function that validates the session's response and puts it in the Outbox. */
@@ -27,7 +28,7 @@ export function useSubmitResponse(
     );
     if (queuedResponse) {
       platform.playHaptic();
-      onQueued(queuedResponse);
+      onQueued();
     }
   };
 }

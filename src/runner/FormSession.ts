@@ -7,7 +7,7 @@ import {
 } from '../forms/types';
 import { logError } from '../utils/logging';
 import { Store } from '../utils/Store';
-import { AnswerField } from './AnswerField';
+import { InputField } from './InputField';
 import {
   buildPages,
   EMAIL_QUESTION_ID,
@@ -42,8 +42,8 @@ export class FormSession extends Store<SessionState> {
   readonly form: Form;
   readonly pages: Page[];
   private readonly localId = createUuid();
-  private readonly fields = new Map<string, AnswerField>();
-  private restoredFields: AnswerField[] = [];
+  private readonly fields = new Map<string, InputField>();
+  private restoredFields: InputField[] = [];
   private rejectedAnswers: OmittedAnswer[] = [];
 
   constructor(private readonly runnableForm: RunnableForm) {
@@ -52,11 +52,11 @@ export class FormSession extends Store<SessionState> {
     this.pages = buildPages(runnableForm);
   }
 
-  getField(item: AnswerableItem): AnswerField {
+  getField(item: AnswerableItem): InputField {
     let field = this.fields.get(item.itemId);
     if (!field) {
       const rules = listItemRules(item, this.runnableForm.rules);
-      field = new AnswerField(item, rules, () => this.updateState({}));
+      field = new InputField(item, rules, () => this.updateState({}));
       this.fields.set(item.itemId, field);
     }
     return field;
@@ -180,7 +180,7 @@ export class FormSession extends Store<SessionState> {
     return !invalidField;
   }
 
-  private buildResponse(fields: Iterable<AnswerField>): FilledResponse {
+  private buildResponse(fields: Iterable<InputField>): FilledResponse {
     const { pageHistory } = this.getState();
     const allAnswers: Answers = {};
     for (const field of fields) {
@@ -194,13 +194,13 @@ export class FormSession extends Store<SessionState> {
     return [...new Set(this.getState().pageHistory)];
   }
 
-  private listPathFields(): AnswerField[] {
+  private listPathFields(): InputField[] {
     return this.listPathIndexes().flatMap(index =>
       this.listFields(this.pages[index]),
     );
   }
 
-  private listFields(page: Page | undefined): AnswerField[] {
+  private listFields(page: Page | undefined): InputField[] {
     return (page?.items ?? [])
       .filter(isAnswerableItem)
       .map(item => this.getField(item));

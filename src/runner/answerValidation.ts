@@ -4,7 +4,7 @@ import {
   isDurationAnswer,
   MAX_DURATION_HOURS,
   padDuration,
-  splitDateAnswer,
+  splitDateAndTime,
 } from './dateAnswers';
 import { hasAmbiguousComma, normalizeNumber } from './numberAnswers';
 import { NUMBER_RULE_TYPES, type ValidationRule } from './responderRules';
@@ -74,7 +74,7 @@ function getFormatError(
     return `Use at most ${formatCount(MAX_ANSWER_LENGTH, 'character')}.`;
   }
   if (question.type === 'date' && question.includeTime) {
-    const { date, time } = splitDateAnswer(value);
+    const { date, time } = splitDateAndTime(value);
     return date && time ? null : 'Choose both a date and a time.';
   }
   if (question.type === 'time' && question.isDuration) {

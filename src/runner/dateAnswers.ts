@@ -10,12 +10,12 @@ const DURATION_PATTERN = /^(\d{2}):[0-5]\d:[0-5]\d$/;
 const NOON_HOUR = 12;
 
 /** The two halves of a date answer. Either is empty until it is chosen. */
-export interface DateAnswerParts {
+export interface DateAndTime {
   date: string;
   time: string;
 }
 
-export function splitDateAnswer(value: string): DateAnswerParts {
+export function splitDateAndTime(value: string): DateAndTime {
   const parts = value.split(' ');
   return {
     date: parts.find(part => DATE_PATTERN.test(part)) ?? '',
@@ -23,7 +23,7 @@ export function splitDateAnswer(value: string): DateAnswerParts {
   };
 }
 
-export function joinDateAnswer({ date, time }: DateAnswerParts): string {
+export function joinDateAndTime({ date, time }: DateAndTime): string {
   return `${date} ${time}`.trim();
 }
 
@@ -31,11 +31,11 @@ export function isDateAnswer(
   value: string,
   { includeYear, includeTime }: QuestionOfType<'date'>,
 ): boolean {
-  const parts = splitDateAnswer(value);
+  const parts = splitDateAndTime(value);
   const match = DATE_PATTERN.exec(parts.date);
   return (
     match !== null &&
-    joinDateAnswer(parts) === value &&
+    joinDateAndTime(parts) === value &&
     (match[1] !== undefined) === includeYear &&
     (parts.time !== '') === includeTime
   );
@@ -86,10 +86,4 @@ export function getPickerTime(time: string, now = new Date()): Date {
   const [, hours = now.getHours(), minutes = now.getMinutes()] =
     TIME_PATTERN.exec(time) ?? [];
   return new Date(now.getFullYear(), 0, 1, Number(hours), Number(minutes));
-}
-
-/** Formats "1 March 2026", or "29 February" for a date without a year. */
-export function formatDateLabel(date: string): string {
-  const hasYear = DATE_PATTERN.exec(date)?.[1] !== undefined;
-  return format(getPickerDate(date), hasYear ? 'd MMMM yyyy' : 'd MMMM');
 }

@@ -1,5 +1,5 @@
 import type { Answers } from '../forms/types';
-import type { AnswerField } from './AnswerField';
+import type { InputField } from './InputField';
 import { listQuestionIds } from './answerFormats';
 import { EMAIL_QUESTION_ID } from './pages';
 
@@ -19,7 +19,7 @@ export interface OmittedAnswer {
 
 /** Enters stored answers into `fields`, and returns the values that none of them can take. */
 export function restoreAnswers(
-  fields: AnswerField[],
+  fields: InputField[],
   { answers, email, questionTitles = {} }: StoredAnswers,
 ): OmittedAnswer[] {
   const remainingAnswers = new Map(Object.entries(answers));

@@ -1,44 +1,46 @@
 import { useQuery } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
-import { DiscardGuard } from '../components/DiscardGuard';
 import { ErrorView } from '../components/ErrorView';
-import { NotReadyView } from '../components/runner/NotReadyView';
-import { OfflineFillForm } from '../components/runner/OfflineFillForm';
-import {
-  AppBar,
-  Banner,
-  Button,
-  Screen,
-  ScrollColumn,
-  Skeleton,
-  StatusView,
-} from '../components/ui';
+import { OfflineFillGate } from '../components/runner/OfflineFillGate';
+import { AppBar, Banner, Button, Screen, StatusView } from '../components/ui';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { useIsPro } from '../hooks/useIsPro';
-import { useProGate } from '../hooks/useProGate';
-import { useReadiness, type Readiness } from '../hooks/useReadiness';
+import { useReadiness } from '../hooks/useReadiness';
 import { useServices } from '../hooks/useServices';
-import type { FilledResponse } from '../runner/FormSession';
-import type { RunnableForm } from '../runner/readiness';
 import { formatCount } from '../utils/text';
+
+const SOURCE_TEXTS = {
+  offlineFill: {
+    title: 'Offline fill',
+    savedTitle: 'Response saved',
+    formatTotal: (count: number) =>
+      `${formatCount(count, 'response')} filled so far.`,
+    repeatLabel: 'Fill another',
+  },
+  walkIn: {
+    title: 'Add walk-in',
+    savedTitle: 'Walk-in checked in',
+    formatTotal: (count: number) =>
+      `${formatCount(count, 'walk-in')} added so far.`,
+    repeatLabel: 'Add another',
+  },
+};
 
 interface Props {
   formId: string;
   /** The rejected submission to correct. */
   localId?: string;
+  /** Each response also checks a guest in. */
+  isWalkIn?: boolean;
   onBack: () => void;
-  /** Runs once a response is durably in the Outbox. */
-  onSubmitted?: (response: FilledResponse) => void;
 }
 
 export function OfflineFillScreen({
   formId,
   localId,
+  isWalkIn,
   onBack,
-  onSubmitted,
 }: Props): ReactNode {
   const { fillDrafts, outbox } = useServices();
   const isOnline = useIsOnline();
@@ -47,6 +49,8 @@ export function OfflineFillScreen({
   const [savedCount, setSavedCount] = useState(0);
   const [isSaved, setIsSaved] = useState(false);
   const isCorrection = localId !== undefined;
+  const source = isWalkIn ? 'walkIn' : 'offlineFill';
+  const texts = SOURCE_TEXTS[source];
   const stored = useQuery({
     queryKey: ['storedResponse', formId, localId],
     queryFn: async () =>
@@ -64,10 +68,9 @@ export function OfflineFillScreen({
     setIsSaved(false);
   }
 
-  function handleQueued(response: FilledResponse): void {
+  function handleQueued(): void {
     setSavedCount(savedCount + 1);
     setIsSaved(true);
-    onSubmitted?.(response);
   }
 
   function renderContent(): ReactNode {
@@ -99,20 +102,21 @@ export function OfflineFillScreen({
       return (
         <StatusView
           icon={Check}
-          title="Response saved"
-          message={`${formatCount(savedCount, 'response')} filled so far.`}
+          title={texts.savedTitle}
+          message={texts.formatTotal(savedCount)}
         >
           <Button label="Done" variant="secondary" onPress={onBack} />
-          <Button label="Fill another" onPress={startBlankResponse} />
+          <Button label={texts.repeatLabel} onPress={startBlankResponse} />
         </StatusView>
       );
     }
     return (
-      <GatedForm
+      <OfflineFillGate
         key={resetCount}
         readiness={readiness}
         storedResponse={resetCount === 0 ? stored.data : null}
         isCorrection={isCorrection}
+        source={source}
         onStartOver={startBlankResponse}
         onQueued={handleQueued}
       />
@@ -122,7 +126,7 @@ export function OfflineFillScreen({
   return (
     <Screen>
       <AppBar
-        title={isCorrection ? 'Edit answers' : 'Offline fill'}
+        title={isCorrection ? 'Edit answers' : texts.title}
         onBack={onBack}
       />
       {!isOnline && readiness.runnableForm && (
@@ -133,63 +137,5 @@ export function OfflineFillScreen({
       )}
       {renderContent()}
     </Screen>
-  );
-}
-
-interface GatedFormProps {
-  readiness: Readiness;
-  /** Undefined while it is being read. */
-  storedResponse: FilledResponse | null | undefined;
-  isCorrection: boolean;
-  onStartOver: () => void;
-  onQueued: (response: FilledResponse) => void;
-}
-
-/** Refuses before the first edit. After it, the response keeps its form whatever else changes. */
-function GatedForm({
-  readiness,
-  storedResponse,
-  ...formProps
-}: GatedFormProps): ReactNode {
-  const isPro = useIsPro();
-  const requirePro = useProGate();
-  const [editedForm, setEditedForm] = useState<RunnableForm | null>(null);
-  const runnableForm = editedForm ?? readiness.runnableForm;
-
-  if (!isPro && !formProps.isCorrection && !editedForm) {
-    return (
-      <StatusView
-        icon={Sparkles}
-        title="Offline fill needs Pro"
-        message="Responses that you already saved will still be sent."
-      >
-        <Button
-          label="See Pro"
-          onPress={() => requirePro('offlineFill', readiness.checkAgain)}
-        />
-      </StatusView>
-    );
-  }
-  if (!runnableForm || storedResponse === undefined) {
-    return (
-      <ScrollColumn>
-        {runnableForm ? <Skeleton /> : <NotReadyView readiness={readiness} />}
-      </ScrollColumn>
-    );
-  }
-  return (
-    <>
-      <OfflineFillForm
-        {...formProps}
-        runnableForm={runnableForm}
-        storedResponse={storedResponse}
-        onEdit={setEditedForm}
-      />
-      <DiscardGuard
-        isDirty={formProps.isCorrection && editedForm !== null}
-        title="Discard your changes?"
-        message="The original answers stay in the Outbox."
-      />
-    </>
   );
 }

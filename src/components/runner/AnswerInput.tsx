@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from '../../hooks/useStore';
-import type { AnswerField } from '../../runner/AnswerField';
+import type { InputField } from '../../runner/InputField';
 import { ChoiceInput } from './ChoiceInput';
 import { DateInput, TimeInput } from './DateTimeInputs';
 import { DurationInput } from './DurationInput';
@@ -10,7 +10,7 @@ import { ScaleInput } from './ScaleInput';
 import { TextAnswerInput } from './TextAnswerInput';
 
 interface Props {
-  field: AnswerField;
+  field: InputField;
   label: string;
 }
 

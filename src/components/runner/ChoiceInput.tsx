@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ChoiceQuestion } from '../../forms/types';
 import { useStore } from '../../hooks/useStore';
-import type { AnswerField } from '../../runner/AnswerField';
+import type { InputField } from '../../runner/InputField';
 import { getImageKey } from '../../runner/FormImageCache';
 import { spacing } from '../../theme';
 import { TextField } from '../ui';
@@ -12,7 +12,7 @@ import { OptionPicker } from './OptionPicker';
 import { usePrivateInputProps } from './RunnerContext';
 
 interface Props {
-  field: AnswerField;
+  field: InputField;
   question: ChoiceQuestion;
   label: string;
 }

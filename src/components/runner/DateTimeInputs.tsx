@@ -3,14 +3,14 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../hooks/useServices';
+import { formatDateAnswer } from '../../responses/answerText';
 import {
-  formatDateLabel,
   formatPickedDate,
   formatPickedTime,
   getPickerDate,
   getPickerTime,
-  joinDateAnswer,
-  splitDateAnswer,
+  joinDateAndTime,
+  splitDateAndTime,
 } from '../../runner/dateAnswers';
 import { spacing } from '../../theme';
 import type { ValueInputProps } from './inputProps';
@@ -22,17 +22,17 @@ export function DateInput({
   value,
   onChange,
 }: ValueInputProps<'date'>): ReactNode {
-  const { date, time } = splitDateAnswer(value);
+  const { date, time } = splitDateAndTime(value);
   return (
     <View style={styles.fields}>
       <SystemPickerField
         mode="date"
         label={label}
-        valueText={date && formatDateLabel(date)}
+        valueText={formatDateAnswer(date)}
         getInitialValue={() => getPickerDate(date)}
         onPick={picked =>
           onChange(
-            joinDateAnswer({
+            joinDateAndTime({
               date: formatPickedDate(picked, question.includeYear),
               time,
             }),
@@ -44,7 +44,7 @@ export function DateInput({
           label={label}
           value={time}
           onChange={pickedTime =>
-            onChange(joinDateAnswer({ date, time: pickedTime }))
+            onChange(joinDateAndTime({ date, time: pickedTime }))
           }
         />
       )}

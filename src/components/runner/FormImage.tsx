@@ -46,7 +46,8 @@ export function FormImage({ imageKey, image }: Props): ReactNode {
       {!isPending && (
         <Image
           source={{ uri }}
-          alt={image.altText || 'Image'}
+          accessible
+          aria-label={image.altText || 'Image'}
           resizeMode="contain"
           onLoad={() =>
             Image.getSize(uri, (width, height) =>

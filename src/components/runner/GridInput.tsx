@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { GridQuestion } from '../../forms/types';
 import { useStore } from '../../hooks/useStore';
-import type { AnswerField } from '../../runner/AnswerField';
+import type { InputField } from '../../runner/InputField';
 import { spacing } from '../../theme';
 import { AppText } from '../ui';
 import { OptionButton } from './OptionButton';
@@ -11,7 +11,7 @@ import { OptionPicker } from './OptionPicker';
 const MAX_INLINE_COLUMN_COUNT = 7;
 
 interface Props {
-  field: AnswerField;
+  field: InputField;
   question: GridQuestion;
 }
 

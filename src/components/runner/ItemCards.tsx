@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getItemTitle } from '../../editor/itemNames';
 import type { Item } from '../../forms/types';
 import { useStore } from '../../hooks/useStore';
-import type { AnswerField } from '../../runner/AnswerField';
+import type { InputField } from '../../runner/InputField';
 import { getImageKey } from '../../runner/FormImageCache';
 import { spacing, useTheme } from '../../theme';
 import { AppText, Card, FieldError, TextButton } from '../ui';
@@ -15,7 +15,7 @@ const BORDER_WIDTH = 1;
 export const QuestionCard = memo(function QuestionCardContent({
   field,
 }: {
-  field: AnswerField;
+  field: InputField;
 }): ReactNode {
   const { colors } = useTheme();
   const { error } = useStore(field);

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Form } from '../../forms/types';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Readiness } from '../../hooks/useReadiness';
@@ -11,7 +11,7 @@ import { useServices } from '../../hooks/useServices';
 import type { Blocker } from '../../runner/readiness';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { spacing } from '../../theme';
-import { runInBackground } from '../../utils/logging';
+import { openWebEditor } from '../editor/openWebEditor';
 import { ErrorView } from '../ErrorView';
 import {
   Button,
@@ -100,9 +100,7 @@ export function NotReadyView({
         label="Open in Google Forms"
         variant="secondary"
         icon={ExternalLink}
-        onPress={() =>
-          runInBackground('openWebEditor', Linking.openURL(form.editorUri))
-        }
+        onPress={() => openWebEditor(form.editorUri)}
       />
       <FieldError message={error && getErrorMessage(error)} />
     </View>

@@ -2,6 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useSubmitResponse } from '../../hooks/useSubmitResponse';
+import type { NewSubmission } from '../../outbox/submission';
 import { FormSession, type FilledResponse } from '../../runner/FormSession';
 import type { RunnableForm } from '../../runner/readiness';
 import { Banner, ConfirmSheet } from '../ui';
@@ -13,10 +14,11 @@ interface Props {
   /** An unfinished response, or the rejected submission when `isCorrection` is true. */
   storedResponse: FilledResponse | null;
   isCorrection: boolean;
+  source: NewSubmission['source'];
   /** Runs on each change. It must keep its identity, because a new one restarts the response. */
   onEdit: (runnableForm: RunnableForm) => void;
   onStartOver: () => void;
-  onQueued: (response: FilledResponse) => void;
+  onQueued: () => void;
 }
 
 /** One response that the owner enters or corrects. */
@@ -24,6 +26,7 @@ export function OfflineFillForm({
   runnableForm,
   storedResponse,
   isCorrection,
+  source,
   onEdit,
   onStartOver,
   onQueued,
@@ -44,7 +47,7 @@ export function OfflineFillForm({
     return newSession;
   }, [runnableForm, storedResponse, isCorrection, fillDrafts, onEdit]);
   const submitResponse = useSubmitResponse(session, {
-    source: 'offlineFill',
+    source,
     replacesLocalId: isCorrection ? storedResponse?.localId : undefined,
     onQueued,
   });

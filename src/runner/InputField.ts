@@ -20,7 +20,7 @@ interface FieldState {
 const BLANK_STATE: FieldState = { answers: {}, otherText: null, error: null };
 
 /** One question's answer. Each is its own store, so that typing notifies one question. */
-export class AnswerField extends Store<FieldState> {
+export class InputField extends Store<FieldState> {
   private displayedOptions: Option[] | undefined;
 
   constructor(
