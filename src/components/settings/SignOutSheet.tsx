@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
+import { useUnsentCheckInCount } from '../../hooks/useUnsentCheckInCount';
 import { useUnsentCount } from '../../hooks/useUnsentCount';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { deleteAccount, signOut } from '../../services/session/signOut';
@@ -81,14 +82,26 @@ function UnsentWarnings({
   onOpenOutbox,
 }: Pick<Props, 'onOpenOutbox'>): ReactNode {
   const responseCount = useUnsentCount();
+  const checkInCount = useUnsentCheckInCount();
+  const responses = formatCount(responseCount, 'unsent response');
+  const checkIns = formatCount(checkInCount, 'check-in');
   return (
-    responseCount > 0 && (
-      <Banner
-        isInset
-        icon={TriangleAlert}
-        message={`${formatCount(responseCount, 'unsent response')} in the Outbox will be lost.`}
-        action={{ label: 'Review', onPress: onOpenOutbox }}
-      />
-    )
+    <>
+      {responseCount > 0 && (
+        <Banner
+          isInset
+          icon={TriangleAlert}
+          message={`${responses} in the Outbox will be lost.`}
+          action={{ label: 'Review', onPress: onOpenOutbox }}
+        />
+      )}
+      {checkInCount > 0 && (
+        <Banner
+          isInset
+          icon={TriangleAlert}
+          message={`${checkIns} not yet sent will be lost.`}
+        />
+      )}
+    </>
   );
 }
