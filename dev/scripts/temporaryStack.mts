@@ -56,7 +56,9 @@ export async function startTemporaryStack(
       ? overrides(buildLoopbackUrl(fakesPort))
       : overrides),
   };
-  runManagementCommand(['prepare_database'], environment);
+  // These commands exist only under the development settings, whatever `overrides` selects.
+  const databaseEnvironment = { DATABASE_URL: environment.DATABASE_URL };
+  runManagementCommand(['prepare_database'], databaseEnvironment);
   const startServer = (): ChildProcess =>
     startUvicorn(applications.server, serverPort, environment);
   let serverProcess = startServer();
@@ -93,7 +95,7 @@ export async function startTemporaryStack(
     },
     async stopStack() {
       await stopProcesses(children);
-      runManagementCommand(['drop_database'], environment);
+      runManagementCommand(['drop_database'], databaseEnvironment);
       await rm(directory, { recursive: true });
     },
   };
