@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from formfern.images.errors import ImageInvalidError, ImageTooLargeError
 
@@ -23,12 +23,14 @@ class ProcessedImage:
 
 def process_image(file: IO[bytes]) -> ProcessedImage:
     try:
-        image = _decode_image(file)
+        return _encode_image(_decode_image(file))
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(f"pixel count exceeds {MAX_PIXEL_COUNT}") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (OSError, SyntaxError, ValueError, IndexError) as error:
         raise ImageInvalidError(f"image is not a readable file of {ACCEPTED_FORMATS}") from error
-    image.info.clear()
+
+
+def _encode_image(image: Image.Image) -> ProcessedImage:
     output = BytesIO()
     if image.mode == "RGBA":
         image.save(output, "PNG")
@@ -46,7 +48,11 @@ def _decode_image(file: IO[bytes]) -> Image.Image:
         # Lets the JPEG decoder skip the resolution that scaling would discard.
         source.draft(None, max_size)
         image = _convert_to_color(source)
+        orientation = source.getexif().get(ExifTags.Base.Orientation)
     image.thumbnail(max_size)
+    # Metadata goes first, because exif_transpose fails on any malformed tag that it has to copy.
+    image.info.clear()
+    image.getexif()[ExifTags.Base.Orientation] = orientation
     return ImageOps.exif_transpose(image)
 
 

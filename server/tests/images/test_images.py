@@ -71,6 +71,17 @@ def test_orientation_is_applied(api_client):
     assert round_trip_image(api_client, encode_image((40, 20), exif=exif)).size == (20, 40)
 
 
+def test_orientation_is_applied_despite_a_malformed_tag(api_client):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = ROTATE_CLOCKWISE_ORIENTATION
+    exif[ExifTags.Base.Artist] = "not a number"
+    malformed_exif = exif.tobytes().replace(
+        ExifTags.Base.Artist.to_bytes(2), ExifTags.Base.XResolution.to_bytes(2)
+    )
+
+    assert round_trip_image(api_client, encode_image(exif=malformed_exif)).size == (20, 40)
+
+
 @pytest.mark.parametrize(("image_format", "mode"), [("JPEG", "RGB"), ("PNG", "RGBA")])
 def test_metadata_is_stripped(api_client, image_format, mode):
     exif = Image.Exif()
