@@ -15,6 +15,7 @@ from formfern.google_api import drive
 from formfern.google_api.client import GoogleClient
 from formfern.google_api.errors import FormNotFoundError
 from formfern.google_api.forms import create_unpublished_form, fetch_form, publish_form
+from formfern.google_api.responses import count_responses
 
 logger = logging.getLogger(__name__)
 
@@ -27,8 +28,7 @@ def create_form(client: GoogleClient, idempotency_key: str, draft: FormDraft) ->
     with lease_creation(client.user_id, idempotency_key) as creation:
         form = _find_created_form(client, creation)
         if form and creation.draft_digest != _compute_digest(draft):
-            # The user changed the draft after a lost reply. The trash keeps this recoverable.
-            drive.set_trashed(client, form["formId"], is_trashed=True)
+            _trash_superseded_form(client, form["formId"])
             form = None
         if form and creation.is_complete:
             return form
@@ -63,6 +63,12 @@ def _complete_form(
     creation.is_complete = True
     creation.save(update_fields=["is_complete"])
     return {**form, **publish_settings}
+
+
+def _trash_superseded_form(client: GoogleClient, form_id: str) -> None:
+    """The user changed the draft after a lost reply. A form that is already in use stays."""
+    if count_responses(client, form_id) == 0:
+        drive.set_trashed(client, form_id, is_trashed=True)
 
 
 def _trash_incomplete_form(client: GoogleClient, creation: FormCreation) -> None:

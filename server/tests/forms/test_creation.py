@@ -201,7 +201,16 @@ def test_repeat_with_a_changed_draft_leaves_only_the_new_content(api_client, fak
     assert list(map(list_titles, list_drive_forms(fake_google))) == [["Full name"]]
 
 
-def test_repeat_gives_up_while_another_request_holds_the_lease(api_client, user, monkeypatch):
+def test_repeat_with_a_changed_draft_keeps_a_form_that_has_responses(api_client, fake_google):
+    form_id = post_form(api_client).json()["formId"]
+    fake_google.http.post(f"/_control/forms/{form_id}/responses", json={"answers": {}})
+
+    post_form(api_client, title="Chess club")
+
+    assert len(list_drive_forms(fake_google)) == 2
+
+
+def test_repeat_times_out_while_another_request_holds_the_lease(api_client, user, monkeypatch):
     monkeypatch.setattr(creation_lease, "ACQUIRE_TIMEOUT_SECONDS", 0)
 
     with creation_lease.lease_creation(user.pk, "key-1"):
