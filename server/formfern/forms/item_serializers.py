@@ -110,6 +110,9 @@ class GridRowSerializer(Serializer):
     title = TextField()
     points = serializers.IntegerField()
     correctAnswers = BoundedListField(child=TextField())
+    isOptional = serializers.BooleanField(
+        required=False, help_text="Present only on an optional row of an otherwise required grid."
+    )
 
 
 class GridQuestionSerializer(Serializer):

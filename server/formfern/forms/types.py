@@ -95,6 +95,7 @@ class GridRow(TypedDict):
     title: str
     points: int
     correctAnswers: list[str]
+    isOptional: NotRequired[bool]
 
 
 class GridQuestion(TypedDict):

@@ -160,27 +160,31 @@ def _decode_question(question: GoogleJson) -> types.Question | None:
 def _decode_grid_item(base: types.BaseItem, group: GoogleJson) -> types.GridItem:
     rows = group.get("questions", [])
     columns = group["grid"].get("columns", {})
+    is_required = any(row.get("required") for row in rows)
     return {
         **base,
         "kind": "grid",
-        "required": any(row.get("required") for row in rows),
+        "required": is_required,
         "image": _decode_image(group),
         "question": {
             "type": "grid",
-            "gridRows": [_decode_grid_row(row) for row in rows],
+            "gridRows": [_decode_grid_row(row, is_grid_required=is_required) for row in rows],
             "gridColumns": [option.get("value", "") for option in columns.get("options", [])],
             "gridMultiple": columns.get("type") == "CHECKBOX",
         },
     }
 
 
-def _decode_grid_row(row: GoogleJson) -> types.GridRow:
-    return {
+def _decode_grid_row(row: GoogleJson, *, is_grid_required: bool) -> types.GridRow:
+    decoded: types.GridRow = {
         "questionId": row["questionId"],
         "title": row.get("rowQuestion", {}).get("title", ""),
         "points": _decode_points(row),
         "correctAnswers": _decode_answer_key(row),
     }
+    if is_grid_required and not row.get("required"):
+        decoded["isOptional"] = True
+    return decoded
 
 
 def _decode_option(option: GoogleJson) -> types.Option:

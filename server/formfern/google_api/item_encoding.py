@@ -24,16 +24,15 @@ def encode_new_item(item: types.Item) -> GoogleJson:
 
 def encode_item(item: types.Item, stored_item: Mapping[str, Any]) -> GoogleJson:
     """Encode `item` with the ids and feedback links of `stored_item`, which Google already has."""
-    stored_question = stored_item.get("question", {})
     encoded: GoogleJson = {"title": item["title"], "description": item["description"]}
     if stored_item:
         encoded["itemId"] = stored_item["itemId"]
     match item["kind"]:
         case "question":
-            question = _encode_question(item, stored_question)
+            question = _encode_question(item, stored_item.get("question", {}))
             encoded["questionItem"] = {"question": question, **_encode_image(item["image"])}
         case "grid":
-            group = _encode_grid(item, stored_question)
+            group = _encode_grid(item, stored_item)
             encoded["questionGroupItem"] = group | _encode_image(item["image"])
         case "section":
             encoded["pageBreakItem"] = {}
@@ -129,20 +128,10 @@ def _encode_grading(question: Mapping[str, Any], linked_feedback: list[str]) -> 
     return {"pointValue": question["points"], **grading} if grading or question["points"] else None
 
 
-def _encode_grid(item: types.GridItem, stored_question: Mapping[str, Any]) -> GoogleJson:
+def _encode_grid(item: types.GridItem, stored_item: Mapping[str, Any]) -> GoogleJson:
     grid = item["question"]
-    stored_row_ids = {row["questionId"] for row in stored_question.get("gridRows", [])}
     return {
-        "questions": [
-            {
-                **(
-                    {"questionId": row["questionId"]} if row["questionId"] in stored_row_ids else {}
-                ),
-                "required": item["required"],
-                "rowQuestion": {"title": row["title"]},
-            }
-            for row in grid["gridRows"]
-        ],
+        "questions": _encode_grid_rows(item, stored_item),
         "grid": {
             "columns": {
                 "type": "CHECKBOX" if grid["gridMultiple"] else "RADIO",
@@ -150,6 +139,19 @@ def _encode_grid(item: types.GridItem, stored_question: Mapping[str, Any]) -> Go
             }
         },
     }
+
+
+def _encode_grid_rows(item: types.GridItem, stored_item: Mapping[str, Any]) -> list[GoogleJson]:
+    stored_rows = stored_item.get("question", {}).get("gridRows", [])
+    stored_rows_by_id = {row["questionId"]: row for row in stored_rows}
+    encoded_rows = []
+    for row in item["question"]["gridRows"]:
+        encoded: GoogleJson = {"required": item["required"], "rowQuestion": {"title": row["title"]}}
+        if stored_row := stored_rows_by_id.get(row["questionId"]):
+            encoded["questionId"] = row["questionId"]
+            encoded["required"] = item["required"] and not stored_row.get("isOptional")
+        encoded_rows.append(encoded)
+    return encoded_rows
 
 
 def _encode_image(image: types.Image | None) -> GoogleJson:

@@ -97,6 +97,17 @@ def test_renamed_and_reordered_grid_rows_keep_their_question_ids(open_form):
     assert editor.get_question()["gridRows"][:2] == expected_rows
 
 
+def test_row_edit_keeps_an_optional_row_of_a_required_grid(open_form):
+    grid = build_grid_item()
+    grid["questionGroupItem"]["questions"][0]["required"] = True
+    editor = open_form(grid)
+    food, venue = editor.original_items[0]["questionGroupItem"]["questions"]
+
+    editor.update_question(gridRows=editor.get_question()["gridRows"][::-1])
+
+    assert editor.get_google_items()[0]["questionGroupItem"]["questions"] == [venue, food]
+
+
 def test_required_toggle_after_a_video_and_an_upload_changes_nothing_else(open_form):
     editor = open_form(VIDEO_ITEM, UPLOAD_ITEM, build_short_item())
     expected_items = editor.get_google_items()
