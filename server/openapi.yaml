@@ -1380,6 +1380,9 @@ components:
             type: string
             maxLength: 100000
           maxItems: 5000
+        isOptional:
+          type: boolean
+          description: Present only on an optional row of an otherwise required grid.
       required:
       - correctAnswers
       - points
