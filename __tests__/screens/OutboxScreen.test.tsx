@@ -51,12 +51,14 @@ test('shows queued submissions offline, and as sent after reconnecting', async (
 });
 
 test('shows the cause and the time of the next retry', async () => {
-  await renderOutbox([{}], {
+  const { pressButton } = await renderOutbox([{}], {
     handleSubmit: () => buildErrorResponse('provider_unavailable'),
   });
 
+  await pressButton(/Next try at/);
+
   expect(
-    await screen.findByText(/Google isn’t responding · next try at \d\d:\d\d/),
+    await screen.findByText(/Google isn’t responding. Next try at \d\d:\d\d/),
   ).toBeOnTheScreen();
 });
 
@@ -64,7 +66,7 @@ test('Retry in the sheet of a waiting submission sends it now', async () => {
   const { api, pressButton } = await renderOutbox([{}], {
     handleSubmit: () => buildErrorResponse('provider_unavailable'),
   });
-  await pressButton(/next try at/);
+  await pressButton(/Next try at/);
   api.setHandler(SUBMIT_ROUTE, buildReceipt);
 
   await pressButton('Retry');

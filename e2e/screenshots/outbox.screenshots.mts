@@ -1,4 +1,5 @@
 import type { PreviewApp } from '../../dev/scripts/PreviewApp.mts';
+import { storeOutboxRecords } from '../../dev/scripts/outboxRecords.mts';
 import { captureScreen } from '../support/captureScreen.mts';
 import { test } from '../support/fixtures.mts';
 
@@ -29,36 +30,16 @@ function buildFailure(formTitle: string, code: string, problem = null) {
 
 /** Opens the Outbox with `submissions` in storage. A null stands for a corrupt record. */
 async function openOutbox(app: PreviewApp, submissions) {
-  const { account } = await app.storeSession();
-  await app.launchApp();
-  await app.page.getByRole('button', { name: 'Outbox' }).waitFor();
-  const entries = submissions.map((fields, index) => {
-    const value = fields && {
-      ...KIOSK_VISIT,
-      localId: `local-${index}`,
-      formId: 'form',
-      state: 'queued',
-      createdAtMs: Date.now() - (submissions.length - index) * 180_000,
-      pageHistory: [0],
-      attemptCount: 0,
-      nextAttemptAtMs: null,
-      lastError: null,
-      ...fields,
-    };
-    const key = `account/${account.providerUserId}/outbox/local-${index}`;
-    return [key, JSON.stringify({ version: 1, value })];
-  });
-  await app.page.evaluate(
-    records =>
-      new Promise(resolve => {
-        indexedDB.open('keyval-store').onsuccess = ({ target }) => {
-          const transaction = target.result.transaction('keyval', 'readwrite');
-          const store = transaction.objectStore('keyval');
-          records.forEach(([key, text]) => store.put(text, key));
-          transaction.oncomplete = () => resolve(null);
-        };
-      }),
-    entries,
+  await storeOutboxRecords(
+    app,
+    submissions.map(
+      (fields, index) =>
+        fields && {
+          ...KIOSK_VISIT,
+          createdAtMs: Date.now() - (submissions.length - index) * 180_000,
+          ...fields,
+        },
+    ),
   );
   await app.page.route(SUBMISSIONS_URL, route =>
     route.fulfill({
@@ -84,7 +65,7 @@ test('Outbox and its sheets', async ({ app, page }) => {
     SIGNUP,
   ]);
   await captureScreen(page, 'outbox-retrying');
-  await app.pressButton(/^How was your visit.*next try/s);
+  await app.pressButton(/^How was your visit.*Next try/s);
   await captureScreen(page, 'outbox-answers');
   await page
     .getByRole('dialog')

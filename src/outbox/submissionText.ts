@@ -89,15 +89,16 @@ export function describeFailure({
 export function describeNextAttempt({
   state,
   nextAttemptAtMs,
-  lastError,
 }: UnsentSubmission): string | null {
-  if (state !== 'queued' || nextAttemptAtMs === null) {
-    return null;
-  }
-  const cause = lastError
+  return state === 'queued' && nextAttemptAtMs !== null
+    ? `Next try at ${formatClockTime(nextAttemptAtMs)}`
+    : null;
+}
+
+export function describeDelayCause({ lastError }: UnsentSubmission): string {
+  return lastError
     ? FAILURE_TEXTS[lastError.code].summary
     : 'Waiting for Google';
-  return `${cause} · next try at ${formatClockTime(nextAttemptAtMs)}`;
 }
 
 /** Formats "18:41" for today, and "Yesterday, 18:41" before that. */

@@ -34,16 +34,25 @@ def deliver_submission(user: User, submission: Submission) -> None:
     """Return only when Google holds `submission`. Every other outcome raises."""
     digest = compute_digest(submission.form_id, submission.answers, submission.email)
     record = SubmissionRecord.objects.filter(user=user, local_id=submission.local_id).first()
-    # Under another digest (after a change of SECRET_KEY) the response cannot be recognised.
-    if record and record.state == DeliveryState.UNKNOWN and record.digest != digest:
-        raise DeliveryAmbiguousError(f"local_id={submission.local_id} has another digest")
-    if record and record.state == DeliveryState.UNKNOWN:
-        reconcile_record(user, submission.form_id, record)
-        record.refresh_from_db()
-    if record and record.state == DeliveryState.AMBIGUOUS:
+    state = _resolve_state(user, submission.form_id, record, digest) if record else None
+    if state == DeliveryState.AMBIGUOUS:
         raise DeliveryAmbiguousError(f"local_id={submission.local_id} may already be recorded")
-    if record is None or record.state != DeliveryState.DELIVERED:
+    if state == DeliveryState.UNKNOWN:
+        # A concurrent request claimed the record after it was reconciled.
+        raise ReconciliationPendingError(POST_TIMEOUT_SECONDS)
+    if state != DeliveryState.DELIVERED:
         _post_submission(user, submission, digest)
+
+
+def _resolve_state(user: User, form_id: str, record: SubmissionRecord, digest: str) -> str:
+    if record.state != DeliveryState.UNKNOWN:
+        return record.state
+    # Under another digest (after a change of SECRET_KEY) the response cannot be recognised.
+    if record.digest != digest:
+        return DeliveryState.AMBIGUOUS
+    reconcile_record(user, form_id, record)
+    record.refresh_from_db()
+    return record.state
 
 
 def _post_submission(user: User, submission: Submission, digest: str) -> None:

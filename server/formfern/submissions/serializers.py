@@ -2,7 +2,7 @@ from typing import Any, get_args
 
 from rest_framework import serializers
 
-from formfern.core.serializers import Serializer, TextField
+from formfern.core.serializers import Serializer, TextField, UuidField
 from formfern.forms.item_serializers import JumpSerializer
 from formfern.google_api.errors import ProviderRejectedError
 from formfern.submissions import types
@@ -53,7 +53,7 @@ class AnswersField(serializers.DictField):
 
 
 class SubmissionSerializer(Serializer):
-    localId = serializers.UUIDField(help_text="A repeat of a localId records nothing more.")
+    localId = UuidField(help_text="A repeat of a localId records nothing more.")
     answers = AnswersField(help_text="Values by question id.")
     pageHistory = serializers.ListField(
         child=serializers.IntegerField(min_value=0),
@@ -65,12 +65,12 @@ class SubmissionSerializer(Serializer):
 
 
 class SubmissionReceiptSerializer(Serializer):
-    localId = serializers.UUIDField()
+    localId = UuidField()
     status = serializers.ChoiceField(["delivered"])
 
 
 class SubmissionPendingSerializer(Serializer):
-    localId = serializers.UUIDField()
+    localId = UuidField()
     status = serializers.ChoiceField(["pending"])
     retryAfterSeconds = serializers.IntegerField()
 

@@ -10,7 +10,7 @@ interface Props {
   explanation?: string;
   onOpen?: () => void;
   onDelete: () => void;
-  /** Compact buttons. */
+  /** Compact buttons. Without them, the explanation sits beside Delete. */
   children?: ReactNode;
 }
 
@@ -35,12 +35,15 @@ export function FailureCard({
       <Badge label="Failed" tone="error" />
     </View>
   );
+  const explanationText = explanation ? (
+    <AppText variant="caption">{explanation}</AppText>
+  ) : null;
   return (
     <Card style={styles.card}>
       {onOpen ? <Touchable onPress={onOpen}>{header}</Touchable> : header}
-      {explanation ? <AppText variant="caption">{explanation}</AppText> : null}
+      {children ? explanationText : null}
       <View style={styles.footer}>
-        <View style={styles.buttons}>{children}</View>
+        <View style={styles.buttons}>{children ?? explanationText}</View>
         <IconButton
           icon={Trash2}
           label="Delete"

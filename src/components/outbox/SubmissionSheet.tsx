@@ -9,6 +9,7 @@ import { useStoreSelector } from '../../hooks/useStore';
 import { isAmbiguous, type UnsentSubmission } from '../../outbox/submission';
 import { listSubmissionFields } from '../../outbox/submissionFields';
 import {
+  describeDelayCause,
   describeFailure,
   describeNextAttempt,
   getFormTitle,
@@ -77,7 +78,11 @@ export function SubmissionSheet({
         />
       )}
       {nextAttemptText && (
-        <Banner isInset icon={Clock} message={nextAttemptText} />
+        <Banner
+          isInset
+          icon={Clock}
+          message={`${describeDelayCause(submission)}. ${nextAttemptText}.`}
+        />
       )}
       <AnswerList submission={submission} />
     </Sheet>
