@@ -2,8 +2,17 @@ import { isToday } from 'date-fns/isToday';
 import { formatClockTime, formatDayAndTime } from '../utils/time';
 import type { AttendanceRow } from './attendance';
 
+const MAX_SHORT_NAME_LENGTH = 30;
+
 export function getGuestName({ guest, isWalkIn }: AttendanceRow): string {
   return guest.name || (isWalkIn ? 'Walk-in guest' : 'Unnamed guest');
+}
+
+/** A respondent can type any length, and a toast must not cover the list. */
+export function getShortGuestName(row: AttendanceRow): string {
+  const name = getGuestName(row);
+  const prefix = Array.from(name).slice(0, MAX_SHORT_NAME_LENGTH).join('');
+  return prefix === name ? name : `${prefix.trimEnd()}…`;
 }
 
 /** Formats "today, 17:30" or "2 Jan, 17:30", for use inside a sentence. */
@@ -13,7 +22,7 @@ export function formatInlineTime(timeMs: number): string {
   );
 }
 
-export function formatArrival(arrivedAtMs: number): string {
+function formatArrival(arrivedAtMs: number): string {
   const formatTime = isToday(arrivedAtMs) ? formatClockTime : formatInlineTime;
   return `Arrived ${formatTime(arrivedAtMs)}`;
 }

@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 import type { AttendanceRow } from '../checkin/attendance';
 import type { CheckIn } from '../checkin/checkIn';
 import type { CheckInStore } from '../checkin/CheckInStore';
-import { getGuestName } from '../checkin/guestText';
+import { getShortGuestName } from '../checkin/guestText';
+import type { Toast } from '../services/ToastStore';
 import { logError } from '../utils/logging';
 import { useProGate } from './useProGate';
 import { useServices } from './useServices';
@@ -18,9 +19,13 @@ export function useCheckInActions(store: CheckInStore): CheckInActions {
   const requirePro = useProGate();
 
   return useMemo(() => {
+    function showToast(toast: Toast): void {
+      toasts.showToast({ ...toast, isAtBottomEdge: true });
+    }
+
     function reportFailure(outcome: string, error: unknown): void {
       logError('recordChanges', error);
-      toasts.showToast({
+      showToast({
         message: `${outcome} Free up some space and try again.`,
         isError: true,
       });
@@ -31,7 +36,7 @@ export function useCheckInActions(store: CheckInStore): CheckInActions {
         const checkIn = await store.checkInGuest(guestId);
         if (checkIn) {
           platform.playHaptic();
-          toasts.showToast({
+          showToast({
             message: `Checked in ${name}`,
             action: { label: 'Undo', onPress: () => saveUndo(name, [checkIn]) },
           });
@@ -47,7 +52,7 @@ export function useCheckInActions(store: CheckInStore): CheckInActions {
     ): Promise<void> {
       try {
         await store.undoCheckIns(checkIns);
-        toasts.showToast({ message: `Check-in undone for ${name}` });
+        showToast({ message: `Check-in undone for ${name}` });
       } catch (error) {
         reportFailure('Couldn’t undo this check-in.', error);
       }
@@ -56,9 +61,9 @@ export function useCheckInActions(store: CheckInStore): CheckInActions {
     return {
       checkInGuest: row =>
         requirePro('checkIn', () =>
-          saveCheckIn(getGuestName(row), row.guestId),
+          saveCheckIn(getShortGuestName(row), row.guestId),
         ),
-      undoCheckIn: row => saveUndo(getGuestName(row), row.checkIns),
+      undoCheckIn: row => saveUndo(getShortGuestName(row), row.checkIns),
     };
   }, [store, platform, toasts, requirePro]);
 }

@@ -3,6 +3,8 @@ import { Store } from '../utils/Store';
 export interface Toast {
   message: string;
   isError?: boolean;
+  /** For a screen without a footer to clear. */
+  isAtBottomEdge?: boolean;
   action?: { label: string; onPress: () => void };
 }
 

@@ -32,7 +32,7 @@ export function EmptyGuestList({
         message={
           isSearching
             ? 'Check the spelling, or add them as a walk-in.'
-            : 'People appear here when they say they’re coming.'
+            : 'People who say they’re coming appear here.'
         }
       >
         <Button label="Add a walk-in" icon={UserPlus} onPress={onAddWalkIn} />

@@ -20,7 +20,7 @@ const FILTER_SEGMENTS = [
 ] as const;
 
 // Below this window height, a fixed summary and the keyboard leave no room for results.
-const MIN_HEIGHT_FOR_FIXED_SUMMARY = 800;
+const MIN_HEIGHT_FOR_FIXED_SUMMARY = 760;
 // Lets the last guest scroll above the Undo toast.
 const TOAST_CLEARANCE = 80;
 // The default keeps the scroll anchor, which would hide the first results of a search.

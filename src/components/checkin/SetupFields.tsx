@@ -1,30 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  guessComingValues,
-  listOptionValues,
-  type GuestListSetup,
-} from '../../checkin/setup';
+import { guessComingValues, listOptionValues } from '../../checkin/setup';
+import type { SetupDraft } from '../../hooks/useSetupDraft';
 import type { AnswerField } from '../../responses/answerFields';
 import { spacing } from '../../theme';
+import { formatCount } from '../../utils/text';
 import { OptionPicker } from '../runner/OptionPicker';
 import { AppText } from '../ui';
 import { FieldPicker } from './FieldPicker';
 
 const DETAIL_LABELS = ['First detail', 'Second detail'];
 
-interface Props {
-  fields: readonly AnswerField[];
-  setup: GuestListSetup;
-  onChange: (changes: Partial<GuestListSetup>) => void;
-}
-
 export function NameFields({
   fields,
   setup,
   hasEmails,
   onChange,
-}: Props & { hasEmails: boolean }): ReactNode {
+}: SetupDraft): ReactNode {
   return (
     <View style={styles.group}>
       <AppText variant="bodyStrong">Guest’s name</AppText>
@@ -41,7 +33,11 @@ export function NameFields({
   );
 }
 
-export function DetailFields({ fields, setup, onChange }: Props): ReactNode {
+export function DetailFields({
+  fields,
+  setup,
+  onChange,
+}: SetupDraft): ReactNode {
   const questionIds = setup.detailQuestionIds;
 
   function selectDetail(index: number, field: AnswerField | null): void {
@@ -70,8 +66,10 @@ export function DetailFields({ fields, setup, onChange }: Props): ReactNode {
 export function ComingFields({
   fields,
   setup: { coming },
+  comingCount,
+  responseCount,
   onChange,
-}: Props): ReactNode {
+}: SetupDraft): ReactNode {
   const comingField = fields.find(
     field => field.questionId === coming?.questionId,
   );
@@ -123,6 +121,9 @@ export function ComingFields({
           />
         </>
       )}
+      <AppText variant="captionStrong" color="primaryText">
+        {`${formatCount(comingCount, 'guest')} from ${formatCount(responseCount, 'response')}`}
+      </AppText>
     </View>
   );
 }

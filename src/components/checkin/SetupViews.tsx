@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { GuestList } from '../../hooks/useGuestList';
 import { useSetupDraft, type SetupDraft } from '../../hooks/useSetupDraft';
-import { formatCount } from '../../utils/text';
+import { spacing } from '../../theme';
 import {
   AppText,
   Button,
@@ -26,7 +27,7 @@ export function FirstSetup({ guestList }: Props): ReactNode {
         <AppText role="heading" variant="title">
           Set up your guest list
         </AppText>
-        <AppText color="mutedForeground">
+        <AppText color="mutedForeground" style={styles.introduction}>
           Choose what you’ll see at the door. You can change this later.
         </AppText>
         <Card>
@@ -40,7 +41,8 @@ export function FirstSetup({ guestList }: Props): ReactNode {
         </Card>
       </ScrollColumn>
       <ScreenFooter>
-        <SetupFooter draft={draft} label="Start check-in" />
+        <FieldError message={draft.error} />
+        <Button label="Start check-in" onPress={draft.saveSetup} />
       </ScreenFooter>
     </>
   );
@@ -58,32 +60,23 @@ export function SetupSheet({
       title="Set up guest list"
       onClose={onClose}
       onClosed={draft.discardChanges}
-      footer={<SetupFooter draft={draft} label="Save" />}
+      footer={
+        <>
+          <FieldError message={draft.error} />
+          <Button label="Save" onPress={draft.saveSetup} />
+        </>
+      }
     >
-      <NameFields {...draft} />
-      <DetailFields {...draft} />
-      <ComingFields {...draft} />
+      <View style={styles.sheetContent}>
+        <NameFields {...draft} />
+        <DetailFields {...draft} />
+        <ComingFields {...draft} />
+      </View>
     </Sheet>
   );
 }
 
-function SetupFooter({
-  draft,
-  label,
-}: {
-  draft: SetupDraft;
-  label: string;
-}): ReactNode {
-  return (
-    <>
-      {draft.error ? (
-        <FieldError message={draft.error} />
-      ) : (
-        <AppText variant="caption" color="mutedForeground" isCentered>
-          {`${formatCount(draft.comingCount, 'guest')} from ${formatCount(draft.responseCount, 'response')}`}
-        </AppText>
-      )}
-      <Button label={label} onPress={draft.saveSetup} />
-    </>
-  );
-}
+const styles = StyleSheet.create({
+  introduction: { marginBottom: spacing.sm },
+  sheetContent: { gap: spacing.xl, paddingTop: spacing.sm },
+});

@@ -17,20 +17,22 @@ import { Icon } from './Icon';
 import { TextButton } from './TextButton';
 
 // Clears the tallest footer, the Editor's toolbar.
-const BOTTOM_OFFSET = 124;
+const FOOTER_CLEARANCE = 124;
 
 export function Toast({
   message,
   isError,
+  isAtBottomEdge,
   action,
   onDismiss,
 }: ToastContent & { onDismiss: () => void }): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const bottomOffset = isAtBottomEdge ? spacing.sm : FOOTER_CLEARANCE;
   return (
     <KeyboardStickyView
       pointerEvents="box-none"
-      style={[styles.overlay, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.overlay, { bottom: insets.bottom + bottomOffset }]}
     >
       <Animated.View
         pointerEvents="box-none"
