@@ -5,6 +5,8 @@ import type { Answers, Item, Question } from '../forms/types';
 export interface AnswerField {
   questionId: string;
   title: string;
+  /** Set for a row of a grid. */
+  rowTitle?: string;
   /** Null for a removed question. */
   item: Item | null;
   /** Also null for a question that the app cannot edit, such as a file upload. */
@@ -15,6 +17,20 @@ export interface AnswerField {
 
 export function hasAnswerKey(field: AnswerField): boolean {
   return field.correctAnswers.length > 0;
+}
+
+/** Puts a grid's row first, so that truncating the label keeps what tells the rows apart. */
+export function getFieldLabel({ title, rowTitle, item }: AnswerField): string {
+  return item && rowTitle ? `${rowTitle} · ${getItemTitle(item)}` : title;
+}
+
+/** Keeps only the first row of each grid, for lists that show a grid on one card. */
+export function listFirstFieldPerItem(
+  fields: readonly AnswerField[],
+): AnswerField[] {
+  return fields.filter(
+    ({ item }, index) => item === null || item !== fields[index - 1]?.item,
+  );
 }
 
 /** Returns the fields of `items`, then one for each other question id that `rows` answer. */
@@ -66,6 +82,7 @@ function listItemFields(item: Item): AnswerField[] {
       return item.question.gridRows.map(row => ({
         ...row,
         title: `${title} [${row.title}]`,
+        rowTitle: row.title,
         item,
         question: item.question,
       }));

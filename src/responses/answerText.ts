@@ -37,9 +37,10 @@ export function joinDateParts(...parts: (string | undefined)[]): string {
 export function formatAnswer(
   field: AnswerField,
   values: readonly string[],
+  separator = ', ',
 ): string {
   const isDate = field.question?.type === 'date';
-  return (isDate ? values.map(formatDateAnswer) : values).join(', ');
+  return (isDate ? values.map(formatDateAnswer) : values).join(separator);
 }
 
 export function formatDateAnswer(value: string): string {

@@ -1,6 +1,8 @@
-import type { AnswerField } from './answerFields';
+import { getFieldLabel, type AnswerField } from './answerFields';
 import type { ResponseFilter } from './filters';
 import type { FormResponse } from './types';
+
+export const MAX_COLLAPSED_BAR_COUNT = 12;
 
 /** One bar of a chart, or one cell of a grid's chart. */
 export interface Bar {
@@ -54,13 +56,14 @@ export function sumCountsByKey(
 }
 
 export function createAnswerFilter(
-  { questionId, title }: AnswerField,
+  field: AnswerField,
   label: string,
   matchesValue: (value: string) => boolean,
 ): ResponseFilter {
+  const { questionId } = field;
   return {
     key: `${questionId}/value/${label}`,
-    label: `${label} · ${title}`,
+    label: `${label} · ${getFieldLabel(field)}`,
     matchesResponse: ({ answers }) =>
       answers[questionId]?.some(matchesValue) ?? false,
   };

@@ -5,6 +5,7 @@ import {
   createAnswerFilter,
   createOtherBar,
   createValueBar,
+  MAX_COLLAPSED_BAR_COUNT,
   sumCountsByKey,
   type AnswerCounts,
   type Bar,
@@ -101,8 +102,8 @@ export function summarizeGrid(
   const shownValues = new Set([...gridColumns, ...removedValues]);
   const isOtherValue = (value: string): boolean => !shownValues.has(value);
   const hasOtherValues = [...totalCounts.keys()].some(isOtherValue);
-  const rowSummaries = rows.map(({ field, counts }, index) => ({
-    title: gridRows[index]?.title ?? field.title,
+  const rowSummaries = rows.map(({ field, counts }) => ({
+    title: field.rowTitle ?? field.title,
     answerCount: counts.answerCount,
     bars: [
       ...listOptionBars(field, counts, shownValues, removedValues),
@@ -162,9 +163,14 @@ function buildChoiceChart(
     ? []
     : listRemovedValues(counts.countsByValue, optionValues);
   const shownValues = new Set([...optionValues, ...removedValues]);
+  const bars = listOptionBars(field, counts, shownValues, removedValues);
+  if (bars.length > MAX_COLLAPSED_BAR_COUNT) {
+    // A long chart starts collapsed, and must not hide its most chosen options.
+    bars.sort((left, right) => right.count - left.count);
+  }
   return {
     kind: 'barChart',
-    bars: listOptionBars(field, counts, shownValues, removedValues),
+    bars,
     isOtherValue: value => !shownValues.has(value),
     offersOther,
   };

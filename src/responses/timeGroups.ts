@@ -1,4 +1,5 @@
 import { joinDateParts, splitDateAnswer } from './answerText';
+import { MAX_COLLAPSED_BAR_COUNT } from './bars';
 
 /** Returns the label of the group that `value` belongs to, or null if it has another format. */
 export type GetGroupLabel = (value: string) => string | null;
@@ -29,7 +30,6 @@ function getHourLabel(value: string): string | null {
   return hour === undefined ? null : `${hour}:00–${hour}:59`;
 }
 
-const MAX_GROUP_COUNT = 12;
 const GROUPINGS = {
   date: { fine: [getDayLabel, getMonthLabel], coarsest: getYearLabel },
   time: { fine: [getTimeLabel], coarsest: getHourLabel },
@@ -42,6 +42,6 @@ export function chooseGrouping(
 ): GetGroupLabel {
   const { fine, coarsest } = GROUPINGS[type];
   const fitsOnChart = (getLabel: GetGroupLabel): boolean =>
-    new Set(values.map(getLabel)).size <= MAX_GROUP_COUNT;
+    new Set(values.map(getLabel)).size <= MAX_COLLAPSED_BAR_COUNT;
   return fine.find(fitsOnChart) ?? coarsest;
 }

@@ -1,19 +1,32 @@
+import {
+  minutesInDay,
+  minutesInHour,
+  minutesInMonth,
+  minutesInYear,
+} from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useMemo, type ReactNode } from 'react';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useResponseView } from '../../hooks/useResponseView';
 import { applyFilters, createDateFilter } from '../../responses/filters';
-import { formatCount, formatNumber } from '../../utils/text';
+import { formatNumber } from '../../utils/text';
 import { StatisticRow } from '../ui';
 
-function formatElapsedTime(minuteCount: number): string {
-  const hourCount = Math.floor(minuteCount / 60);
-  if (hourCount < 1) {
-    return minuteCount < 1 ? '<1 min' : `${minuteCount} min`;
-  }
-  return hourCount < 24
-    ? `${hourCount} h`
-    : formatCount(Math.floor(hourCount / 24), 'day');
+const TIME_UNITS = [
+  { symbol: 'yr', minuteCount: minutesInYear },
+  { symbol: 'mo', minuteCount: minutesInMonth },
+  { symbol: 'd', minuteCount: minutesInDay },
+  { symbol: 'h', minuteCount: minutesInHour },
+  { symbol: 'min', minuteCount: 1 },
+];
+
+function formatElapsedTime(elapsedMinutes: number): string {
+  const unit = TIME_UNITS.find(
+    ({ minuteCount }) => elapsedMinutes >= minuteCount,
+  );
+  return unit
+    ? `${Math.floor(elapsedMinutes / unit.minuteCount)} ${unit.symbol}`
+    : '<1 min';
 }
 
 export function ActivityTotals(): ReactNode {

@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { AnswerField } from '../../responses/answerFields';
+import { getItemTitle } from '../../editor/itemNames';
+import {
+  listAnswerFields,
+  type AnswerField,
+} from '../../responses/answerFields';
 import { formatAnswer } from '../../responses/answerText';
 import { getAnswerGrade } from '../../responses/grades';
 import type { FormResponse } from '../../responses/types';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { AppText, Card } from '../ui';
 import { AnswerKeyText, GradeIcon, PointsBadge } from './GradeMarks';
 
@@ -13,15 +17,41 @@ interface Props {
   response: FormResponse;
 }
 
-/** One respondent's answer to one question. */
+/** One respondent's answer to the question of `field`, or to every row of its grid. */
 export function AnswerCard({ field, response }: Props): ReactNode {
+  const { colors } = useTheme();
+  if (field.item?.kind !== 'grid') {
+    return (
+      <Card>
+        <Answer field={field} response={response} />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <AppText variant="caption" color="mutedForeground">
+        {getItemTitle(field.item)}
+      </AppText>
+      {listAnswerFields([field.item]).map(rowField => (
+        <View
+          key={rowField.questionId}
+          style={[styles.gridRow, { borderTopColor: colors.separator }]}
+        >
+          <Answer field={rowField} response={response} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+function Answer({ field, response }: Props): ReactNode {
   const values = response.answers[field.questionId];
   const grade = getAnswerGrade(field, response);
   return (
-    <Card>
+    <>
       <View style={styles.row}>
         <AppText variant="caption" color="mutedForeground" style={styles.text}>
-          {field.title}
+          {field.rowTitle ?? field.title}
         </AppText>
         {grade && <PointsBadge grade={grade} points={field.points} />}
       </View>
@@ -35,18 +65,23 @@ export function AnswerCard({ field, response }: Props): ReactNode {
             selectable
             style={styles.text}
           >
-            {formatAnswer(field, values)}
+            {formatAnswer(field, values, '\n')}
           </AppText>
         </View>
       ) : (
         <AppText color="mutedForeground">No answer</AppText>
       )}
       {grade?.status !== 'correct' && <AnswerKeyText field={field} />}
-    </Card>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
+  gridRow: {
+    gap: 2,
+    paddingTop: spacing.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

@@ -2,7 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { formatPercentage, type Bar } from '../../responses/bars';
+import {
+  formatPercentage,
+  MAX_COLLAPSED_BAR_COUNT,
+  type Bar,
+} from '../../responses/bars';
 import { iconSize, MIN_TOUCH_TARGET, spacing, useTheme } from '../../theme';
 import { formatNumber } from '../../utils/text';
 import { AppText, Icon } from '../ui';
@@ -12,7 +16,6 @@ import { describeBar, formatBarLabel } from './labels';
 
 const BAR_HEIGHT = 8;
 const MIN_BAR_PERCENTAGE = 2;
-const INITIAL_BAR_COUNT = 13;
 
 export function BarChart({ bars, totalCount }: ChartProps): ReactNode {
   const { colors } = useTheme();
@@ -68,7 +71,7 @@ export function BarChart({ bars, totalCount }: ChartProps): ReactNode {
     <View>
       <ExpandableList
         rows={bars}
-        initialCount={INITIAL_BAR_COUNT}
+        initialCount={MAX_COLLAPSED_BAR_COUNT}
         renderRow={renderBar}
       />
     </View>

@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useResponseView } from '../../hooks/useResponseView';
+import { getFieldLabel } from '../../responses/answerFields';
 import { formatPercentage } from '../../responses/bars';
 import { buildClassReport } from '../../responses/classReport';
 import type { CorrectnessCounts } from '../../responses/grades';
@@ -54,7 +55,7 @@ export function ClassReportSection(): ReactNode {
             {mostMissed.map(({ field, ...counts }) => (
               <ListItem
                 key={field.questionId}
-                title={field.title}
+                title={getFieldLabel(field)}
                 detail={formatCorrectCount(counts)}
                 onPress={() => openQuestion(field)}
                 accessory={

@@ -105,7 +105,7 @@ export function DateFilterSheet({
       </AppText>
       <View role="radiogroup" aria-label="Period" style={styles.presets}>
         <Chip
-          label="Any time"
+          label="All"
           isSelected={appliedLabel === undefined}
           onPress={() => closeWithFilter(null)}
         />

@@ -15,7 +15,7 @@ export function EmptyResponses({ onRefresh, onShare }: Props): ReactNode {
       <StatusView
         icon={ChartColumn}
         title="No responses yet."
-        message="Share the form, and answers appear here as charts."
+        message="Share the form to start collecting answers."
       >
         <Button label="Share form" icon={Share} onPress={onShare} />
       </StatusView>

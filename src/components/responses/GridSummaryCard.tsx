@@ -20,7 +20,9 @@ import { ExpandableList } from './ExpandableList';
 import { describeBar, formatBarLabel } from './labels';
 import { SummaryCard } from './SummaryCard';
 
-const MIN_COLUMN_WIDTH = 62;
+const MIN_COLUMN_WIDTH = MIN_TOUCH_TARGET + spacing.xs;
+const MAX_COLUMN_WIDTH = 96;
+const LABEL_CHARACTER_WIDTH = 7;
 const INITIAL_ROW_COUNT = 8;
 // Keeps the text on the fullest cell above a contrast of 4.5:1.
 const MAX_FILL_OPACITY = 0.55;
@@ -34,7 +36,7 @@ export function GridSummaryCard({ item }: { item: GridItem }): ReactNode {
     [item, responses],
   );
   const columns = rows[0]?.bars ?? [];
-  const width = columns.length * MIN_COLUMN_WIDTH * fontScale;
+  const width = columns.length * computeColumnWidth(columns) * fontScale;
   return (
     <SummaryCard
       title={getItemTitle(item)}
@@ -65,6 +67,14 @@ export function GridSummaryCard({ item }: { item: GridItem }): ReactNode {
       </ScrollView>
     </SummaryCard>
   );
+}
+
+/** Returns the narrowest width at which no word of a label breaks. */
+function computeColumnWidth(columns: readonly Bar[]): number {
+  const wordWidths = columns
+    .flatMap(bar => formatBarLabel(bar).split(' '))
+    .map(word => word.length * LABEL_CHARACTER_WIDTH);
+  return Math.min(Math.max(MIN_COLUMN_WIDTH, ...wordWidths), MAX_COLUMN_WIDTH);
 }
 
 function renderRow(row: GridRowSummary, index: number): ReactNode {

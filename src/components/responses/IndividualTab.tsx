@@ -75,7 +75,7 @@ export function IndividualTab({
       <View style={styles.toolbar}>
         <View style={styles.search}>
           <SearchField
-            label="Search people and answers"
+            label="Search people, answers"
             value={query}
             onChangeText={changeQuery}
           />

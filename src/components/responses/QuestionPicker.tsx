@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useResponseView } from '../../hooks/useResponseView';
-import type { AnswerField } from '../../responses/answerFields';
+import { getFieldLabel, type AnswerField } from '../../responses/answerFields';
 import {
   contentColumn,
   cornerRadius,
@@ -37,7 +37,7 @@ export function QuestionPicker({
         style={[styles.row, styles.option]}
       >
         <AppText numberOfLines={2} style={styles.title}>
-          {field.title}
+          {getFieldLabel(field)}
         </AppText>
         <SelectionMark isSelected={isSelected} />
       </Touchable>
@@ -47,12 +47,12 @@ export function QuestionPicker({
   return (
     <View style={styles.container}>
       <Touchable
-        aria-label={`Choose a question: ${selectedField.title}`}
+        aria-label={`Choose a question: ${getFieldLabel(selectedField)}`}
         onPress={() => setIsOpen(true)}
         style={[styles.row, styles.button, { backgroundColor: colors.control }]}
       >
         <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
-          {selectedField.title}
+          {getFieldLabel(selectedField)}
         </AppText>
         <Icon icon={ChevronDown} color="mutedForeground" />
       </Touchable>

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useResponseView } from '../../hooks/useResponseView';
+import { listFirstFieldPerItem } from '../../responses/answerFields';
 import type { FormResponse } from '../../responses/types';
 import { ListGroup } from '../ui';
 import { AnswerCard } from './AnswerCard';
@@ -37,7 +38,7 @@ export function RespondentPager({ respondents, responseId }: Props): ReactNode {
     onChangeIndex: nextIndex =>
       openRespondent(respondents[nextIndex] ?? response),
   };
-  const shownFields = fields.filter(
+  const shownFields = listFirstFieldPerItem(fields).filter(
     ({ item, questionId }) => item !== null || questionId in response.answers,
   );
   return (

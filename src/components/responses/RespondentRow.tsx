@@ -19,7 +19,7 @@ export function RespondentRow({ response, onPress }: Props): ReactNode {
   const { email = name } = response;
   return (
     <ListItem
-      icon={User}
+      icon={onPress ? undefined : User}
       title={name}
       detail={email === name ? time : `${email}\n${time}`}
       onPress={onPress}

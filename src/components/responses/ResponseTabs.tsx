@@ -123,6 +123,7 @@ function UnmemoizedResponseTabs({
               color="mutedForeground"
               isTabular
               aria-live="polite"
+              style={styles.matchCount}
             >
               {formatNumber(view.responses.length)} of{' '}
               {formatNumber(allResponses.length)}
@@ -157,6 +158,7 @@ export const ResponseTabs = memo(UnmemoizedResponseTabs);
 
 const styles = StyleSheet.create({
   header: { ...contentColumn, gap: spacing.xs, paddingBottom: spacing.sm },
+  matchCount: { flexShrink: 0 },
   filters: {
     flexDirection: 'row',
     alignItems: 'center',

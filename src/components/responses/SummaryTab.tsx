@@ -1,6 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
 import { useResponseView } from '../../hooks/useResponseView';
-import type { AnswerField } from '../../responses/answerFields';
+import {
+  listFirstFieldPerItem,
+  type AnswerField,
+} from '../../responses/answerFields';
 import { ActivityTotals } from './ActivityTotals';
 import { ClassReportSection } from './ClassReportSection';
 import { GridSummaryCard } from './GridSummaryCard';
@@ -18,14 +21,7 @@ function renderCard(field: AnswerField): ReactNode {
 
 export function SummaryTab(): ReactNode {
   const { form, fields } = useResponseView();
-  // The rows of a grid share the card of its first row.
-  const cardFields = useMemo(
-    () =>
-      fields.filter(
-        ({ item }, index) => item === null || item !== fields[index - 1]?.item,
-      ),
-    [fields],
-  );
+  const cardFields = useMemo(() => listFirstFieldPerItem(fields), [fields]);
   return (
     <TabList
       layout="cards"

@@ -1,0 +1,62 @@
+import { listAnswerFields } from '../../src/responses/answerFields';
+import { RespondentIndex } from '../../src/responses/RespondentIndex';
+import {
+  findNameField,
+  getRespondentName,
+  sortRespondents,
+} from '../../src/responses/respondents';
+import { buildQuestion } from '../support/formBuilders';
+import { buildResponse } from '../support/responseBuilders';
+
+const responses = [
+  buildResponse(0, {
+    totalScore: 2,
+    answers: { name: ['José O’Neil'], drink: ['Tea', 'Café au lait'] },
+  }),
+  buildResponse(1, { email: 'Ada@example.com', answers: { name: [' '] } }),
+  buildResponse(2, { totalScore: 10, answers: { drink: ['绿茶'] } }),
+];
+
+function listIds(rows) {
+  return rows.map(row => row.responseId);
+}
+
+test.each([
+  ['', ['r0', 'r1', 'r2']],
+  ['JOSE', ['r0']],
+  ["  o'neil  josé ", ['r0']],
+  ['jose cafe', ['r0']],
+  ['ada@', ['r1']],
+  ['茶', ['r2']],
+  ['jose ada', []],
+  ['.*', []],
+])('the search %j finds %j', (query, expected) => {
+  expect(
+    listIds(new RespondentIndex().searchResponses(responses, query)),
+  ).toEqual(expected);
+});
+
+test.each([
+  ['newest', ['r2', 'r1', 'r0']],
+  ['oldest', ['r0', 'r1', 'r2']],
+  ['highest', ['r2', 'r0', 'r1']],
+  ['lowest', ['r0', 'r2', 'r1']],
+])('the order %s gives %j', (order, expected) => {
+  expect(listIds(sortRespondents(responses, order, []))).toEqual(expected);
+});
+
+test('a respondent is named by their name, else their email, else their number', () => {
+  const nameField = findNameField(listAnswerFields([buildQuestion()]));
+
+  expect(
+    responses.map(response =>
+      getRespondentName(response, nameField, responses),
+    ),
+  ).toEqual(['José O’Neil', 'Ada@example.com', 'Respondent 3']);
+});
+
+test('a quiz question that starts with "Name" does not name the respondent', () => {
+  const item = buildQuestion({ title: 'Name the capital', points: 1 });
+
+  expect(findNameField(listAnswerFields([item]))).toBeUndefined();
+});
