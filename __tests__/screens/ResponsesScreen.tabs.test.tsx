@@ -102,6 +102,18 @@ describe('Individual', () => {
     expect(await screen.findByText('Coffee')).toBeOnTheScreen();
   });
 
+  test('shows the rows of a grid under one title', async () => {
+    const { pressControl } = await renderForm(
+      [buildGrid()],
+      buildAnswerResponses('grid-1', ['Good']),
+    );
+
+    await pressControl('tab', 'Individual');
+
+    expect(screen.getAllByText(/Rate us/)).toHaveLength(1);
+    expect(screen.getByText('Good')).toBeOnTheScreen();
+  });
+
   test('stays on the same respondent when a new response arrives', async () => {
     const { platform, pressControl } = await renderLoadedResponses();
     await pressControl('tab', 'Individual');

@@ -148,6 +148,6 @@ test('clears the count of new responses on Home', async () => {
 
   await pressControl('button', 'Back');
 
-  expect(await screen.findByText(/3 responses/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/3 responses/)).toBeOnTheScreen();
   expect(screen.queryByText(/\d new/)).not.toBeOnTheScreen();
 });

@@ -8,13 +8,13 @@ const BATCH_SIZE = 250;
 export class RespondentIndex {
   private readonly textsByResponse = new WeakMap<FormResponse, string>();
 
-  /** Prepares `responses` in the background, so that the first keystroke is as fast as the rest. */
+  /** Normalizes `responses` in batches. Searching them before this resolves does it all at once. */
   indexResponses(
     responses: readonly FormResponse[],
     signal?: AbortSignal,
   ): Promise<void> {
     return processInBatches(
-      responses,
+      responses.filter(response => !this.textsByResponse.has(response)),
       { batchSize: BATCH_SIZE, signal },
       batch => batch.forEach(response => this.getSearchText(response)),
     );
@@ -48,7 +48,5 @@ export class RespondentIndex {
 }
 
 export function buildSearchText({ email = '', answers }: FormResponse): string {
-  return normalizeSearchText(
-    `${email} ${Object.values(answers).flat().join(' ')}`,
-  );
+  return normalizeSearchText(`${email} ${Object.values(answers).join(' ')}`);
 }

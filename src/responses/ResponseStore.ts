@@ -2,6 +2,7 @@ import type { FormCache } from '../forms/FormCache';
 import type { ApiClient } from '../services/api/ApiClient';
 import { hasErrorCode } from '../services/api/ApiError';
 import type { Schemas } from '../services/api/types';
+import { coalesceCalls } from '../utils/coalesceCalls';
 import { logError, runInBackground } from '../utils/logging';
 import { Store } from '../utils/Store';
 import { serializeAnswerKey } from './answerFields';
@@ -30,8 +31,6 @@ export interface ResponseStoreDependencies {
 export class ResponseStore extends Store<ResponseState> {
   private snapshot: ResponseSnapshot | null = null;
   private cacheRead: Promise<void> | null = null;
-  private lastRefresh: Promise<unknown> = Promise.resolve();
-  private queuedRefresh: Promise<void> | null = null;
   private interruptedLoad: ResponseLoad | null = null;
 
   constructor(
@@ -48,16 +47,7 @@ export class ResponseStore extends Store<ResponseState> {
   }
 
   /** Resolves after a load that started after this call. Waiting callers share one load. */
-  refreshResponses(): Promise<void> {
-    if (!this.queuedRefresh) {
-      this.queuedRefresh = this.lastRefresh.then(() => {
-        this.queuedRefresh = null;
-        return this.runRefresh();
-      });
-      this.lastRefresh = Promise.allSettled([this.queuedRefresh]);
-    }
-    return this.queuedRefresh;
-  }
+  refreshResponses = coalesceCalls(() => this.runRefresh());
 
   /** Also fetches the form, so that new questions and a changed answer key show. */
   async refreshFormAndResponses(): Promise<void> {

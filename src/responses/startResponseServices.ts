@@ -22,16 +22,10 @@ export async function startResponseServices(
   });
 
   // Removing a form from Home also removes its respondents' answers from the phone.
-  let listedForms = formList.getState();
   onDispose(
-    formList.subscribe(() => {
-      listedForms
-        .filter(({ formId }) => !formList.getFormRef(formId))
-        .forEach(({ formId }) =>
-          runInBackground('deleteResponses', responses.deleteResponses(formId)),
-        );
-      listedForms = formList.getState();
-    }),
+    formList.onFormRemoved(formId =>
+      runInBackground('deleteResponses', responses.deleteResponses(formId)),
+    ),
   );
   return { responses };
 }

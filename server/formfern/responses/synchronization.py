@@ -1,9 +1,10 @@
 """Sends the app only the responses that it lacks.
 
-A load is a series of requests that ends when `has_more` is false. Each request fetches at most one
-page of each of two lists, concurrently, so it lasts one Google call however large the form is.
+A load is a series of requests that ends when `has_more` is false. Each request downloads at most
+one page of full responses. A refresh concurrently verifies the responses that the app holds.
 """
 
+import time
 from datetime import timedelta
 
 from django.utils import timezone
@@ -27,6 +28,8 @@ CUTOFF_MARGIN = timedelta(seconds=30)
 FIRST_PAGE_SIZE = 250
 # Later pages are sized by answers, so that a page of a 300-question form is no larger than others.
 TARGET_ANSWERS_PER_PAGE = 50_000
+# No page starts after this. With a page's 10 s timeout, a request ends within the app's 15 s.
+VERIFICATION_BUDGET_SECONDS = 3
 
 
 class DigestMismatchError(Exception):
@@ -80,7 +83,7 @@ def _advance_load(
     if cursor.verification is None:
         return _download_page(client, form_id, cursor)
     with GoogleCallExecutor(max_workers=1) as executor:
-        verification = executor.submit(_verify_page, client, form_id, cursor.verification)
+        verification = executor.submit(_verify_pages, client, form_id, cursor.verification)
         responses, cursor = _download_page(client, form_id, cursor)
         return responses, replace(cursor, verification=verification.result())
 
@@ -110,6 +113,16 @@ def _choose_page_size(previous_page: list[FormResponse]) -> int:
     answer_count = sum(len(response.answers) or 1 for response in previous_page)
     page_size = TARGET_ANSWERS_PER_PAGE * len(previous_page) // answer_count
     return min(max(page_size, FIRST_PAGE_SIZE), MAX_PAGE_SIZE)
+
+
+def _verify_pages(
+    client: GoogleClient, form_id: str, verification: Verification
+) -> Verification | None:
+    deadline = time.monotonic() + VERIFICATION_BUDGET_SECONDS
+    remaining = _verify_page(client, form_id, verification)
+    while remaining and time.monotonic() < deadline:
+        remaining = _verify_page(client, form_id, remaining)
+    return remaining
 
 
 def _verify_page(

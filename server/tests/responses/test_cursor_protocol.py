@@ -152,6 +152,12 @@ def test_refresh_over_short_pages_downloads_only_new_responses(short_pages, stor
     assert replica.list_downloaded_ids() == ["a", "z"]
 
 
+def test_refresh_verifies_several_fast_pages_in_one_request(short_pages, replica):
+    replica.load_responses()
+
+    assert len(replica.batches) == 1
+
+
 def test_cutoff_stays_fixed_during_a_load(short_pages, empty_replica):
     first_batch = empty_replica.fetch_batch()
 
@@ -268,8 +274,9 @@ def test_pages_shrink_for_responses_with_many_answers(stored_form, unvalidated_r
 
 
 def test_request_never_chains_slow_google_calls_at_50_000_responses(
-    fake_google, stored_form, unvalidated_replica
+    fake_google, stored_form, unvalidated_replica, monkeypatch
 ):
+    monkeypatch.setattr("formfern.responses.synchronization.VERIFICATION_BUDGET_SECONDS", 0.04)
     stored_form.responses = build_google_responses(50_000)
     unvalidated_replica.load_responses()
     stored_form.responses.append(build_google_response("new", age=JUST_NOW))

@@ -1,22 +1,13 @@
 import List from 'lucide-react-native/icons/list';
 import User from 'lucide-react-native/icons/user';
-import {
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useRespondentSearch } from '../../hooks/useRespondentSearch';
 import { useResponseView } from '../../hooks/useResponseView';
 import type { RespondentIndex } from '../../responses/RespondentIndex';
-import {
-  sortRespondents,
-  type RespondentOrder,
-} from '../../responses/respondents';
+import type { RespondentOrder } from '../../responses/respondents';
 import type { FormResponse } from '../../responses/types';
 import { contentColumn, cornerRadius, spacing, useTheme } from '../../theme';
-import { runInBackground } from '../../utils/logging';
 import { IconButton, SearchField } from '../ui';
 import { RespondentList } from './RespondentList';
 import { RespondentPager } from './RespondentPager';
@@ -36,28 +27,10 @@ export function IndividualTab({
   onChangeOrder,
 }: Props): ReactNode {
   const { colors } = useTheme();
-  const { fields, responses, openRespondent } = useResponseView();
+  const { openRespondent } = useResponseView();
   const [isListShown, setIsListShown] = useState(false);
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-
-  useEffect(() => {
-    const controller = new AbortController();
-    runInBackground(
-      'indexResponses',
-      respondentIndex.indexResponses(responses, controller.signal),
-    );
-    return () => controller.abort();
-  }, [respondentIndex, responses]);
-
-  const sorted = useMemo(
-    () => sortRespondents(responses, order, fields),
-    [responses, order, fields],
-  );
-  const respondents = useMemo(
-    () => respondentIndex.searchResponses(sorted, deferredQuery),
-    [respondentIndex, sorted, deferredQuery],
-  );
+  const respondents = useRespondentSearch(respondentIndex, order, query);
 
   function changeQuery(text: string): void {
     setQuery(text);
@@ -84,15 +57,15 @@ export function IndividualTab({
           <IconButton
             icon={isListShown ? User : List}
             label={isListShown ? 'Show one at a time' : 'Show as a list'}
-            isDisabled={respondents.length === 0}
+            isDisabled={!respondents?.length}
             onPress={() => setIsListShown(!isListShown)}
           />
         </View>
       </View>
-      {isListShown || respondents.length === 0 ? (
+      {isListShown || !respondents?.length ? (
         <RespondentList
           respondents={respondents}
-          query={deferredQuery}
+          query={query}
           order={order}
           onChangeOrder={onChangeOrder}
           onSelect={selectRespondent}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useResponseView } from '../../hooks/useResponseView';
 import type { RespondentOrder } from '../../responses/respondents';
 import type { FormResponse } from '../../responses/types';
-import { ScrollColumn, StatusView } from '../ui';
+import { ScrollColumn, Skeleton, StatusView } from '../ui';
 import { Chip, ChipRow } from './Chip';
 import { RespondentRow } from './RespondentRow';
 import { TabList } from './TabList';
@@ -20,7 +20,8 @@ const QUIZ_ORDERS = [
 ] as const;
 
 interface Props {
-  respondents: readonly FormResponse[];
+  /** Null while the search is being prepared. */
+  respondents: readonly FormResponse[] | null;
   query: string;
   order: RespondentOrder;
   onChangeOrder: (order: RespondentOrder) => void;
@@ -35,6 +36,13 @@ export function RespondentList({
   onSelect,
 }: Props): ReactNode {
   const { form } = useResponseView();
+  if (respondents === null) {
+    return (
+      <ScrollColumn>
+        <Skeleton />
+      </ScrollColumn>
+    );
+  }
   if (respondents.length === 0) {
     return (
       <ScrollColumn>

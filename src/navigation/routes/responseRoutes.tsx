@@ -15,6 +15,11 @@ function ResponsesRoute({
 
 export const responseRoutes = (
   <Stack.Group>
-    <Stack.Screen name="Responses" component={ResponsesRoute} />
+    <Stack.Screen
+      name="Responses"
+      component={ResponsesRoute}
+      // A swipe turns the page, so on iOS only the edge goes back.
+      options={{ fullScreenGestureEnabled: false }}
+    />
   </Stack.Group>
 );
