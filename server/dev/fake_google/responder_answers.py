@@ -39,7 +39,10 @@ def read_answers(form: ResponderForm, fields: Fields, page_history: list[int]) -
     answers: Answers = {}
     for page_index in page_history:
         answers |= _read_page(form.pages[page_index], fields)
-    for page_index, next_index in pairwise(page_history):
+    # A loop can change a page's jump answer, so only the last visit of each page is checked.
+    last_transitions = dict(pairwise(page_history))
+    last_transitions.pop(page_history[-1], None)
+    for page_index, next_index in last_transitions.items():
         is_reachable = find_next_page_index(form, page_index, answers) == next_index
         _check_condition(is_reachable, "The page history does not follow the form's jumps.")
     return answers

@@ -1,8 +1,9 @@
-from typing import Any, get_args
+from typing import Annotated, get_args
 
+import msgspec
 from rest_framework import serializers
 
-from formfern.core.serializers import Serializer, TextField, UuidField
+from formfern.core.serializers import MAX_TEXT_LENGTH, Serializer, TextField, UuidField
 from formfern.forms.item_serializers import JumpSerializer
 from formfern.google_api.errors import ProviderRejectedError
 from formfern.submissions import types
@@ -12,6 +13,10 @@ MAX_ANSWER_COUNT = 10_000
 MAX_VALUES_PER_ANSWER = 2_000
 MAX_PAGE_HISTORY_LENGTH = 1_000
 MAX_EMAIL_LENGTH = 320
+
+AnswerValue = Annotated[str, msgspec.Meta(max_length=MAX_TEXT_LENGTH, pattern=r"^[^\x00]*\Z")]
+AnswerValues = Annotated[list[AnswerValue], msgspec.Meta(max_length=MAX_VALUES_PER_ANSWER)]
+Answers = Annotated[dict[str, AnswerValues], msgspec.Meta(max_length=MAX_ANSWER_COUNT)]
 
 
 class ValidationRuleSerializer(Serializer):
@@ -39,15 +44,19 @@ class ResponderRulesSerializer(Serializer):
 
 
 class AnswersField(serializers.DictField):
+    """`child` declares the schema. msgspec validates it, many times faster than nested fields."""
+
     child = serializers.ListField(child=TextField(), max_length=MAX_VALUES_PER_ANSWER)
 
-    def to_internal_value(self, data: Any) -> dict[str, list[str]]:  # noqa: ANN401
+    def to_internal_value(self, data: object) -> dict[str, list[str]]:
         """Omit blank and repeated values, which Google does not record."""
-        if isinstance(data, dict) and len(data) > MAX_ANSWER_COUNT:
-            raise serializers.ValidationError(f"more than {MAX_ANSWER_COUNT} question ids")
+        try:
+            answers = msgspec.convert(data, Answers)
+        except msgspec.ValidationError as error:
+            raise serializers.ValidationError(str(error)) from error
         return {
             question_id: recorded_values
-            for question_id, values in super().to_internal_value(data).items()
+            for question_id, values in answers.items()
             if (recorded_values := [value for value in dict.fromkeys(values) if value.strip()])
         }
 

@@ -201,7 +201,9 @@ def test_local_ids_are_scoped_to_the_account(api_client, other_api_client, fake_
     "fields",
     [
         {"localId": "not-a-uuid"},
+        {"localId": False},
         {"answers": {NAME_ID: "Amara"}},
+        {"answers": {NAME_ID: ["Ama\x00ra"]}},
         {"answers": {str(index): [] for index in range(10_001)}},
         {"pageHistory": []},
         {"pageHistory": [-1]},
