@@ -4,6 +4,7 @@ import asyncio
 import logging
 import os
 import secrets
+from collections import deque
 from datetime import timedelta
 
 import httpx
@@ -26,6 +27,7 @@ ACKNOWLEDGING_STATUS_CODES = {102, 200, 201, 202, 204}
 
 # The event loop holds only weak references to its tasks.
 _pending_deliveries: set[asyncio.Task[None]] = set()
+_push_results: deque[Json] = deque(maxlen=1_000)
 
 
 def get_push_endpoint() -> str:
@@ -71,6 +73,10 @@ async def list_certificates(request: Request) -> Response:
     return JSONResponse({KEY_ID: certificate.public_bytes(serialization.Encoding.PEM).decode()})
 
 
+async def list_push_results(request: Request) -> Response:
+    return JSONResponse(list(_push_results))
+
+
 async def _deliver_message(body: Json, delay: timedelta) -> None:
     await asyncio.sleep(delay.total_seconds())
     for _ in range(MAX_DELIVERY_ATTEMPT_COUNT):
@@ -88,4 +94,6 @@ async def _push_message(body: Json) -> bool:
     except httpx.RequestError as error:
         logger.warning("push to endpoint=%s raised %r", get_push_endpoint(), error)
         return False
+    form_id = body["message"]["attributes"]["formId"]
+    _push_results.append({"formId": form_id, "statusCode": response.status_code})
     return response.status_code in ACKNOWLEDGING_STATUS_CODES

@@ -100,4 +100,5 @@ routes = [
     build_api_route("forms.forms.watches.renew", renew_watch),
     build_api_route("forms.forms.watches.delete", delete_watch),
     Route("/oauth2/v1/certs", pubsub.list_certificates),
+    Route("/_control/pushes", pubsub.list_push_results),
 ]
