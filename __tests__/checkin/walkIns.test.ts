@@ -138,6 +138,18 @@ test('counts a walk-in once after its rejected answers are corrected', async () 
   expectBothLists(['Amara: expected', 'Zoë Kim: arrived']);
 });
 
+test('counts a walk-in once when Send again records it a second time', async () => {
+  await addUndeliveredWalkIn('delivery_ambiguous');
+  server.handleSubmission({ body: buildWalkIn('Zoë') });
+
+  await phone.outbox.resendSubmission('local-1');
+  await deliverWalkIn();
+  await refreshPhones();
+
+  expect(server.responses).toHaveLength(3);
+  expectBothLists(['Amara: expected', 'Zoë: arrived']);
+});
+
 test('takes a walk-in out of the total when either phone undoes it', async () => {
   await addWalkIn('Zoë');
   await refreshPhones();

@@ -83,7 +83,7 @@ export class FakeEventServer {
     };
   };
 
-  private handleSubmission = ({ body: { localId, answers } }) => {
+  handleSubmission = ({ body: { localId, answers } }) => {
     if (!this.responseIdsByLocalId.has(localId)) {
       this.responseIdsByLocalId.set(localId, this.addResponse(answers));
     }

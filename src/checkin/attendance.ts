@@ -44,31 +44,38 @@ export function buildAttendance(
     walkInIdsByResponseId.get(id) ?? id;
   const checkInsByGuestId = groupActiveCheckIns(checkIns, resolveGuestId);
 
-  const guestsById = new Map<string, Guest>();
-  guests.forEach(guest => guestsById.set(resolveGuestId(guest.guestId), guest));
+  const rows: AttendanceRow[] = [];
+  // Holds only the guests that a check-in refers to, because this function runs on every tap.
+  const listedIds = new Set<string>();
+  function addRow(guest: Guest): void {
+    const guestId = resolveGuestId(guest.guestId);
+    const row = buildRow(
+      guestId,
+      guest,
+      walkInIds.has(guestId),
+      checkInsByGuestId.get(guestId),
+    );
+    // A walk-in that the owner chose to send again can have two responses.
+    if (!(row.isWalkIn && listedIds.has(guestId))) {
+      rows.push(row);
+    }
+    if (row.isWalkIn || row.arrivedAtMs !== null) {
+      listedIds.add(guestId);
+    }
+  }
+
+  guests.forEach(addRow);
   const missingResponseIds = [
     ...walkInIdsByResponseId.keys(),
     ...checkInsByGuestId.keys(),
-  ].filter(id => !walkInIds.has(id) && !guestsById.has(resolveGuestId(id)));
+  ].filter(id => !walkInIds.has(id) && !listedIds.has(resolveGuestId(id)));
 
   const unlistedWalkIns = listUnlistedWalkIns(
-    [...walkInIds].filter(guestId => !guestsById.has(guestId)),
+    [...walkInIds].filter(guestId => !listedIds.has(guestId)),
     walkInGuests,
     checkInsByGuestId,
   );
-  unlistedWalkIns.forEach(guest => guestsById.set(guest.guestId, guest));
-
-  const rows: AttendanceRow[] = [];
-  guestsById.forEach((guest, guestId) =>
-    rows.push(
-      buildRow(
-        guestId,
-        guest,
-        walkInIds.has(guestId),
-        checkInsByGuestId.get(guestId),
-      ),
-    ),
-  );
+  unlistedWalkIns.forEach(addRow);
   if (unlistedWalkIns.length > 0) {
     rows.sort((left, right) => compareGuests(left.guest, right.guest));
   }

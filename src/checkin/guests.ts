@@ -32,31 +32,42 @@ export function buildGuests(
   const { nameQuestionId, detailQuestionIds } = setup;
   const fieldsById = new Map(fields.map(field => [field.questionId, field]));
 
-  function buildGuest({
-    responseId,
-    answers,
-    email = '',
-  }: GuestAnswers): Guest {
-    const getText = (questionId: string): string => {
-      const field = fieldsById.get(questionId);
-      const text = field ? formatAnswer(field, answers[questionId] ?? []) : '';
-      return text.replace(/\s+/g, ' ').trim();
-    };
-    const name = (nameQuestionId && getText(nameQuestionId)) || email;
-    const details = detailQuestionIds.map(getText);
-    const normalizedName = normalizeSearchText(name);
-    return {
-      guestId: responseId,
-      name,
-      email,
-      details,
-      isComing: isComing(answers, setup),
-      normalizedName,
-      searchText: `${normalizedName} ${normalizeSearchText([...details, email].join(' '))}`,
-    };
+  function getAnswerText(
+    { answers }: GuestAnswers,
+    questionId: string,
+  ): string {
+    const field = fieldsById.get(questionId);
+    const text = field ? formatAnswer(field, answers[questionId] ?? []) : '';
+    return text.replace(/\s+/g, ' ').trim();
   }
 
-  return rows.map(buildGuest).sort(compareGuests);
+  const namedRows = rows.map(row => {
+    const name =
+      (nameQuestionId && getAnswerText(row, nameQuestionId)) || row.email || '';
+    return {
+      row,
+      name,
+      guestId: row.responseId,
+      normalizedName: normalizeSearchText(name),
+    };
+  });
+  // Sorting first allocates the guests in the order that a search reads them, which is faster.
+  return namedRows
+    .sort(compareGuests)
+    .map(({ row, name, guestId, normalizedName }) => {
+      const { email = '', answers } = row;
+      const details = detailQuestionIds.map(id => getAnswerText(row, id));
+      const detailText = normalizeSearchText([...details, email].join(' '));
+      return {
+        guestId,
+        name,
+        email,
+        details,
+        isComing: isComing(answers, setup),
+        normalizedName,
+        searchText: [normalizedName, detailText].join(' '),
+      };
+    });
 }
 
 /** A walk-in from another phone has no name here until its response arrives. */
@@ -72,8 +83,10 @@ export function createUnnamedGuest(guestId: string): Guest {
   };
 }
 
+type SortKey = Pick<Guest, 'normalizedName' | 'guestId'>;
+
 /** Unnamed guests come last. The id breaks ties, so that every phone has the same order. */
-export function compareGuests(left: Guest, right: Guest): number {
+export function compareGuests(left: SortKey, right: SortKey): number {
   if (left.normalizedName === right.normalizedName) {
     return left.guestId < right.guestId ? -1 : 1;
   }

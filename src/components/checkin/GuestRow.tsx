@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AttendanceRow } from '../../checkin/attendance';
@@ -10,6 +11,7 @@ interface Props {
   onPress: (row: AttendanceRow) => void;
 }
 
+// Each check-in rebuilds every row object, so rows are compared by value.
 export const GuestRow = memo(({ row, onPress }: Props): ReactNode => {
   const name = getGuestName(row);
   const detail = describeGuest(row);
@@ -40,7 +42,7 @@ export const GuestRow = memo(({ row, onPress }: Props): ReactNode => {
       <SelectionMark isSelected={hasArrived} />
     </Touchable>
   );
-});
+}, dequal);
 
 const styles = StyleSheet.create({
   row: {

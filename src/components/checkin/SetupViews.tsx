@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { GuestList } from '../../hooks/useGuestList';
-import { useSetupDraft, type SetupDraft } from '../../hooks/useSetupDraft';
+import { useSetupDraft } from '../../hooks/useSetupDraft';
 import { spacing } from '../../theme';
 import {
   AppText,
