@@ -12,7 +12,11 @@ http_application = get_asgi_application()
 # The consumer imports models, which needs the setup that get_asgi_application performs.
 from formfern.notifications.consumers import EventConsumer  # noqa: E402
 
+# django-stubs types a route's target as an HTTP view.
 websocket_application = URLRouter(
-    [path("events", EventConsumer.as_asgi()), re_path("", WebsocketDenier.as_asgi())]
+    [
+        path("events", EventConsumer.as_asgi()),  # type: ignore[arg-type, list-item]
+        re_path("", WebsocketDenier.as_asgi()),  # type: ignore[arg-type, list-item]
+    ]
 )
 application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})

@@ -5,11 +5,14 @@ The server answers each with `{type: "ready"}`, and sends `{type: "newResponse",
 """
 
 import asyncio
+import logging
+from typing import Any
 
 import msgspec
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from django.utils import timezone
+from redis.exceptions import RedisError
 
 from formfern.accounts.models import DeviceSession
 from formfern.accounts.sessions import authenticate_access_token
@@ -17,6 +20,8 @@ from formfern.core.errors import RateLimitedError, SessionExpiredError
 from formfern.core.rate_limits import RateLimit
 from formfern.notifications.device_events import build_device_group_name
 from formfern.notifications.models import SocketConnection
+
+logger = logging.getLogger(__name__)
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10.0
 HEARTBEAT_TIMEOUT_SECONDS = 90.0
@@ -41,16 +46,23 @@ _message_decoder = msgspec.json.Decoder(_Authenticate | _Heartbeat)
 
 class EventConsumer(AsyncJsonWebsocketConsumer):
     device_session: DeviceSession | None = None
-    timeout_task: asyncio.Task[None]
+    timeout_task: asyncio.Task[None] | None = None
+
+    async def __call__(self, *args: Any, **kwargs: Any) -> None:  # noqa: ANN401
+        """Cleans up here, because Channels skips `disconnect` when the channel layer raises."""
+        try:
+            await super().__call__(*args, **kwargs)
+        except RedisError as error:
+            # Returning closes the socket, and the app reconnects with backoff.
+            logger.error("the channel layer failed: %r", error)
+        finally:
+            self._cancel_timeout()
+            if self.device_session:
+                await _delete_connection(self.channel_name)
 
     async def connect(self) -> None:
-        self.timeout_task = asyncio.create_task(self._close_after(AUTHENTICATION_TIMEOUT_SECONDS))
+        self._restart_timeout(AUTHENTICATION_TIMEOUT_SECONDS)
         await self.accept()
-
-    async def disconnect(self, code: int) -> None:
-        self.timeout_task.cancel()
-        if self.device_session:
-            await _delete_connection(self.channel_name)
 
     async def receive(
         self, text_data: str | None = None, bytes_data: bytes | None = None, **kwargs: object
@@ -79,14 +91,21 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
             raise SessionExpiredError("the first message must have type='authenticate'")
         # A group membership expires after a day, so every heartbeat renews it.
         await self._join_group(build_device_group_name(self.device_session))
-        self.timeout_task.cancel()
-        self.timeout_task = asyncio.create_task(self._close_after(HEARTBEAT_TIMEOUT_SECONDS))
+        self._restart_timeout(HEARTBEAT_TIMEOUT_SECONDS)
         await self.send_json({"type": "ready"})
 
     async def _join_group(self, group_name: str) -> None:
         # Channels leaves each of `groups` when the socket closes.
         self.groups = [group_name]
         await self.channel_layer.group_add(group_name, self.channel_name)
+
+    def _restart_timeout(self, timeout_seconds: float) -> None:
+        self._cancel_timeout()
+        self.timeout_task = asyncio.create_task(self._close_after(timeout_seconds))
+
+    def _cancel_timeout(self) -> None:
+        if self.timeout_task:
+            self.timeout_task.cancel()
 
     async def _close_after(self, delay_seconds: float) -> None:
         await asyncio.sleep(delay_seconds)

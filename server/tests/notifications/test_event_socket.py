@@ -4,11 +4,13 @@ import json
 import socket
 import threading
 from contextlib import ExitStack
+from unittest.mock import patch
 
 import httpx
 import pytest
 import uvicorn
-from channels.layers import channel_layers
+from channels.layers import InMemoryChannelLayer, channel_layers
+from redis.exceptions import ConnectionError as RedisConnectionError
 from websockets.exceptions import ConnectionClosed, InvalidStatus
 from websockets.sync.client import connect
 
@@ -159,6 +161,17 @@ def test_heartbeat_closes_a_socket_that_missed_its_sign_out(api_client, connect_
     send_message(websocket, "heartbeat")
 
     assert receive_close_code(websocket) == 4401
+
+
+def test_redis_failure_ends_the_connection(api_client, open_socket):
+    websocket = open_socket()
+
+    with patch.object(InMemoryChannelLayer, "group_add", side_effect=RedisConnectionError):
+        send_message(websocket, "authenticate", accessToken=api_client.session_tokens.access_token)
+        with pytest.raises(ConnectionClosed):
+            receive_message(websocket)
+
+    assert not SocketConnection.objects.exists()
 
 
 def test_invalid_token_closes_the_socket(open_socket):

@@ -60,7 +60,9 @@ export function UpgradeSheet(): ReactNode {
       footer={<PurchaseActions />}
       onClose={() => upgradeRequest.setState(null)}
     >
-      <IconCircle icon={icon} />
+      <View style={styles.icon}>
+<IconCircle icon={icon} />
+</View>
       <View style={styles.heading}>
         <AppText role="heading" variant="title" isCentered>
           {heading}
@@ -85,6 +87,7 @@ export function UpgradeSheet(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xs, paddingTop: spacing.xs },
+  icon: { paddingTop: spacing.md },
+  heading: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
   features: { gap: spacing.xs, paddingHorizontal: spacing.sm },
 });

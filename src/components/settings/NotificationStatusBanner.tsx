@@ -33,7 +33,7 @@ export function NotificationStatusBanner(): ReactNode {
       <Banner
         isInset
         icon={BellOff}
-        message="Notifications are off because your phone’s settings block them for Formfern."
+        message="Your phone’s settings block notifications from Formfern."
         action={{
           label: 'Allow',
           onPress: () =>
