@@ -7,6 +7,10 @@ import {
 } from './support/editor.mts';
 import { getStackUrls } from './support/fixtures.mts';
 
+function listTitles(count: number) {
+  return Array.from({ length: count }, (_, index) => `Q${index + 1}`);
+}
+
 test('acceptance check 3: a question dragged to the top is first on another device', async ({
   app,
   browser,
@@ -82,8 +86,7 @@ test('scrolls while a card is dragged at the bottom edge', async ({
   editor,
   page,
 }) => {
-  const titles = Array.from({ length: 16 }, (_, index) => `Q${index + 1}`);
-  await editor.openForm(buildGoogleForm(...titles));
+  await editor.openForm(buildGoogleForm(...listTitles(16)));
   await editor.getCard('Q16').waitFor();
 
   await editor.startDrag('Q1', 700);
@@ -93,6 +96,30 @@ test('scrolls while a card is dragged at the bottom edge', async ({
   await expect
     .poll(async () => (await editor.readSavedTitles()).indexOf('Q1'))
     .toBeGreaterThan(12);
+});
+
+test('mounts the last cards of a long form on scrolling', async ({
+  editor,
+  page,
+}) => {
+  await editor.openForm(buildGoogleForm(...listTitles(70)));
+  await editor.getCard('Q1').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(editor.getCard('Q70')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
+test('scrolls to an item that is added at the end', async ({ app, editor }) => {
+  await editor.openForm(buildGoogleForm(...listTitles(12)));
+
+  await app.pressButton('Add');
+  await app.pressButton('Text');
+  await editor.getField('Title').fill('Thank you');
+  await editor.pressSheetButton('Save');
+
+  await expect(editor.getCard('Thank you')).toBeInViewport();
 });
 
 test('fixes a typo and reorders options without changing anything else', async ({

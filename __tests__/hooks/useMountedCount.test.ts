@@ -3,33 +3,38 @@ import { useMountedCount } from '../../src/hooks/useMountedCount';
 
 beforeEach(() => jest.useFakeTimers());
 
-function renderMountedCount(totalCount, isPaused = false) {
-  return renderHook(count => useMountedCount(count, isPaused), {
+function renderMountedCount(totalCount, listState = {}) {
+  return renderHook(count => useMountedCount(count, listState), {
     initialProps: totalCount,
   });
 }
 
-test('mounts one batch first, then the rest', () => {
-  const { result } = renderMountedCount(15);
-  expect(result.current).toBe(10);
+function runAllBatches() {
+  for (let index = 0; index < 100; index += 1) {
+    act(() => jest.runOnlyPendingTimers());
+  }
+}
 
-  act(() => jest.runOnlyPendingTimers());
-
-  expect(result.current).toBe(15);
+test('mounts one batch in the first render', () => {
+  expect(renderMountedCount(300).result.current).toBe(6);
 });
 
-test('mounts nothing more while paused', () => {
-  const { result } = renderMountedCount(15, true);
+test.each([
+  [54, { isNearEnd: false }],
+  [300, { isNearEnd: true }],
+  [6, { isNearEnd: true, isDragging: true }],
+])('stops at %i of 300 rows with %j', (expectedCount, listState) => {
+  const { result } = renderMountedCount(300, listState);
 
-  act(() => jest.runOnlyPendingTimers());
+  runAllBatches();
 
-  expect(result.current).toBe(10);
+  expect(result.current).toBe(expectedCount);
 });
 
 test('mounts a row at once when it is added to a fully mounted list', () => {
-  const { result, rerender } = renderMountedCount(10);
+  const { result, rerender } = renderMountedCount(6);
 
-  rerender(11);
+  rerender(7);
 
-  expect(result.current).toBe(11);
+  expect(result.current).toBe(7);
 });

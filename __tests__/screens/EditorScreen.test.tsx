@@ -87,6 +87,15 @@ test('does not save a blank title', async () => {
   expect(screen.queryByLabelText('Saving')).not.toBeOnTheScreen();
 });
 
+test('asks before leaving with a title that is too long to save', async () => {
+  const { pressButtons } = await renderEditor();
+  await fillField('Form title', 'a'.repeat(301));
+
+  await pressButtons('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
 test('does not overwrite a description that changed elsewhere during typing', async () => {
   const { platform, server } = await renderEditor();
   await fillField('Form description', 'Mine');
@@ -195,4 +204,17 @@ test('loads the responder page again after Preview fails', async () => {
     'uri',
     server.form.responderUri,
   );
+});
+
+test('loads Preview only after the pending edit is saved', async () => {
+  const { server, user, pressButtons } = await renderEditor();
+  const releaseWrite = server.holdNextWrite();
+  await user.press(getSwitch('Required'));
+  await pressButtons('Preview');
+  await screen.findByRole('heading', { name: 'Preview' });
+  expect(screen.queryByTestId('web-view')).not.toBeOnTheScreen();
+
+  releaseWrite();
+
+  expect(await screen.findByTestId('web-view')).toBeOnTheScreen();
 });

@@ -1,20 +1,35 @@
 import { useEffect, useState } from 'react';
 
+/** The rows after these mount only when the user scrolls toward them. */
+export const EAGER_ROW_COUNT = 50;
 // One batch fills a phone's screen.
-const BATCH_SIZE = 10;
+const BATCH_SIZE = 6;
 // Leaves the JavaScript thread free for touches between two batches.
-const BATCH_INTERVAL_MS = 100;
+const BATCH_INTERVAL_MS = 50;
+
+interface ListState {
+  /** The rows must not change during a drag. */
+  isDragging: boolean;
+  /** The last mounted row is on screen or close to it. */
+  isNearEnd: boolean;
+}
 
 /** Returns how many of `totalCount` rows to mount. It grows in batches, so a long list opens at once. */
-export function useMountedCount(totalCount: number, isPaused: boolean): number {
+export function useMountedCount(
+  totalCount: number,
+  { isDragging, isNearEnd }: ListState,
+): number {
   const [maxCount, setMaxCount] = useState(BATCH_SIZE);
-  // Once every row is mounted, a row that is added must not unmount the last one.
-  if (maxCount >= totalCount && maxCount < totalCount + BATCH_SIZE) {
+  const isComplete = maxCount >= totalCount;
+  // A row that is added to a complete list must not unmount the last one.
+  if (isComplete && maxCount < totalCount + BATCH_SIZE) {
     setMaxCount(totalCount + BATCH_SIZE);
   }
+  const isGrowing =
+    !isComplete && !isDragging && (isNearEnd || maxCount < EAGER_ROW_COUNT);
 
   useEffect(() => {
-    if (isPaused || maxCount >= totalCount) {
+    if (!isGrowing) {
       return undefined;
     }
     const timer = setTimeout(
@@ -22,7 +37,7 @@ export function useMountedCount(totalCount: number, isPaused: boolean): number {
       BATCH_INTERVAL_MS,
     );
     return () => clearTimeout(timer);
-  }, [isPaused, maxCount, totalCount]);
+  }, [isGrowing, maxCount]);
 
   return Math.min(maxCount, totalCount);
 }

@@ -5,7 +5,7 @@ import { ErrorView } from '../components/ErrorView';
 import { AppBar, IconButton, Screen, Skeleton } from '../components/ui';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useServices } from '../hooks/useServices';
-import { useStoreSelector } from '../hooks/useStore';
+import { useStore } from '../hooks/useStore';
 import { contentColumn, spacing, useTheme } from '../theme';
 
 type PageStatus = 'loading' | 'loaded' | 'failed';
@@ -34,10 +34,10 @@ interface PageProps {
 }
 
 function ResponderPage({ formId, onRetry }: PageProps): ReactNode {
-  const { platform, formCache } = useServices();
+  const { platform, getEditorSession } = useServices();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
-  const form = useStoreSelector(formCache, forms => forms.get(formId));
+  const { form, pendingEdits } = useStore(getEditorSession(formId).queue);
   const [status, setStatus] = useState<PageStatus>('loading');
 
   if (status === 'failed' || (status === 'loading' && !isOnline)) {
@@ -51,7 +51,8 @@ function ResponderPage({ formId, onRetry }: PageProps): ReactNode {
   }
   return (
     <View style={styles.page}>
-      {form && (
+      {/* Google's page shows an edit only once it is saved. */}
+      {form && pendingEdits.length === 0 && (
         <platform.components.WebView
           uri={form.responderUri}
           onLoad={() => setStatus('loaded')}

@@ -16,7 +16,7 @@ import { ScrollColumn, StatusView } from '../ui';
 import { FormHeaderCard } from './FormHeaderCard';
 import { ItemCard } from './ItemCard';
 import { SortableList, useScrollRef } from './SortableList';
-import { useScrollToAppendedItem } from './useScrollToAppendedItem';
+import { useRevealAppendedItem } from './useRevealAppendedItem';
 
 interface Props {
   form: FormDraft;
@@ -42,7 +42,7 @@ export function EditableForm({
 }: Props): ReactNode {
   const { items } = form;
   const scrollRef = useScrollRef();
-  const handleContentSizeChange = useScrollToAppendedItem(scrollRef, items);
+  const handleContentSizeChange = useRevealAppendedItem(scrollRef, items);
   const sectionNumbers = getSectionNumbers(items);
   const savingIds = new Set(pendingEdits.map(getTargetId));
 

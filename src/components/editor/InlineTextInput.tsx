@@ -14,6 +14,7 @@ import {
   type ColorName,
   type TextVariant,
 } from '../../theme';
+import { DiscardGuard } from '../DiscardGuard';
 import { FieldError } from '../ui';
 
 interface Props extends TextInputProps {
@@ -103,6 +104,13 @@ export function InlineTextInput({
         ]}
       />
       <FieldError message={error} />
+      {error && !isSavedWhileTyping && (
+        <DiscardGuard
+          isDirty={text.trim() !== ''}
+          title="Discard changes?"
+          message={`${error} Until then it can’t be saved.`}
+        />
+      )}
     </>
   );
 }

@@ -1,13 +1,24 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
+import {
+  useAnimatedReaction,
+  useAnimatedRef,
+  useScrollOffset,
+  useSharedValue,
+  type AnimatedRef,
+  type SharedValue,
+} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useMountedCount } from '../../hooks/useMountedCount';
 import { usePlatform } from '../../hooks/useServices';
 import { MIN_TOUCH_TARGET, spacing } from '../../theme';
 import { Icon, Skeleton, useMotionDurationMs } from '../ui';
+
+// How far ahead of the scroll offset rows are mounted, in window heights.
+const LOOKAHEAD_WINDOW_COUNT = 4;
 
 export type ScrollRef = AnimatedRef<KeyboardAwareScrollViewRef>;
 
@@ -36,7 +47,9 @@ export function SortableList<Row>({
   const { playHaptic } = usePlatform();
   const durationMs = useMotionDurationMs();
   const [isDragging, setIsDragging] = useState(false);
-  const mountedCount = useMountedCount(rows.length, isDragging);
+  const listHeight = useSharedValue(0);
+  const isNearEnd = useIsNearEnd(scrollRef, listHeight);
+  const mountedCount = useMountedCount(rows.length, { isDragging, isNearEnd });
   const mountedRows = useMemo(
     () => rows.slice(0, mountedCount),
     [rows, mountedCount],
@@ -46,7 +59,10 @@ export function SortableList<Row>({
   }
 
   return (
-    <>
+    <View
+      onLayout={({ nativeEvent }) => listHeight.set(nativeEvent.layout.height)}
+      style={styles.list}
+    >
       <Sortable.Grid
         data={mountedRows}
         keyExtractor={getKey}
@@ -76,8 +92,26 @@ export function SortableList<Row>({
         }}
       />
       {mountedCount < rows.length && <Skeleton cardCount={1} />}
-    </>
+    </View>
   );
+}
+
+function useIsNearEnd(
+  scrollRef: ScrollRef,
+  listHeight: SharedValue<number>,
+): boolean {
+  const lookaheadHeight = useWindowDimensions().height * LOOKAHEAD_WINDOW_COUNT;
+  const scrollOffset = useScrollOffset(scrollRef);
+  const [isNearEnd, setIsNearEnd] = useState(false);
+  useAnimatedReaction(
+    () => scrollOffset.value + lookaheadHeight > listHeight.value,
+    (isNear, wasNear) => {
+      if (isNear !== wasNear) {
+        scheduleOnRN(setIsNearEnd, isNear);
+      }
+    },
+  );
+  return isNearEnd;
 }
 
 const MOVE_ACTIONS = [
@@ -122,6 +156,7 @@ export function DragHandle({
 }
 
 const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
   handle: {
     width: MIN_TOUCH_TARGET,
     height: MIN_TOUCH_TARGET,
