@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakePlatform } from '../support/fakePlatform';
 import { buildForm } from '../support/formBuilders';
 import { pullToRefresh, renderApp } from '../support/renderApp';
@@ -187,4 +187,18 @@ test('names the unsent count on the Outbox button', async () => {
   expect(
     screen.getByRole('button', { name: 'Outbox, 1 unsent' }),
   ).toBeOnTheScreen();
+});
+
+test('closes the row menu when a share opens Import', async () => {
+  const { platform, user } = await renderHome({ overview: {} });
+  await user.press(screen.getByLabelText('More actions for Club signup'));
+  await screen.findByText('Remove from list');
+
+  act(() => platform.incomingShares.shareText('https://forms.gle/abc'));
+
+  await waitFor(() =>
+    expect(
+      screen.queryByText('Remove from list', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen(),
+  );
 });

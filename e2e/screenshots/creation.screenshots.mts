@@ -3,7 +3,7 @@ import { expect, test } from '../support/fixtures.mts';
 import { holdRequest } from '../support/holdRequest.mts';
 
 const WORKSHEET = `Cell biology quiz
-Name: ____________
+Name: ________  Class: _____
 
 1. Which organelle makes ATP? (5 pts)
 a) Nucleus

@@ -4,7 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { ConfirmSheet } from './ui';
+import { ConfirmSheet, useWaitUntilSheetCloses } from './ui';
 
 interface Props {
   isDirty: boolean;
@@ -15,6 +15,7 @@ interface Props {
 /** While `isDirty`, asks before Back, a swipe or Android's back button leaves the screen. */
 export function DiscardGuard({ isDirty, title, message }: Props): ReactNode {
   const navigation = useNavigation();
+  const waitUntilSheetCloses = useWaitUntilSheetCloses();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
   usePreventRemove(isDirty, ({ data: { action } }) => {
@@ -26,6 +27,12 @@ export function DiscardGuard({ isDirty, title, message }: Props): ReactNode {
     }
   });
 
+  async function discardScreen(action: NavigationAction): Promise<void> {
+    setBlockedAction(undefined);
+    await waitUntilSheetCloses();
+    navigation.dispatch(action);
+  }
+
   return (
     <ConfirmSheet
       isOpen={blockedAction !== undefined}
@@ -34,7 +41,7 @@ export function DiscardGuard({ isDirty, title, message }: Props): ReactNode {
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onConfirm={() => blockedAction && discardScreen(blockedAction)}
       onCancel={() => setBlockedAction(undefined)}
     />
   );

@@ -25,12 +25,12 @@ export interface FormCreation {
   errorMessage: string | null;
 }
 
-/** Every attempt of one component carries the same idempotency key, so it creates one form. */
+/** Every attempt until one succeeds carries the same idempotency key, so they create one form. */
 export function useFormCreation(
   onCreated: (formId: string) => void,
 ): FormCreation {
   const { api, formCache, formList } = useServices();
-  const [idempotencyKey] = useState(() => createUuid());
+  const [idempotencyKey, setIdempotencyKey] = useState(() => createUuid());
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { mutate, isPending } = useMutation({
     mutationFn: (draft: FormDraft) => {
@@ -41,6 +41,7 @@ export function useFormCreation(
     },
     // Unlike the callbacks passed to `mutate`, this also runs after the screen has closed.
     onSuccess: form => {
+      setIdempotencyKey(createUuid());
       formList.addForm(form);
       formList.markResponsesSeen(form.formId, 0);
       formCache.storeForm(form, 'write');

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Import from 'lucide-react-native/icons/import';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -63,6 +64,8 @@ export function HomeScreen({
     },
     [formList],
   );
+  // A share or a notification can open another screen while a sheet is open.
+  useFocusEffect(useCallback(() => () => setOpenSheet(undefined), []));
 
   const hasForms = formRefs.length > 0;
   const mainButtons = (
@@ -131,10 +134,7 @@ export function HomeScreen({
             formRef={selectedFormRef}
             isOpen={openSheet === 'menu'}
             onClose={closeSheet}
-            onOpenResponses={() => {
-              closeSheet();
-              onOpenResponses(selectedFormRef.formId);
-            }}
+            onOpenResponses={() => onOpenResponses(selectedFormRef.formId)}
             onShare={() => setOpenSheet('share')}
             onCollect={() => setOpenSheet('collect')}
           />

@@ -75,8 +75,8 @@ export function ImportScreen({
     });
   }
 
-  const header = (
-    <View style={styles.header}>
+  const linkSection = (
+    <>
       <GroupLabel>Paste a link</GroupLabel>
       <LinkField
         value={linkText}
@@ -103,6 +103,13 @@ export function ImportScreen({
           onGranted={importLink}
         />
       )}
+    </>
+  );
+
+  const header = (
+    <View style={styles.header}>
+      {/* On a small phone, search results need this space above the keyboard. */}
+      {searchText === '' && linkSection}
       <GroupLabel>Pick from drive</GroupLabel>
       <SearchField
         label="Search your drive"
@@ -115,7 +122,7 @@ export function ImportScreen({
   const footer = (
     <View style={styles.footer}>
       <DriveListStatus drive={drive} isSearching={searchText !== ''} />
-      {!drive.canListAllForms && !needsDriveScope && (
+      {!drive.canListAllForms && (searchText !== '' || !needsDriveScope) && (
         <ShowAllFormsCard message="Only forms made with Formfern are listed. Google will ask you before it shows the rest." />
       )}
     </View>

@@ -30,13 +30,14 @@ import { usePasteFromClipboard } from '../hooks/usePasteFromClipboard';
 // A long text scrolls inside the field, which stays short enough to fit above the keyboard.
 const FIELD_HEIGHT_RATIO = 0.34;
 
-const EXAMPLE_TEXT = `1. Which planet is the largest? (2 pts)
+const EXAMPLE_TEXT = `For example:
+
+1. Which planet is largest? (2 pts)
 a) Mars
 b) Jupiter *
-c) Venus
 
-2. True or false: the Moon is a planet.
-Answer: False`;
+2. True or false: ice floats.
+Answer: True`;
 
 interface Props {
   onBack: () => void;

@@ -157,11 +157,7 @@ test('shows worksheet fields, page numbers and stray text for review', () => {
     'Turn over.',
   );
 
-  expect(unplacedLines).toEqual([
-    'Name: _____ Date: _____',
-    'Page 1 of 2',
-    'Turn over.',
-  ]);
+  expect(unplacedLines).toEqual(['Date: _____', 'Page 1 of 2', 'Turn over.']);
 });
 
 test('keeps the options on both sides of a page header together', () => {
@@ -213,4 +209,13 @@ test('does not take a page number as the title', () => {
   expect(parseLines('1', 'Chapter 4 test', '1. Why?').draft.title).toBe(
     'Chapter 4 test',
   );
+});
+
+test('turns the name blank of a worksheet into a required first question', () => {
+  expect(
+    parseQuestions('Cell quiz', 'Student name: ________', '1. Why?'),
+  ).toMatchObject([
+    { title: 'Student name', required: true },
+    { title: 'Why?' },
+  ]);
 });

@@ -12,14 +12,11 @@ import { splitLines, type Line } from './lines';
 import { addMissingDelimiters, removeEmphasis } from './markerRepair';
 import { assignKeyEntries, type HeadingBlock, type Outline } from './outline';
 import { OutlineBuilder } from './OutlineBuilder';
+import { separatePrintOnlyLines } from './printOnlyLines';
 import { buildQuestionItem, type QuestionDefaults } from './questionItems';
 import { fitTitle } from './titles';
 import { disambiguateTokens, tokenizeLine } from './tokens';
 import { joinWrappedLines } from './wrapping';
-
-// Page numbers, copyright footers, and the "Name: ____" line of a worksheet.
-const PRINT_ONLY_LINE =
-  /^(?:page \d+(?: (?:of|\/) \d+)?|\d+ \| p ?a ?g ?e|- \d+ -)$|^©|^(?:(?:student |full )?name|date|class|period|score) ?:? ?_{3}/i;
 
 export interface ParsedQuestions {
   draft: FormDraft;
@@ -30,7 +27,8 @@ export interface ParsedQuestions {
 /** Turns the text of a quiz or a questionnaire into a draft, in time linear in its length. */
 export function parsePastedQuestions(pastedText: string): ParsedQuestions {
   const lines = splitLines(pastedText).map(removeEmphasis);
-  const contentLines = lines.filter(line => !isPrintOnly(line));
+  const { contentLines, printOnlyLines, nameItems } =
+    separatePrintOnlyLines(lines);
   const key = separateAnswerKey(
     addMissingDelimiters(contentLines).map(tokenizeLine),
   );
@@ -42,21 +40,17 @@ export function parsePastedQuestions(pastedText: string): ParsedQuestions {
   assignKeyEntries(outline, key.keyEntries);
 
   const unplacedLines = [
-    ...lines.filter(isPrintOnly),
+    ...printOnlyLines,
     ...key.unplacedTokens,
     ...outline.unplacedTokens,
   ];
   const items = buildItems(outline, line => unplacedLines.push(line));
   return {
-    draft: buildDraft(outline, items),
+    draft: buildDraft(outline, [...nameItems, ...items]),
     unplacedLines: unplacedLines
       .sort((left, right) => left.sourceIndex - right.sourceIndex)
       .map(line => line.text),
   };
-}
-
-function isPrintOnly(line: Line): boolean {
-  return PRINT_ONLY_LINE.test(line.text);
 }
 
 function buildItems(

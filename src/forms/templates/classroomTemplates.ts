@@ -13,8 +13,7 @@ import {
 export function createQuizDraft(): FormDraft {
   return {
     title: 'General knowledge quiz',
-    description:
-      'Five questions, 20 points. Answer without looking anything up.',
+    description: 'Each correct answer earns 4 points. Don’t look anything up!',
     isQuiz: true,
     emailCollection: 'off',
     items: [
