@@ -8,9 +8,9 @@ const RULES_ROUTE = 'GET /forms/{formId}/responderRules';
 const RULES = buildRules({ blockers: ['oneResponseOnly'] });
 const FORM = buildForm({ items: [buildQuestion()] });
 
-function buildFormWithImage(uri) {
+function buildFormWithImage(uri, revisionId = `revision-of-${uri}`) {
   const image = { uri, altText: '' };
-  return buildForm({ items: [{ ...buildQuestion(), image }] });
+  return buildForm({ revisionId, items: [{ ...buildQuestion(), image }] });
 }
 
 async function startPrefetcher() {
@@ -90,6 +90,15 @@ test('keeps only the new file of a replaced image', async () => {
   await storeForm(buildFormWithImage('https://images.test/b'), 'fetch');
 
   expect([...files.values()]).toEqual(['https://images.test/b']);
+});
+
+test('does not download an image again within one revision', async () => {
+  const { platform, storeForm } = await startPrefetcher();
+  await storeForm(buildFormWithImage('https://images.test/a', '1'), 'fetch');
+
+  await storeForm(buildFormWithImage('https://images.test/b', '1'), 'fetch');
+
+  expect(platform.imageFiles.downloadImage).toHaveBeenCalledTimes(1);
 });
 
 test('keeps the earlier file when a download fails', async () => {

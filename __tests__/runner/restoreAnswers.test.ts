@@ -81,6 +81,14 @@ test('restores a value that is no option as the Other text', () => {
   expect(session.getField(item).getState().otherText).toBe('Cocoa');
 });
 
+test('restores a timed date whose time was not chosen yet', () => {
+  const item = buildQuestion({ type: 'date', includeTime: true });
+
+  const session = restoreSession([item], { answers: { name: ['2026-03-01'] } });
+
+  expect(session.getDraft().answers).toEqual({ name: ['2026-03-01'] });
+});
+
 test('returns to the stored page', () => {
   const session = restoreSession(
     [buildQuestion(), buildSectionBreak('details')],

@@ -58,6 +58,18 @@ describe('exiting', () => {
     expectKioskToBeCollecting();
   });
 
+  test('stays possible after the owner removes the screen lock', async () => {
+    const { platform } = await startKiosk();
+    platform.deviceUnlock.isAvailable.mockResolvedValue(false);
+    platform.deviceUnlock.requestUnlock.mockResolvedValue(false);
+
+    await holdExitCorner();
+
+    expect(
+      await screen.findByRole('heading', { name: 'Forms' }),
+    ).toBeOnTheScreen();
+  });
+
   test('is not offered for a short press', async () => {
     const { platform, user } = await startKiosk();
 

@@ -6,13 +6,20 @@ import type { RecordFormat } from '../services/storage/recordFormat';
 import { logError } from '../utils/logging';
 
 /** A form's downloaded images, by image key. */
-type ImageIndex = Record<string, { sourceUri: string; directory: string }>;
+type ImageIndex = Record<
+  string,
+  { revisionId: string; sourceUri: string; directory: string }
+>;
 
 const INDEX_FORMAT: RecordFormat<ImageIndex> = {
   version: 1,
   schema: v.record(
     v.string(),
-    v.object({ sourceUri: v.string(), directory: v.string() }),
+    v.object({
+      revisionId: v.string(),
+      sourceUri: v.string(),
+      directory: v.string(),
+    }),
   ),
 };
 
@@ -82,11 +89,13 @@ export class FormImageCache {
     const index: ImageIndex = {};
     for (const [imageKey, sourceUri] of imageUris) {
       const previousEntry = previousIndex[imageKey];
-      const entry =
-        previousEntry?.sourceUri === sourceUri
-          ? previousEntry
-          : ((await this.downloadImage(form.formId, sourceUri)) ??
-            previousEntry);
+      // Within one revision an image is unchanged, even if its URI differs on each read.
+      const isCurrent =
+        previousEntry?.revisionId === form.revisionId ||
+        previousEntry?.sourceUri === sourceUri;
+      const entry = isCurrent
+        ? previousEntry
+        : ((await this.downloadImage(form, sourceUri)) ?? previousEntry);
       if (entry) {
         index[imageKey] = entry;
       }
@@ -105,14 +114,14 @@ export class FormImageCache {
 
   /** Returns null on failure, so that one broken image does not stop the others. */
   private async downloadImage(
-    formId: string,
+    { formId, revisionId }: Form,
     sourceUri: string,
   ): Promise<ImageIndex[string] | null> {
     const { imageFiles } = this.context.platform;
     const directory = `${this.context.account.providerUserId}/${formId}/${createUuid()}`;
     try {
       await imageFiles.downloadImage(sourceUri, `${directory}/${FILE_NAME}`);
-      return { sourceUri, directory };
+      return { revisionId, sourceUri, directory };
     } catch (error) {
       logError('downloadImage', error);
       await imageFiles.deleteDirectory(directory);

@@ -1,7 +1,7 @@
 import { Store } from '../utils/Store';
 
-export const THANK_YOU_DURATION_MS = 3_000;
-export const IDLE_TIMEOUT_MS = 120_000;
+const THANK_YOU_DURATION_MS = 3_000;
+const IDLE_TIMEOUT_MS = 120_000;
 export const IDLE_WARNING_DURATION_MS = 20_000;
 
 interface KioskState {

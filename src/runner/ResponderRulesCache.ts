@@ -46,7 +46,8 @@ export class ResponderRulesCache extends Store<
       )
       .then(rules => {
         // A request that started later has seen a newer form.
-        if (this.latestFetches.get(formId) === currentFetch) {
+        const isLatest = this.latestFetches.get(formId) === currentFetch;
+        if (isLatest || !this.getState().has(formId)) {
           this.storeRules(formId, rules);
         }
       });

@@ -1,5 +1,5 @@
 import type { AnswerableItem, Question } from '../forms/types';
-import { isDateAnswer, isDurationAnswer, isTimeAnswer } from './dateAnswers';
+import { fitsDateQuestion, isTimeAnswer } from './dateAnswers';
 
 export function listQuestionIds({ question }: AnswerableItem): string[] {
   return question.type === 'grid'
@@ -32,10 +32,10 @@ export function isPossibleValue(question: Question, value: string): boolean {
     case 'rating':
       return isIntegerInRange(value, 1, question.ratingMax);
     case 'date':
-      return isDateAnswer(value, question);
+      return fitsDateQuestion(value, question);
     case 'time':
       return question.isDuration
-        ? isDurationAnswer(value)
+        ? value.split(':').length === 3
         : isTimeAnswer(value);
   }
 }

@@ -27,17 +27,17 @@ export function joinDateAndTime({ date, time }: DateAndTime): string {
   return `${date} ${time}`.trim();
 }
 
-export function isDateAnswer(
+/** True when `value` holds only parts that the question asks for. One half may be missing. */
+export function fitsDateQuestion(
   value: string,
   { includeYear, includeTime }: QuestionOfType<'date'>,
 ): boolean {
   const parts = splitDateAndTime(value);
-  const match = DATE_PATTERN.exec(parts.date);
+  const hasYear = DATE_PATTERN.exec(parts.date)?.[1] !== undefined;
   return (
-    match !== null &&
     joinDateAndTime(parts) === value &&
-    (match[1] !== undefined) === includeYear &&
-    (parts.time !== '') === includeTime
+    (parts.date === '' || hasYear === includeYear) &&
+    (parts.time === '' || includeTime)
   );
 }
 

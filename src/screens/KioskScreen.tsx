@@ -41,11 +41,6 @@ export function KioskScreen({ formId }: { formId: string }): ReactNode {
     };
   }, [cycle, setKeepAwake]);
 
-  function observeTouch(): false {
-    cycle.recordActivity();
-    return false;
-  }
-
   return (
     <View style={styles.fill}>
       <StatusBar hidden />
@@ -57,32 +52,25 @@ export function KioskScreen({ formId }: { formId: string }): ReactNode {
             message="Couldn’t exit the kiosk. Try again."
           />
         )}
-        <View style={styles.fill}>
-          <View
-            style={styles.fill}
-            onStartShouldSetResponderCapture={observeTouch}
+        {phase === 'thankYou' ? (
+          <ThankYouView />
+        ) : (
+          <ErrorBoundary
+            key={resetCount}
+            fallback={<RenderErrorView onRestart={cycle.resetForm} />}
+            onError={error => logError('renderKiosk', error)}
           >
-            {phase === 'thankYou' ? (
-              <ThankYouView />
-            ) : (
-              <ErrorBoundary
-                key={resetCount}
-                fallback={<RenderErrorView onRestart={cycle.resetForm} />}
-                onError={error => logError('renderKiosk', error)}
-              >
-                <KioskForm
-                  readiness={readiness}
-                  cycle={cycle}
-                  hasRespondent={phase !== 'waiting'}
-                />
-              </ErrorBoundary>
-            )}
-          </View>
-          {phase === 'idleWarning' && (
-            <IdleWarning onContinue={cycle.recordActivity} />
-          )}
-        </View>
+            <KioskForm
+              readiness={readiness}
+              cycle={cycle}
+              hasRespondent={phase !== 'waiting'}
+            />
+          </ErrorBoundary>
+        )}
       </Screen>
+      {phase === 'idleWarning' && (
+        <IdleWarning onContinue={cycle.recordActivity} />
+      )}
       <KioskExitCorner onLongPress={requestExit} />
     </View>
   );

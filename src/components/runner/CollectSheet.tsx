@@ -12,13 +12,13 @@ const COLLECT_MODES = [
     feature: 'kiosk',
     icon: TabletSmartphone,
     title: 'Kiosk',
-    detail: 'People take turns answering on this device',
+    detail: 'People take turns on this device',
   },
   {
     feature: 'offlineFill',
     icon: WifiOff,
     title: 'Offline fill',
-    detail: 'Enter answers yourself, even with no signal',
+    detail: 'Enter answers with no signal',
   },
   {
     feature: 'checkIn',

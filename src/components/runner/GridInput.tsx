@@ -1,14 +1,22 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScaledSize,
+} from 'react-native';
 import type { GridQuestion } from '../../forms/types';
 import { useStore } from '../../hooks/useStore';
 import type { InputField } from '../../runner/InputField';
-import { spacing } from '../../theme';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, spacing } from '../../theme';
 import { AppText } from '../ui';
 import { OptionButton } from './OptionButton';
 import { OptionPicker } from './OptionPicker';
 
 const MAX_INLINE_COLUMN_COUNT = 7;
+const CAPTION_CHARACTER_WIDTH = 9;
+// The screen's margins and the card's padding.
+const HORIZONTAL_INSET = 4 * spacing.lg;
 
 interface Props {
   field: InputField;
@@ -19,6 +27,7 @@ interface Props {
 export function GridInput({ field, question }: Props): ReactNode {
   const { answers } = useStore(field);
   const { gridRows, gridColumns, gridMultiple } = question;
+  const isRow = canFitColumnsInRow(gridColumns, useWindowDimensions());
   return (
     <View style={styles.grid}>
       {gridRows.map(({ questionId, title }) => (
@@ -36,14 +45,14 @@ export function GridInput({ field, question }: Props): ReactNode {
             <View
               role={gridMultiple ? 'group' : 'radiogroup'}
               aria-label={title}
-              style={styles.columns}
+              style={[styles.columns, isRow && styles.columnRow]}
             >
               {gridColumns.map((column, index) => (
                 <OptionButton
                   key={index}
                   label={column}
                   accessibleName={`${title}: ${column}`}
-                  isCompact
+                  isTile={isRow}
                   isMultiple={gridMultiple}
                   isSelected={answers[questionId]?.includes(column) ?? false}
                   onPress={() => field.selectValue(questionId, column)}
@@ -57,8 +66,25 @@ export function GridInput({ field, question }: Props): ReactNode {
   );
 }
 
+/** Estimates whether equal tiles side by side would break no word of `columns`. */
+function canFitColumnsInRow(
+  columns: string[],
+  { width, fontScale }: ScaledSize,
+): boolean {
+  const rowWidth = Math.min(width, MAX_CONTENT_WIDTH) - HORIZONTAL_INSET;
+  const tileWidth = (rowWidth + spacing.sm) / columns.length - spacing.sm;
+  const maxWordLength = tileWidth / (CAPTION_CHARACTER_WIDTH * fontScale);
+  return (
+    tileWidth >= MIN_TOUCH_TARGET &&
+    columns
+      .flatMap(column => column.split(' '))
+      .every(word => word.length <= maxWordLength)
+  );
+}
+
 const styles = StyleSheet.create({
   grid: { gap: spacing.lg },
   row: { gap: spacing.sm },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  columns: { gap: spacing.sm },
+  columnRow: { flexDirection: 'row' },
 });

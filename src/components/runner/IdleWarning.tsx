@@ -1,6 +1,7 @@
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IDLE_WARNING_DURATION_MS } from '../../runner/KioskCycle';
 import { contentColumn, spacing, useTheme } from '../../theme';
 import { formatCount } from '../../utils/text';
@@ -8,13 +9,14 @@ import { Button, Card, ListItem } from '../ui';
 
 const SECOND_MS = 1_000;
 
-/** Floats over the page, so that it shows above the keyboard and moves nothing under a finger. */
+/** Covers the page with a countdown, which sits at the top so that no keyboard hides it. */
 export function IdleWarning({
   onContinue,
 }: {
   onContinue: () => void;
 }): ReactNode {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const [secondCount, setSecondCount] = useState(
     IDLE_WARNING_DURATION_MS / SECOND_MS,
   );
@@ -31,22 +33,31 @@ export function IdleWarning({
   }, []);
 
   return (
-    <View style={styles.container}>
-      <Card style={[styles.card, { borderColor: colors.warningText }]}>
-        <ListItem
-          layout="flush"
-          icon={Timer}
-          iconTone="warning"
-          title="Still there?"
-          detail={`The form starts over in ${formatCount(secondCount, 'second')}.`}
-        />
-        <Button label="I’m still here" onPress={onContinue} />
-      </Card>
-    </View>
+    <Pressable
+      accessible={false}
+      onPress={onContinue}
+      style={[
+        StyleSheet.absoluteFill,
+        { paddingTop: insets.top, backgroundColor: colors.scrim },
+      ]}
+    >
+      <View style={styles.container}>
+        <Card style={[styles.card, { borderColor: colors.warningText }]}>
+          <ListItem
+            layout="flush"
+            icon={Timer}
+            iconTone="warning"
+            title="Still there?"
+            detail={`The form starts over in ${formatCount(secondCount, 'second')}.`}
+          />
+          <Button label="I’m still here" onPress={onContinue} />
+        </Card>
+      </View>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { ...contentColumn, position: 'absolute', top: spacing.sm },
+  container: { ...contentColumn, paddingTop: 3 * spacing.xxl },
   card: { borderWidth: 1 },
 });

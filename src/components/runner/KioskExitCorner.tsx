@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme';
 import { IconTile } from '../ui';
 
-export const EXIT_PRESS_DURATION_MS = 2_000;
+const EXIT_PRESS_DURATION_MS = 2_000;
 const CORNER_SIZE = 56;
 
 /** An invisible target in the top right corner, which reacts only to a long press. */

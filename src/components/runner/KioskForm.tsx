@@ -1,5 +1,6 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useIsPro } from '../../hooks/useIsPro';
 import type { Readiness } from '../../hooks/useReadiness';
 import { useSubmitResponse } from '../../hooks/useSubmitResponse';
@@ -77,12 +78,25 @@ function KioskRunner({
     source: 'kiosk',
     onQueued: cycle.showThankYou,
   });
+
+  /** Returns false, which leaves the touch to the control under it. */
+  function observeTouch(): boolean {
+    cycle.recordActivity();
+    return false;
+  }
+
   return (
-    <FormRunner
-      session={session}
-      isSharedDevice
-      onSubmit={submitResponse}
-      onStartOver={cycle.resetForm}
-    />
+    <View style={styles.fill} onStartShouldSetResponderCapture={observeTouch}>
+      <FormRunner
+        session={session}
+        isSharedDevice
+        onSubmit={submitResponse}
+        onStartOver={cycle.resetForm}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

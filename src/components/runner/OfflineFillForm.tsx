@@ -84,7 +84,7 @@ export function OfflineFillForm({
       <ConfirmSheet
         isOpen={isConfirming}
         title="Submit without these answers?"
-        message="The form no longer has a place for them, so they’ll be deleted."
+        message="They no longer fit the form, or are on a page that is now skipped. They’ll be deleted."
         confirmLabel="Submit anyway"
         onConfirm={() => {
           setIsConfirming(false);

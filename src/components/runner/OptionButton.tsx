@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { cornerRadius, MIN_TOUCH_TARGET, spacing, useTheme } from '../../theme';
+import { cornerRadius, spacing, useTheme } from '../../theme';
 import { AppText, SelectionMark, Touchable } from '../ui';
 
 interface Props {
@@ -9,8 +9,8 @@ interface Props {
   accessibleName?: string;
   isMultiple: boolean;
   isSelected: boolean;
-  /** Shares a wrapping row with other options. */
-  isCompact?: boolean;
+  /** Takes an equal share of a row, with its label below the mark. */
+  isTile?: boolean;
   onPress: () => void;
   /** Shown above the label. */
   children?: ReactNode;
@@ -21,7 +21,7 @@ export function OptionButton({
   accessibleName = label,
   isMultiple,
   isSelected,
-  isCompact,
+  isTile,
   onPress,
   children,
 }: Props): ReactNode {
@@ -35,15 +35,21 @@ export function OptionButton({
       aria-label={accessibleName}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.button, isCompact && styles.compact, colorStyle]}
+      style={[styles.button, isTile && styles.tile, colorStyle]}
     >
       {children}
-      <View style={styles.row}>
+      <View style={isTile ? styles.column : styles.row}>
         <SelectionMark
           isSelected={isSelected}
           shape={isMultiple ? 'square' : 'circle'}
         />
-        <AppText style={styles.label}>{label}</AppText>
+        <AppText
+          variant={isTile ? 'caption' : 'body'}
+          isCentered={isTile}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
       </View>
     </Touchable>
   );
@@ -59,12 +65,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: cornerRadius.field,
   },
-  compact: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    minHeight: MIN_TOUCH_TARGET,
-    paddingHorizontal: spacing.sm,
-  },
+  tile: { flex: 1, justifyContent: 'flex-start', paddingHorizontal: 2 },
+  column: { alignItems: 'center', gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flexShrink: 1 },
 });
