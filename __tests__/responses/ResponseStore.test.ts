@@ -65,7 +65,7 @@ async function startStore() {
 
 async function storeResponses(indexes) {
   await refreshWithReplies(buildBatch(indexes));
-  await waitFor(() => expect(listStoredKeys()).toHaveLength(2));
+  expect(listStoredKeys()).toHaveLength(2);
 }
 
 beforeEach(async () => {

@@ -3,7 +3,7 @@ import type { ApiClient } from '../services/api/ApiClient';
 import { hasErrorCode } from '../services/api/ApiError';
 import type { Schemas } from '../services/api/types';
 import { coalesceCalls } from '../utils/coalesceCalls';
-import { logError, runInBackground } from '../utils/logging';
+import { logError } from '../utils/logging';
 import { Store } from '../utils/Store';
 import { serializeAnswerKey } from './answerFields';
 import type { ResponseCache } from './ResponseCache';
@@ -101,16 +101,23 @@ export class ResponseStore extends Store<ResponseState> {
       this.setState({ ...this.getState(), downloadedCount: 0 });
       throw error;
     }
-    const snapshot = load.buildSnapshot();
-    runInBackground(
-      'writeSnapshot',
-      this.dependencies.cache.writeSnapshot(
+    await this.commitSnapshot(load.buildSnapshot());
+  }
+
+  /** Publishes at once, and resolves when `snapshot` would also survive a restart. */
+  private async commitSnapshot(snapshot: ResponseSnapshot): Promise<void> {
+    const previous = this.snapshot;
+    this.publishSnapshot(snapshot);
+    try {
+      await this.dependencies.cache.writeSnapshot(
         this.formId,
         snapshot,
-        this.snapshot,
-      ),
-    );
-    this.publishSnapshot(snapshot);
+        previous,
+      );
+    } catch (error) {
+      // The responses stay usable in memory, and Google holds the originals.
+      logError('writeSnapshot', error);
+    }
   }
 
   private fetchBatch(cursor: string): Promise<Schemas['ResponseBatch']> {
