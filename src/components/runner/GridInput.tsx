@@ -1,22 +1,16 @@
 import type { ReactNode } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ScaledSize,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { GridQuestion } from '../../forms/types';
 import { useStore } from '../../hooks/useStore';
 import type { InputField } from '../../runner/InputField';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, spacing } from '../../theme';
+import { MIN_TOUCH_TARGET, spacing } from '../../theme';
 import { AppText } from '../ui';
 import { OptionButton } from './OptionButton';
 import { OptionPicker } from './OptionPicker';
+import { useInputWidth } from './useInputWidth';
 
 const MAX_INLINE_COLUMN_COUNT = 7;
 const CAPTION_CHARACTER_WIDTH = 9;
-// The screen's margins and the card's padding.
-const HORIZONTAL_INSET = 4 * spacing.lg;
 
 interface Props {
   field: InputField;
@@ -27,7 +21,8 @@ interface Props {
 export function GridInput({ field, question }: Props): ReactNode {
   const { answers } = useStore(field);
   const { gridRows, gridColumns, gridMultiple } = question;
-  const isRow = canFitColumnsInRow(gridColumns, useWindowDimensions());
+  const { fontScale } = useWindowDimensions();
+  const isRow = canFitColumnsInRow(gridColumns, useInputWidth(), fontScale);
   return (
     <View style={styles.grid}>
       {gridRows.map(({ questionId, title }) => (
@@ -69,9 +64,9 @@ export function GridInput({ field, question }: Props): ReactNode {
 /** Estimates whether equal tiles side by side would break no word of `columns`. */
 function canFitColumnsInRow(
   columns: string[],
-  { width, fontScale }: ScaledSize,
+  rowWidth: number,
+  fontScale: number,
 ): boolean {
-  const rowWidth = Math.min(width, MAX_CONTENT_WIDTH) - HORIZONTAL_INSET;
   const tileWidth = (rowWidth + spacing.sm) / columns.length - spacing.sm;
   const maxWordLength = tileWidth / (CAPTION_CHARACTER_WIDTH * fontScale);
   return (

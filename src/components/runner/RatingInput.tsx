@@ -3,13 +3,12 @@ import Star from 'lucide-react-native/icons/star';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../theme';
+import { MIN_TOUCH_TARGET, useTheme } from '../../theme';
 import { Touchable } from '../ui';
 import type { ValueInputProps } from './inputProps';
+import { useInputWidth } from './useInputWidth';
 
 const RATING_ICONS = { star: Star, heart: Heart, thumbUp: ThumbsUp };
-// Five touch targets are the most that fit on a 320-point screen.
-const MAX_COLUMN_COUNT = 5;
 
 export function RatingInput({
   question,
@@ -20,7 +19,11 @@ export function RatingInput({
   const { colors } = useTheme();
   const { ratingMax, ratingIcon } = question;
   const RatingIcon = RATING_ICONS[ratingIcon];
-  const rowCount = Math.ceil(ratingMax / MAX_COLUMN_COUNT);
+  const maxColumnCount = Math.max(
+    Math.floor(useInputWidth() / MIN_TOUCH_TARGET),
+    1,
+  );
+  const rowCount = Math.ceil(ratingMax / maxColumnCount);
   const widthPercentage = Math.floor(100 / Math.ceil(ratingMax / rowCount));
   const ratings = Array.from({ length: ratingMax }, (_, index) => index + 1);
   return (
