@@ -1,4 +1,4 @@
-"""Creates and drops the database that DATABASE_URL names."""
+"""Creates, drops and disconnects the database that DATABASE_URL names."""
 
 import psycopg
 from django.core.management.base import CommandError
@@ -17,6 +17,18 @@ def drop_database() -> None:
     name = sql.Identifier(connection.settings_dict["NAME"])
     with _connect_to_maintenance_database() as maintenance:
         maintenance.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
+def set_database_availability(*, is_available: bool) -> None:
+    """An unavailable database drops its connections and refuses new ones, as in an outage."""
+    name = connection.settings_dict["NAME"]
+    statement = sql.SQL("ALTER DATABASE {} ALLOW_CONNECTIONS {}")
+    with _connect_to_maintenance_database() as maintenance:
+        maintenance.execute(statement.format(sql.Identifier(name), is_available))
+        if not is_available:
+            maintenance.execute(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = %s", [name]
+            )
 
 
 def _connect_to_maintenance_database() -> psycopg.Connection:
