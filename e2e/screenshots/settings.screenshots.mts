@@ -1,3 +1,4 @@
+import { storeOutboxRecords } from '../../dev/scripts/outboxRecords.mts';
 import { captureScreen } from '../support/captureScreen.mts';
 import { expect, test } from '../support/fixtures.mts';
 import {
@@ -50,6 +51,16 @@ test('settings on the free plan', async ({ app, google, page }) => {
   await app.pressButton('Cancel');
   await app.pressButton('Delete account');
   await captureScreen(page, 'delete-account');
+});
+
+test('signing out with unsent responses', async ({ app, page }) => {
+  await storeOutboxRecords(app, [{}, {}, {}]);
+  await app.updateDeviceSettings({ isAirplaneMode: true });
+  await app.launchApp();
+  await app.pressButton('Settings');
+  await app.pressButton('Sign out');
+  await expect(page.getByText(/will be lost/)).toBeVisible();
+  await captureScreen(page, 'sign-out-unsent');
 });
 
 test.describe(() => {

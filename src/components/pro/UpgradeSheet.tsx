@@ -61,8 +61,8 @@ export function UpgradeSheet(): ReactNode {
       onClose={() => upgradeRequest.setState(null)}
     >
       <View style={styles.icon}>
-<IconCircle icon={icon} />
-</View>
+        <IconCircle icon={icon} />
+      </View>
       <View style={styles.heading}>
         <AppText role="heading" variant="title" isCentered>
           {heading}
@@ -88,6 +88,10 @@ export function UpgradeSheet(): ReactNode {
 
 const styles = StyleSheet.create({
   icon: { paddingTop: spacing.md },
-  heading: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
+  heading: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xs,
+  },
   features: { gap: spacing.xs, paddingHorizontal: spacing.sm },
 });
