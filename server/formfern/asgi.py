@@ -5,9 +5,11 @@ from channels.security.websocket import WebsocketDenier
 from django.core.asgi import get_asgi_application
 from django.urls import path, re_path
 
+from formfern.core.concurrency import ConcurrencyLimitMiddleware
+
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "formfern.settings")
 
-http_application = get_asgi_application()
+http_application = ConcurrencyLimitMiddleware(get_asgi_application())
 
 # The consumer imports models, which needs the setup that get_asgi_application performs.
 from formfern.notifications.consumers import EventConsumer  # noqa: E402
