@@ -3,7 +3,9 @@ import { useEffect, useState } from 'react';
 /** The rows after these mount only when the user scrolls toward them. */
 export const EAGER_ROW_COUNT = 50;
 // One batch fills a phone's screen.
-const BATCH_SIZE = 6;
+const MIN_BATCH_SIZE = 6;
+// Each batch lays out every mounted row again. Proportional batches keep the total work linear.
+const BATCH_GROWTH_RATIO = 1 / 8;
 // Leaves the JavaScript thread free for touches between two batches.
 const BATCH_INTERVAL_MS = 50;
 
@@ -19,11 +21,11 @@ export function useMountedCount(
   totalCount: number,
   { isDragging, isNearEnd }: ListState,
 ): number {
-  const [maxCount, setMaxCount] = useState(BATCH_SIZE);
+  const [maxCount, setMaxCount] = useState(MIN_BATCH_SIZE);
   const isComplete = maxCount >= totalCount;
   // A row that is added to a complete list must not unmount the last one.
-  if (isComplete && maxCount < totalCount + BATCH_SIZE) {
-    setMaxCount(totalCount + BATCH_SIZE);
+  if (isComplete && maxCount < totalCount + MIN_BATCH_SIZE) {
+    setMaxCount(totalCount + MIN_BATCH_SIZE);
   }
   const isGrowing =
     !isComplete && !isDragging && (isNearEnd || maxCount < EAGER_ROW_COUNT);
@@ -32,8 +34,12 @@ export function useMountedCount(
     if (!isGrowing) {
       return undefined;
     }
+    const batchSize = Math.max(
+      MIN_BATCH_SIZE,
+      Math.floor(maxCount * BATCH_GROWTH_RATIO),
+    );
     const timer = setTimeout(
-      () => setMaxCount(maxCount + BATCH_SIZE),
+      () => setMaxCount(maxCount + batchSize),
       BATCH_INTERVAL_MS,
     );
     return () => clearTimeout(timer);
