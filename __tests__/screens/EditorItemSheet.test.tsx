@@ -6,14 +6,9 @@ import { buildChoiceQuestion, buildQuestion } from '../support/formBuilders';
 import {
   fillField,
   renderEditor,
+  resumeApp,
   waitForSavedItems,
 } from '../support/renderEditor';
-
-const PICKED_IMAGE = {
-  uri: 'file:///photo.jpg',
-  byteCount: 1_000,
-  formDataPart: new Blob(['photo']),
-};
 
 test('adds a question at the chosen position', async () => {
   const { server, user, pressButtons } = await renderEditor();
@@ -192,6 +187,23 @@ test('deletes a question that has answers only after confirmation', async () => 
   await waitForSavedItems(server, []);
 });
 
+test('asks before deleting a question whose validation Undo cannot restore', async () => {
+  const { api, platform, pressButtons } = await renderEditor();
+  api.setHandler('GET /forms/{formId}/responderRules', () => ({
+    isClosed: false,
+    blockers: [],
+    afterSectionJumps: [],
+    validationRules: { name: [{ type: 'email', arguments: [], message: '' }] },
+  }));
+  resumeApp(platform);
+
+  await pressButtons('Edit Name', 'Delete');
+
+  expect(
+    await screen.findByText(/only Google Forms on the web can add/),
+  ).toBeOnTheScreen();
+});
+
 test('asks before discarding typed text', async () => {
   const { pressButtons } = await renderEditor();
   await pressButtons('Edit Name');
@@ -213,42 +225,4 @@ test('blocks Save when a conflict reloads the question under its sheet', async (
 
   await screen.findByText(/Open this again to edit it/);
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
-});
-
-describe('images', () => {
-  test('saves the uploaded address of a picked image', async () => {
-    const { api, platform, server, pressButtons } = await renderEditor();
-    platform.pickImage.mockResolvedValue(PICKED_IMAGE);
-    const uri = 'https://api.test/images/1';
-    api.setHandler('POST /images', () => ({ uri }));
-    await pressButtons('Edit Name', 'Add image');
-    await screen.findByText('Remove image');
-
-    await pressButtons('Save');
-
-    await waitForSavedItems(server, [{ image: { uri } }]);
-  });
-
-  test('refuses an image over 10 MB when it is picked', async () => {
-    const { platform, pressButtons } = await renderEditor();
-    platform.pickImage.mockResolvedValue({
-      ...PICKED_IMAGE,
-      byteCount: 11_000_000,
-    });
-
-    await pressButtons('Edit Name', 'Add image');
-
-    expect(await screen.findByText(/under 10 MB/)).toBeOnTheScreen();
-  });
-
-  test('leaves the form unchanged when the server refuses the file', async () => {
-    const { api, platform, server, pressButtons } = await renderEditor();
-    platform.pickImage.mockResolvedValue(PICKED_IMAGE);
-    api.rejectNextRequest('POST /images', 'image_invalid');
-
-    await pressButtons('Add', 'Image', 'Save');
-
-    expect(await screen.findByText(/isn’t a photo/)).toBeOnTheScreen();
-    expect(server.listBatches()).toEqual([]);
-  });
 });

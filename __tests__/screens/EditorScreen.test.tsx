@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildQuestions } from '../support/editorSession';
 import {
@@ -14,6 +14,7 @@ import {
   EDITOR_ROUTE,
   fillField,
   renderEditor,
+  resumeApp,
   waitForSavedItems,
 } from '../support/renderEditor';
 import { storeForms } from '../support/storedForms';
@@ -101,8 +102,7 @@ test('does not overwrite a description that changed elsewhere during typing', as
   await fillField('Form description', 'Mine');
   server.editForm({ description: 'Theirs' });
 
-  act(() => platform.isForeground.setState(false));
-  act(() => platform.isForeground.setState(true));
+  resumeApp(platform);
 
   expect(
     await screen.findByText('This form changed elsewhere; reloaded'),

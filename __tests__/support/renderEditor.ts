@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeFormServer } from './FakeFormServer';
 import { createFakePlatform } from './fakePlatform';
 import { buildForm, buildQuestion } from './formBuilders';
@@ -34,4 +34,10 @@ export async function fillField(label, text) {
 
 export function waitForSavedItems(server, expectedItems) {
   return waitFor(() => expect(server.form.items).toMatchObject(expectedItems));
+}
+
+/** Returning to the foreground makes the Editor read its form again. */
+export function resumeApp(platform) {
+  act(() => platform.isForeground.setState(false));
+  act(() => platform.isForeground.setState(true));
 }

@@ -1,6 +1,6 @@
 import type { Item } from '../forms/types';
 
-const MAX_QUOTED_TITLE_LENGTH = 40;
+const MAX_QUOTED_TITLE_LENGTH = 20;
 
 const KIND_NAMES: Record<Item['kind'], string> = {
   question: 'Question',
@@ -23,7 +23,7 @@ export function getItemTitle(item: Item): string {
 export function quoteItemTitle(item: Item): string {
   const characters = Array.from(getItemTitle(item).replace(/\s+/g, ' '));
   const ellipsis = characters.length > MAX_QUOTED_TITLE_LENGTH ? '…' : '';
-  return `“${characters.slice(0, MAX_QUOTED_TITLE_LENGTH).join('')}${ellipsis}”`;
+  return `“${characters.slice(0, MAX_QUOTED_TITLE_LENGTH).join('').trimEnd()}${ellipsis}”`;
 }
 
 /** Returns each section's number by itemId. The items before the first break are section 1. */

@@ -1,20 +1,29 @@
 import { getItemImage, type Item } from '../forms/types';
 import { listItemErrors } from '../forms/validation';
+import type { Schemas } from '../services/api/types';
 import { hasAnswerKey } from './grading';
 import { buildRestoredItem } from './itemCopies';
-import { hasLinkedFeedback, hasReadOnlyStructure } from './restrictions';
+import {
+  hasLinkedFeedback,
+  hasReadOnlyStructure,
+  hasResponderRule,
+} from './restrictions';
 
 /** Something that an edit takes away, and that the user confirms first. */
 export type Loss = 'answers' | 'image' | 'answerKey' | 'webEditorContent';
 
-export function listDeletionLosses(item: Item): Loss[] {
+export function listDeletionLosses(
+  item: Item,
+  rules?: Schemas['ResponderRules'],
+): Loss[] {
   return listTrueKeys({
     answers: detachesAnswers(item, undefined),
     image: getItemImage(item) !== null,
     webEditorContent:
       hasReadOnlyStructure(item) ||
       hasLinkedFeedback(item) ||
-      exceedsLimits(item),
+      exceedsLimits(item) ||
+      (rules && hasResponderRule(item, rules)),
   });
 }
 

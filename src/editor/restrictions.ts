@@ -1,4 +1,5 @@
 import { getItemOptions, type Item } from '../forms/types';
+import type { Schemas } from '../services/api/types';
 import { hasGrading } from './grading';
 import { listItemsJumpingTo } from './jumps';
 
@@ -14,6 +15,17 @@ export function isGradedGrid(item: Item): boolean {
 
 export function hasLinkedFeedback(item: Item): boolean {
   return item.kind === 'question' && item.question.linkedFeedback !== undefined;
+}
+
+/** Answer validation and the jumps after a section show only on the responder page. */
+export function hasResponderRule(
+  item: Item,
+  { validationRules, afterSectionJumps }: Schemas['ResponderRules'],
+): boolean {
+  if (item.kind === 'question') {
+    return Boolean(validationRules[item.question.questionId]?.length);
+  }
+  return item.kind === 'section' && afterSectionJumps.length > 0;
 }
 
 /** Returns true when the type and the options, rows or columns of `item` are read-only. */

@@ -30,6 +30,7 @@ import type { FieldErrors } from '../../forms/validation';
 import { EditorSessionContext } from '../../hooks/useEditorSession';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { useResponseCheck } from '../../hooks/useResponseCheck';
+import { useServices } from '../../hooks/useServices';
 import { buildDeletePrompt, buildSavePrompt, DISCARD_PROMPT } from './prompts';
 import { useConfirmation, type Prompt } from './useConfirmation';
 
@@ -72,6 +73,7 @@ export function useItemEditor({
   onClose,
 }: ItemEditorOptions): ItemEditor {
   const session = useContext(EditorSessionContext);
+  const { responderRules } = useServices();
   const checkMayHaveResponses = useResponseCheck(session?.formId);
   const { requestConfirmation, confirmationSheet } = useConfirmation();
   const [draft, setDraft] = useState(() => createItemDraft(item));
@@ -146,7 +148,12 @@ export function useItemEditor({
     },
     async deleteItem() {
       const isConfirmed = await confirmLosses(
-        session && currentItem ? listDeletionLosses(currentItem) : [],
+        session && currentItem
+          ? listDeletionLosses(
+              currentItem,
+              responderRules.getState().get(session.formId),
+            )
+          : [],
         losses => buildDeletePrompt(item, losses),
       );
       if (isConfirmed) {
