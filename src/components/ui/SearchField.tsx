@@ -4,19 +4,21 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { IconButton } from './IconButton';
-import { TextField } from './TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
-interface Props {
-  label: string;
-  value: string;
+interface Props extends TextFieldProps {
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, value, onChangeText }: Props): ReactNode {
+export function SearchField({
+  value,
+  onChangeText,
+  ...fieldProps
+}: Props): ReactNode {
   return (
     <TextField
+      {...fieldProps}
       role="searchbox"
-      label={label}
       value={value}
       onChangeText={onChangeText}
       icon={Search}

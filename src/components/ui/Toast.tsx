@@ -32,6 +32,7 @@ export function Toast({
   return (
     <KeyboardStickyView
       pointerEvents="box-none"
+      offset={{ opened: insets.bottom }}
       style={[styles.overlay, { bottom: insets.bottom + bottomOffset }]}
     >
       <Animated.View
