@@ -36,3 +36,9 @@ textarea,
 textarea {
   field-sizing: content;
 }
+
+/* A covered screen keeps its layout. Otherwise FlashList mounts every row, at zero height. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
