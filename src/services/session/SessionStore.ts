@@ -59,8 +59,9 @@ export class SessionStore extends Store<Session | null> {
   }
 
   async clearSession(): Promise<void> {
-    await this.secureStorage.deleteSecret();
+    // First, so that a refresh in flight cannot write the session back.
     this.setState(null);
+    await this.secureStorage.deleteSecret();
   }
 
   /** The source never returns another account's token, whoever signs in later. */
