@@ -59,6 +59,7 @@ class ResponderPage:
     access: Literal["open", "closed", "signInRequired"]
     # Changes whenever the access, the items or the settings change.
     fingerprint: str
+    item_ids: list[str] = field(default_factory=list)
     blockers: list[Blocker] = field(default_factory=list)
     after_section_jumps: list[AfterSectionJump] = field(default_factory=list)
     validation_rules: dict[str, list[ValidationRule]] = field(default_factory=dict)
@@ -110,6 +111,7 @@ def decode_page_data(data: PageArray) -> ResponderPage:
     return ResponderPage(
         access="signInRequired" if _get_element(data, 18) else "open",
         fingerprint=hashlib.sha256(msgspec.json.encode([items, form_settings])).hexdigest(),
+        item_ids=[_format_id(item[0]) for item in items],
         blockers=blockers,
         after_section_jumps=_decode_after_section_jumps(items),
         validation_rules={

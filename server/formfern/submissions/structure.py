@@ -32,7 +32,8 @@ def fetch_structure(user: User, form_id: str) -> FormStructure:
     form = cached_form or fetch_form(get_google_client(user), form_id)
     page = fetch_responder_page(form)
     if page.fingerprint != cached_fingerprint:
-        if cached_form:
+        # A form that was read just now is stale too, if an edit landed before the page was read.
+        if cached_form or _has_other_items(page, form):
             form = fetch_form(get_google_client(user), form_id)
         cache.set(cache_key, (form, page.fingerprint), CACHE_TIMEOUT_SECONDS)
     return FormStructure(form, _build_rules(form, page))
@@ -44,6 +45,10 @@ def invalidate_structure(user_id: int, form_id: str) -> None:
 
 def _build_cache_key(user_id: int, form_id: str) -> str:
     return build_user_key(user_id, "structure", form_id)
+
+
+def _has_other_items(page: ResponderPage, form: Form) -> bool:
+    return page.access == "open" and page.item_ids != [item["itemId"] for item in form["items"]]
 
 
 def _build_rules(form: Form, page: ResponderPage) -> ResponderRules:

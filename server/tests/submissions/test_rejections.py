@@ -1,5 +1,7 @@
 import pytest
 
+from formfern.google_api.responder_page import fetch_responder_page
+from formfern.submissions import structure
 from tests.submissions.support import (
     NAME_ID,
     SECOND_ID,
@@ -44,6 +46,18 @@ def test_web_edit_of_a_cached_form_names_question_and_reason(
 
     assert (problem["reason"], problem["questionId"], problem["questionTitle"]) == expected
     assert count_responses(fake_google, form_id) == 0
+
+
+def test_question_removed_between_the_form_read_and_the_page_read_is_rejected(
+    api_client, fake_google, form_id, monkeypatch
+):
+    def fetch_page_after_edit(form):
+        edit_form(fake_google, form_id, items=[build_short_item("Age")])
+        return fetch_responder_page(form)
+
+    monkeypatch.setattr(structure, "fetch_responder_page", fetch_page_after_edit)
+
+    assert post_submission(api_client, form_id).status_code == 422
 
 
 def test_answer_to_a_question_added_after_caching_is_delivered(api_client, fake_google, form_id):
