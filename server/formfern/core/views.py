@@ -1,16 +1,28 @@
-from typing import cast
+from typing import Any, cast
 
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
+from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from formfern.accounts.models import DeviceSession, User
 from formfern.core.rate_limits import RateLimit
+from formfern.google_api.transport import release_database_connection
 
 USER_REQUEST_LIMIT = RateLimit("requests", max_count=3_000)
 
 
-class AuthenticatedView(APIView):
+class BaseView(APIView):
+    def finalize_response(self, *args: Any, **kwargs: Any) -> Response:  # noqa: ANN401
+        # Django would keep the connection until the client has received the whole reply.
+        release_database_connection()
+        response = super().finalize_response(*args, **kwargs)
+        # Replies hold answers and tokens, which a phone's HTTP cache would write to disk.
+        response["Cache-Control"] = "no-store"
+        return response
+
+
+class AuthenticatedView(BaseView):
     def check_throttles(self, request: Request) -> None:
         USER_REQUEST_LIMIT.count_user_call(self.user.pk)
         super().check_throttles(request)
@@ -24,6 +36,6 @@ class AuthenticatedView(APIView):
         return self.device_session.user
 
 
-class PublicView(APIView):
+class PublicView(BaseView):
     authentication_classes = []
     permission_classes = [AllowAny]
