@@ -1,3 +1,4 @@
+import gc
 import os
 
 from channels.routing import ProtocolTypeRouter, URLRouter
@@ -8,6 +9,10 @@ from django.urls import path, re_path
 from formfern.core.concurrency import ConcurrencyLimitMiddleware
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "formfern.settings")
+
+# At the default of 700 allocations, the collector keeps rescanning the forms and answers of the
+# requests that are waiting for Google, which takes a sixth of the CPU time under load.
+gc.set_threshold(50_000)
 
 http_application = ConcurrencyLimitMiddleware(get_asgi_application())
 

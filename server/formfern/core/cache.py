@@ -3,10 +3,11 @@
 import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
-from functools import cache
+from functools import cache, cached_property
 from typing import Any, cast
 
 from django.core.cache.backends.redis import RedisCache, RedisCacheClient
+from redis import Redis
 from redis.exceptions import RedisError
 
 logger = logging.getLogger(__name__)
@@ -25,8 +26,19 @@ def _log_redis_error(operation: str) -> Iterator[None]:
         logger.error("cache %s failed: %s", operation, error)
 
 
+class _SingleServerCacheClient(RedisCacheClient):
+    """Keeps one thread-safe Redis object. The base class builds a new one for each command."""
+
+    @cached_property
+    def _redis(self) -> Redis:
+        return super().get_client(write=True)
+
+    def get_client(self, key: str | None = None, *, write: bool = False) -> Redis:
+        return self._redis
+
+
 # Under ASGI, Django builds a backend per request. Sharing the client keeps its connections open.
-_get_shared_client = cache(RedisCacheClient)
+_get_shared_client = cache(_SingleServerCacheClient)
 
 
 class FailOpenRedisCache(RedisCache):

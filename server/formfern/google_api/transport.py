@@ -1,7 +1,9 @@
-"""The HTTP connection pool that every outgoing call shares."""
+"""The pool of HTTP clients that every outgoing call shares."""
 
-from collections.abc import Mapping
+from collections.abc import Iterator, Mapping
+from contextlib import contextmanager
 from http.cookiejar import CookieJar, DefaultCookiePolicy
+from queue import Empty, LifoQueue
 from typing import TypeVar
 
 import httpx
@@ -16,13 +18,8 @@ REQUEST_TIMEOUT_SECONDS = 10.0
 Body = TypeVar("Body")
 QueryParams = Mapping[str, str | int | bool]
 
-_http_client = httpx.Client(
-    # Google's APIs compress a reply only when the user agent contains "gzip".
-    headers={"User-Agent": "Formfern (gzip)"},
-    # The client serves every user, so it must never store a cookie.
-    cookies=CookieJar(DefaultCookiePolicy(allowed_domains=[])),
-    limits=httpx.Limits(max_connections=500, max_keepalive_connections=50),
-)
+_ssl_context = httpx.create_ssl_context()
+_idle_clients: LifoQueue[httpx.Client] = LifoQueue()
 
 
 def send_request(
@@ -38,15 +35,16 @@ def send_request(
     """Send one request without following redirects, and return the reply whatever its status."""
     release_database_connection()
     try:
-        return _http_client.request(
-            method,
-            url,
-            params=params,
-            headers=headers,
-            json=json,
-            data=form_data,
-            timeout=timeout_seconds,
-        )
+        with _acquire_client() as client:
+            return client.request(
+                method,
+                url,
+                params=params,
+                headers=headers,
+                json=json,
+                data=form_data,
+                timeout=timeout_seconds,
+            )
     except httpx.RequestError as error:
         raise ProviderUnavailableError(f"{method} {url} raised {type(error).__name__}") from error
 
@@ -64,3 +62,29 @@ def release_database_connection() -> None:
     """Return this thread's connection to the pool, so that a slow call cannot exhaust it."""
     if not connection.in_atomic_block:
         connection.close()
+
+
+@contextmanager
+def _acquire_client() -> Iterator[httpx.Client]:
+    """Reserve a client for one call.
+
+    A client that all threads share polls each of its connections on every call, under one lock.
+    """
+    try:
+        client = _idle_clients.get_nowait()
+    except Empty:
+        client = _create_client()
+    try:
+        yield client
+    finally:
+        _idle_clients.put(client)
+
+
+def _create_client() -> httpx.Client:
+    return httpx.Client(
+        # Google's APIs compress a reply only when the user agent contains "gzip".
+        headers={"User-Agent": "Formfern (gzip)"},
+        # The client serves every user, so it must never store a cookie.
+        cookies=CookieJar(DefaultCookiePolicy(allowed_domains=[])),
+        verify=_ssl_context,
+    )

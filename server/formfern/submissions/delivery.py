@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from django.db import IntegrityError
 from django.utils import timezone
 
 from formfern.accounts.models import User
@@ -41,7 +42,7 @@ def deliver_submission(user: User, submission: Submission) -> None:
         # A concurrent request claimed the record after it was reconciled.
         raise ReconciliationPendingError(POST_TIMEOUT_SECONDS)
     if state != DeliveryState.DELIVERED:
-        _post_submission(user, submission, digest)
+        _post_submission(user, submission, digest, record)
 
 
 def _resolve_state(user: User, form_id: str, record: SubmissionRecord, digest: str) -> str:
@@ -55,14 +56,17 @@ def _resolve_state(user: User, form_id: str, record: SubmissionRecord, digest: s
     return record.state
 
 
-def _post_submission(user: User, submission: Submission, digest: str) -> None:
+def _post_submission(
+    user: User, submission: Submission, digest: str, record: SubmissionRecord | None
+) -> None:
     form_id = submission.form_id
     form = _fetch_open_structure(user, form_id).form
     questions = index_questions(form)
     check_answers_fit(submission, form, questions)
     fields = encode_submission(submission, questions)
 
-    record_query = SubmissionRecord.objects.filter(pk=_claim_record(user, submission, digest))
+    record_id = _claim_record(user, submission, digest, record)
+    record_query = SubmissionRecord.objects.filter(pk=record_id)
     # If this raises or the process dies, the record stays unknown until it is reconciled.
     outcome = post_response(form["responderUri"], fields)
     if outcome == "recorded":
@@ -93,7 +97,9 @@ def _fetch_open_structure(user: User, form_id: str) -> FormStructure:
     return structure
 
 
-def _claim_record(user: User, submission: Submission, digest: str) -> int:
+def _claim_record(
+    user: User, submission: Submission, digest: str, record: SubmissionRecord | None
+) -> int:
     """Commit the record as unknown and return its id. Of concurrent requests, one succeeds."""
     now = timezone.now()
     attempt = {
@@ -102,10 +108,12 @@ def _claim_record(user: User, submission: Submission, digest: str) -> int:
         "window_start": now - WINDOW_MARGIN,
         "window_end": now + timedelta(seconds=POST_TIMEOUT_SECONDS) + WINDOW_MARGIN,
     }
-    record, is_created = SubmissionRecord.objects.get_or_create(
-        user=user, local_id=submission.local_id, defaults=attempt
-    )
+    if record is None:
+        try:
+            return user.submission_records.create(local_id=submission.local_id, **attempt).pk
+        except IntegrityError as error:
+            raise ReconciliationPendingError(POST_TIMEOUT_SECONDS) from error
     unsent_query = SubmissionRecord.objects.filter(pk=record.pk, state=DeliveryState.UNSENT)
-    if not is_created and unsent_query.update(**attempt) == 0:
+    if unsent_query.update(**attempt) == 0:
         raise ReconciliationPendingError(POST_TIMEOUT_SECONDS)
     return record.pk
