@@ -1,5 +1,6 @@
 """One ASGI application that serves the fake Google, the fake stores and the fake model."""
 
+import gc
 import os
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -8,7 +9,6 @@ from pathlib import Path
 import msgspec
 from starlette.applications import Starlette
 from starlette.middleware import Middleware
-from starlette.middleware.base import BaseHTTPMiddleware
 from starlette.middleware.gzip import GZipMiddleware
 
 from dev import fake_model, fake_store
@@ -25,9 +25,12 @@ from dev.fake_google import (
     short_links,
     watches,
 )
-from dev.fake_google.faults import FaultInjector
+from dev.fake_google.faults import FaultInjector, FaultMiddleware
 from dev.fake_google.seed import build_seeded_state
 from dev.fake_google.state import GoogleState
+
+# Stored responses are never freed, so frequent collections would only rescan them.
+gc.set_threshold(100_000)
 
 ROUTES = [
     *control.routes,
@@ -51,7 +54,7 @@ def create_app(*, validates_replies: bool = False) -> Starlette:
     injector = FaultInjector()
     middleware = [
         Middleware(GZipMiddleware, compresslevel=6),
-        Middleware(BaseHTTPMiddleware, dispatch=injector.dispatch_request),
+        Middleware(FaultMiddleware, injector=injector),
     ]
     app = Starlette(routes=ROUTES, middleware=middleware, lifespan=_persist_state)
     app.state.google = GoogleState()

@@ -3,13 +3,13 @@
 import asyncio
 import re
 from collections import deque
-from collections.abc import Awaitable, Callable
 from dataclasses import dataclass, field
 from typing import Literal
 
 import msgspec
 from starlette.requests import Request
 from starlette.responses import HTMLResponse, Response
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from dev.fake_google.api import find_access_token
 from dev.fake_google.errors import GoogleError
@@ -47,21 +47,7 @@ class FaultInjector:
         default_factory=lambda: deque(maxlen=MAX_LOGGED_REQUEST_COUNT)
     )
 
-    async def dispatch_request(
-        self, request: Request, call_next: Callable[[Request], Awaitable[Response]]
-    ) -> Response:
-        if request.url.path.startswith("/_control/"):
-            return await call_next(request)
-        fault = self._consume_fault(await self._log_request(request))
-        if fault is None:
-            return await call_next(request)
-        response = await call_next(request) if fault.is_after_handling else None
-        await asyncio.sleep(fault.latency_ms / 1000)
-        if fault.status is not None:
-            return _build_fault_response(fault, fault.status)
-        return response or await call_next(request)
-
-    async def _log_request(self, request: Request) -> LoggedRequest:
+    async def log_request(self, request: Request) -> LoggedRequest:
         token = find_access_token(request)
         logged_request = LoggedRequest(
             method=request.method,
@@ -73,7 +59,7 @@ class FaultInjector:
         self.requests.append(logged_request)
         return logged_request
 
-    def _consume_fault(self, request: LoggedRequest) -> Fault | None:
+    def consume_fault(self, request: LoggedRequest) -> Fault | None:
         for fault in self.faults:
             if (
                 fault.count != 0
@@ -84,6 +70,39 @@ class FaultInjector:
                 fault.count = fault.count and fault.count - 1
                 return fault
         return None
+
+
+@dataclass
+class FaultMiddleware:
+    app: ASGIApp
+    injector: FaultInjector
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http" or scope["path"].startswith("/_control/"):
+            await self.app(scope, receive, send)
+            return
+        request = Request(scope, receive)
+        fault = self.injector.consume_fault(await self.injector.log_request(request)) or Fault()
+        reply_messages = await self._handle_request(request) if fault.is_after_handling else []
+        await asyncio.sleep(fault.latency_ms / 1000)
+        if fault.status is not None:
+            await _build_fault_response(fault, fault.status)(scope, receive, send)
+            return
+        for message in reply_messages or await self._handle_request(request):
+            await send(message)
+
+    async def _handle_request(self, request: Request) -> list[Message]:
+        """Run the route on the body that was logged, and return its reply without sending it."""
+        reply_messages: list[Message] = []
+
+        async def receive_body() -> Message:
+            return {"type": "http.request", "body": await request.body()}
+
+        async def collect_message(message: Message) -> None:
+            reply_messages.append(message)
+
+        await self.app(request.scope, receive_body, collect_message)
+        return reply_messages
 
 
 def _build_fault_response(fault: Fault, status_code: int) -> Response:

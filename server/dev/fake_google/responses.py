@@ -26,10 +26,9 @@ def record_response(
         "createTime": format_timestamp(time),
         "lastSubmittedTime": format_timestamp(time, "microseconds"),
         "respondentEmail": email,
-        "answers": answers or None,
         "totalScore": sum(answer.get("grade", {}).get("score", 0) for answer in answers.values()),
     }
-    stored.responses.append(omit_defaults(response))
+    stored.responses.append(omit_defaults(response) | ({"answers": answers} if answers else {}))
 
 
 def list_responses(call: ApiCall) -> Json:
@@ -76,7 +75,7 @@ def _build_answer(question: Json, values: list[str]) -> Json:
         is_checkbox = question.get("choiceQuestion", {}).get("type") == "CHECKBOX"
         is_correct = set(values) == correct_answers if is_checkbox else values[0] in correct_answers
         points = question["grading"].get("pointValue", 0)
-        answer["grade"] = {"score": points, "correct": True} if is_correct else {}
+        answer["grade"] = omit_defaults({"score": points, "correct": True}) if is_correct else {}
     return answer
 
 
