@@ -33,7 +33,7 @@ class _SingleServerCacheClient(RedisCacheClient):
     def _redis(self) -> Redis:
         return super().get_client(write=True)
 
-    def get_client(self, key: str | None = None, *, write: bool = False) -> Redis:
+    def get_client(self, key: object = None, *, write: bool = False) -> Redis:
         return self._redis
 
 
