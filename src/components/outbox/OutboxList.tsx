@@ -60,7 +60,7 @@ export function OutboxList({
         return (
           <FailureCard
             title={getFormTitle(submission)}
-            detail={`${summary} · ${formatFillTime(submission, nowMs)}`}
+            detail={`${summary} · filled ${formatFillTime(submission, nowMs)}`}
             explanation={explanation}
             onOpen={() => onOpenSubmission(submission.localId)}
             onDelete={() => onDeleteSubmission(submission.localId)}
