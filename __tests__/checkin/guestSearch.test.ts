@@ -1,4 +1,4 @@
-import { buildAttendance } from '../../src/checkin/attendance';
+import { AttendanceIndex } from '../../src/checkin/AttendanceIndex';
 import { buildGuests } from '../../src/checkin/guests';
 import { searchGuests } from '../../src/checkin/guestSearch';
 import { getGuestName } from '../../src/checkin/guestText';
@@ -16,8 +16,8 @@ const RESPONSES = [
 
 function searchNames(query) {
   const guests = buildGuests(RESPONSES, RSVP_SETUP, RSVP_FIELDS);
-  const { rows } = buildAttendance(guests, [], new Map());
-  return searchGuests(rows, query).map(getGuestName);
+  const { listRows } = new AttendanceIndex(guests, [], []).getAttendance();
+  return searchGuests(listRows(), query).map(getGuestName);
 }
 
 test('lists expected guests by name without regard to case or accents, unnamed ones last', () => {
@@ -36,12 +36,19 @@ test.each([
   ['andre\u0301 ', 'André Lemaire'],
   ['Lemaire, André', 'André Lemaire'],
   ["soren o'brien", 'Søren O’Brien'],
+  ['obrien', 'Søren O’Brien'],
+  ['Elodie-Roux', 'Élodie Roux'],
+  ['A. Lemaire', 'André Lemaire'],
 ])('finds %j as %j', (query, expected) => {
   expect(searchNames(query)).toEqual([expected]);
 });
 
 test('puts a match in the name before a match in a detail', () => {
   expect(searchNames('ian')).toEqual(['ian Walker', 'André Lemaire']);
+});
+
+test('puts the start of a name before a match inside another', () => {
+  expect(searchNames('r')[0]).toBe('Élodie Roux');
 });
 
 test('finds a guest who said that they are not coming', () => {

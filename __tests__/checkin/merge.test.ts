@@ -19,6 +19,12 @@ const changeArbitrary = fc.record(
   { noNullPrototype: true },
 );
 
+function mergeChanges(changes) {
+  const checkInsById = new Map();
+  mergeCheckIns(checkInsById, changes);
+  return checkInsById;
+}
+
 test('merging gives the same result in any order and with repeats', () => {
   const orderings = fc.array(changeArbitrary).chain(changes =>
     fc.tuple(
@@ -31,9 +37,7 @@ test('merging gives the same result in any order and with repeats', () => {
 
   fc.assert(
     fc.property(orderings, ([changes, reordered]) => {
-      expect(mergeCheckIns(new Map(), reordered)).toEqual(
-        mergeCheckIns(new Map(), changes),
-      );
+      expect(mergeChanges(reordered)).toEqual(mergeChanges(changes));
     }),
     { seed: SEED },
   );
@@ -82,9 +86,7 @@ class SimulatedPhone {
   }
 
   listActiveCheckIns() {
-    return [...this.store.getState().checkIns.values()].filter(
-      row => !row.isUndone,
-    );
+    return this.store.listCheckIns().filter(row => !row.isUndone);
   }
 }
 

@@ -123,7 +123,7 @@ test('records one check-in for a double tap', async () => {
     store.checkInGuest('response-0'),
   ]);
 
-  expect(store.getState().checkIns.size).toBe(1);
+  expect(store.listCheckIns()).toHaveLength(1);
 });
 
 test('restores a corrupt record from the server', async () => {
@@ -135,7 +135,7 @@ test('restores a corrupt record from the server', async () => {
 
   await restarted.store.syncCheckIns();
 
-  expect([...restarted.store.getState().checkIns.values()]).toEqual([checkIn]);
+  expect(restarted.store.listCheckIns()).toEqual([checkIn]);
 });
 
 test('exchanges thousands of check-ins within the request and storage limits', async () => {
@@ -157,7 +157,7 @@ test('exchanges thousands of check-ins within the request and storage limits', a
   const keyCounts = setMany.mock.calls.map(
     ([entries]) => Object.keys(entries).length,
   );
-  expect(phones[1].store.getState().checkIns.size).toBe(2_200);
+  expect(phones[1].store.listCheckIns()).toHaveLength(2_200);
   expect(Math.max(...requests.map(({ body }) => body.checkIns.length))).toBe(
     250,
   );

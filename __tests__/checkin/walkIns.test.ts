@@ -45,9 +45,7 @@ async function addWalkIn(name, fields = {}) {
 }
 
 function waitForCheckIn(checkInId) {
-  return waitFor(() =>
-    expect(phone.store.getState().checkIns.has(checkInId)).toBe(true),
-  );
+  return waitFor(() => expect(phone.store.hasCheckIn(checkInId)).toBe(true));
 }
 
 /** Both phones know the walk-in, and Google does not. */
@@ -154,9 +152,7 @@ test('takes a walk-in out of the total when either phone undoes it', async () =>
   await addWalkIn('Zoë');
   await refreshPhones();
 
-  await otherPhone.store.undoCheckIns([
-    ...otherPhone.store.getState().checkIns.values(),
-  ]);
+  await otherPhone.store.undoCheckIns(otherPhone.store.listCheckIns());
   await refreshPhones();
 
   expectBothLists(['Amara: expected']);

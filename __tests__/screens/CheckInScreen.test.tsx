@@ -10,6 +10,7 @@ import {
 import { EXPIRED_ENTITLEMENT, grantPro } from '../support/entitlement';
 import { pullToRefresh, renderApp } from '../support/renderApp';
 import {
+  enterQuery,
   findButton,
   findGuest,
   renderCheckIn,
@@ -19,8 +20,11 @@ import { advanceTime } from '../support/renderRunner';
 
 beforeEach(() => jest.useFakeTimers());
 
-function enterQuery(query) {
-  fireEvent.changeText(screen.getByLabelText('Search guests'), query);
+async function submitWalkIn(user, name) {
+  const [nameInput] = await screen.findAllByPlaceholderText('Your answer');
+  fireEvent.changeText(nameInput, name);
+  await user.press(await findButton('Submit'));
+  await user.press(await findButton('Done'));
 }
 
 /** Checks in Amara with no connection, and then kills the app. */
@@ -84,47 +88,12 @@ test('two guests with the same name are checked in separately', async () => {
   expect(await screen.findByText('1 of 2 arrived')).toBeOnTheScreen();
 });
 
-test.each([
-  ['Arrived', /^Amara/],
-  ['Not here yet', /^André/],
-])('the %s tab lists only its guests', async (name, expected) => {
-  const { user } = await startCheckIn();
-  await user.press(await findGuest('Amara'));
-
-  await user.press(screen.getByRole('tab', { name }));
-
-  expect(screen.getByRole('checkbox')).toHaveAccessibleName(expected);
-});
-
-test('a guest who declined can be found and joins the total on arrival', async () => {
-  const { user } = await startCheckIn();
-  enterQuery('hiro');
-
-  await user.press(await findGuest('Hiro Sato, Not expected'));
-
-  enterQuery('');
-  expect(await screen.findByText('1 of 3 arrived')).toBeOnTheScreen();
-});
-
-test('a search says when its guest is under another tab', async () => {
-  const { user } = await startCheckIn();
-  await user.press(await findGuest('Amara'));
-  await user.press(screen.getByRole('tab', { name: 'Not here yet' }));
-
-  enterQuery('amara');
-
-  expect(await screen.findByText('Already checked in')).toBeOnTheScreen();
-});
-
 test('a search with no match leads to a walk-in, who is then listed as arrived', async () => {
   const { user } = await startCheckIn();
   enterQuery('zoe');
 
   await user.press(await findButton('Add a walk-in'));
-  const [nameInput] = await screen.findAllByPlaceholderText('Your answer');
-  fireEvent.changeText(nameInput, 'Zoë Kim');
-  await user.press(await findButton('Submit'));
-  await user.press(await findButton('Done'));
+  await submitWalkIn(user, 'Zoë Kim');
 
   expect(await findGuest('Zoë Kim, Arrived .* Walk-in')).toBeChecked();
 });

@@ -1,4 +1,5 @@
-import { buildAttendance } from '../../src/checkin/attendance';
+import { hasArrived } from '../../src/checkin/attendance';
+import { AttendanceIndex } from '../../src/checkin/AttendanceIndex';
 import { buildGuests } from '../../src/checkin/guests';
 import { getGuestName } from '../../src/checkin/guestText';
 import { listAnswerFields } from '../../src/responses/answerFields';
@@ -114,16 +115,16 @@ export async function startPhone(platform) {
 /** Returns what the phone's list shows, such as ['Amara: arrived', 'Bao: expected']. */
 export function describeGuests({ store, guestList }) {
   const { snapshot, walkIns } = guestList.getState();
-  const { rows } = buildAttendance(
+  const { listRows } = new AttendanceIndex(
     buildGuests(snapshot.responses, RSVP_SETUP, RSVP_FIELDS),
     buildGuests(walkIns, RSVP_SETUP, RSVP_FIELDS),
-    store.getState().checkIns,
-  );
-  return rows
+    store.listCheckIns(),
+  ).getAttendance();
+  return listRows()
     .filter(row => row.isExpected)
     .map(
       row =>
-        `${getGuestName(row)}: ${row.arrivedAtMs === null ? 'expected' : 'arrived'}`,
+        `${getGuestName(row)}: ${hasArrived(row) ? 'arrived' : 'expected'}`,
     );
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildRsvp, FakeEventServer, FORM_ID } from './checkInEvent';
 import { renderApp } from './renderApp';
 
@@ -23,6 +23,10 @@ export async function startCheckIn(server = createGalaServer()) {
   await app.user.press(await findButton('Start check-in'));
   await screen.findByLabelText('Search guests');
   return { ...app, server };
+}
+
+export function enterQuery(query) {
+  fireEvent.changeText(screen.getByLabelText('Search guests'), query);
 }
 
 export function findButton(name) {

@@ -2,16 +2,15 @@ import { v4 as createUuid } from 'uuid';
 import type { Schemas } from '../services/api/types';
 import type { AccountContext } from '../services/serviceContext';
 import { coalesceCalls } from '../utils/coalesceCalls';
-import { Store } from '../utils/Store';
-import { mergeCheckIns, type CheckIn, type CheckInsById } from './checkIn';
+import { Store, type Unsubscribe } from '../utils/Store';
+import { mergeCheckIn, mergeCheckIns, type CheckIn } from './checkIn';
 import { CheckInStorage } from './CheckInStorage';
 import { MAX_CHANGES_PER_REQUEST, postCheckIns } from './postCheckIns';
 
 type CheckInBatch = Schemas['CheckInBatch'];
+type ChangeListener = (changedCheckIns: readonly CheckIn[]) => void;
 
 export interface CheckInState {
-  /** Includes the unsent changes. Everything in it is in storage. */
-  checkIns: CheckInsById;
   unsentChanges: readonly CheckIn[];
   /** The number of corrupt records of unsent changes. */
   unreadableCount: number;
@@ -27,6 +26,8 @@ export function countUnsentCheckIns({ unsentChanges }: CheckInState): number {
 /** The check-ins of one form. */
 export class CheckInStore extends Store<CheckInState> {
   private readonly storage: CheckInStorage;
+  private readonly checkInsById = new Map<string, CheckIn>();
+  private readonly changeListeners = new Set<ChangeListener>();
   private readonly pendingGuestIds = new Set<string>();
   private storageRead: Promise<void> | null = null;
   private cursor = 0;
@@ -36,13 +37,24 @@ export class CheckInStore extends Store<CheckInState> {
     private readonly context: Pick<AccountContext, 'api' | 'storage'>,
     private readonly onChangeRecorded: () => void,
   ) {
-    super({
-      checkIns: new Map(),
-      unsentChanges: [],
-      unreadableCount: 0,
-      syncError: null,
-    });
+    super({ unsentChanges: [], unreadableCount: 0, syncError: null });
     this.storage = new CheckInStorage(context.storage, formId);
+  }
+
+  /** Includes the unsent changes. Every one of them is in storage. */
+  listCheckIns(): CheckIn[] {
+    return [...this.checkInsById.values()];
+  }
+
+  hasCheckIn(checkInId: string): boolean {
+    return this.checkInsById.has(checkInId);
+  }
+
+  onCheckInsChanged(listener: ChangeListener): Unsubscribe {
+    this.changeListeners.add(listener);
+    return () => {
+      this.changeListeners.delete(listener);
+    };
   }
 
   loadFromStorage(): Promise<void> {
@@ -86,10 +98,9 @@ export class CheckInStore extends Store<CheckInState> {
   async recordChanges(changes: readonly CheckIn[]): Promise<void> {
     await this.loadFromStorage();
     await this.storage.writeUnsentChanges(changes);
-    const { checkIns, unsentChanges } = this.getState();
+    this.applyChanges(changes);
     this.updateState({
-      checkIns: mergeCheckIns(checkIns, changes),
-      unsentChanges: [...unsentChanges, ...changes],
+      unsentChanges: [...this.getState().unsentChanges, ...changes],
     });
     this.onChangeRecorded();
   }
@@ -134,20 +145,18 @@ export class CheckInStore extends Store<CheckInState> {
     sent: readonly CheckIn[],
     { checkIns: received, cursor }: CheckInBatch,
   ): Promise<void> {
-    const merged = mergeCheckIns(this.getState().checkIns, received);
     await this.storage.writeConfirmedCheckIns(
-      [...sent, ...received].map(
-        change => merged.get(change.checkInId) ?? change,
+      [...sent, ...received].map(change =>
+        mergeCheckIn(this.checkInsById.get(change.checkInId), change),
       ),
       cursor,
     );
     await this.storage.deleteUnsentChanges(sent);
     this.cursor = cursor;
+    this.applyChanges(received);
     // The state is read again, because a guest may have been checked in during the writes.
-    const { checkIns, unsentChanges } = this.getState();
     this.updateState({
-      checkIns: mergeCheckIns(checkIns, received),
-      unsentChanges: unsentChanges.slice(sent.length),
+      unsentChanges: this.getState().unsentChanges.slice(sent.length),
     });
   }
 
@@ -155,11 +164,15 @@ export class CheckInStore extends Store<CheckInState> {
     const { confirmed, unsent, unreadableCount, cursor } =
       await this.storage.readCheckIns();
     this.cursor = cursor;
-    this.updateState({
-      checkIns: mergeCheckIns(new Map(), [...confirmed, ...unsent]),
-      unsentChanges: unsent,
-      unreadableCount,
-    });
+    this.applyChanges([...confirmed, ...unsent]);
+    this.updateState({ unsentChanges: unsent, unreadableCount });
+  }
+
+  private applyChanges(changes: readonly CheckIn[]): void {
+    const changedCheckIns = mergeCheckIns(this.checkInsById, changes);
+    if (changedCheckIns.length > 0) {
+      this.changeListeners.forEach(listener => listener(changedCheckIns));
+    }
   }
 
   private setSyncError(syncError: unknown): void {

@@ -95,7 +95,7 @@ export class GuestListStore extends Store<GuestListState> {
   /** A walk-in's response must not be listed before its link is known, or they would show twice. */
   private async linkWalkIns(): Promise<void> {
     const checkInStore = this.dependencies.checkIns.getStore(this.formId);
-    const checkIns = [...checkInStore.getState().checkIns.values()];
+    const checkIns = checkInStore.listCheckIns();
     if (checkIns.some(checkIn => checkIn.isWalkIn && !checkIn.responseId)) {
       const { hasLinkingFailed } = await checkInStore.syncCheckIns();
       if (hasLinkingFailed) {

@@ -4,7 +4,7 @@ import {
   type CsvColumn,
   type CsvTable,
 } from '../responses/csv';
-import type { AttendanceRow } from './attendance';
+import { hasArrived, type AttendanceRow } from './attendance';
 import type { GuestListSetup } from './setup';
 
 type Column = CsvColumn<AttendanceRow>;
@@ -17,7 +17,7 @@ const EMAIL_COLUMN: Column = {
 const ARRIVAL_COLUMNS: Column[] = [
   {
     header: 'Arrived',
-    getCell: row => (row.arrivedAtMs === null ? 'No' : 'Yes'),
+    getCell: row => (hasArrived(row) ? 'Yes' : 'No'),
   },
   {
     header: 'Arrival time',

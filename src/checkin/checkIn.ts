@@ -3,7 +3,6 @@ import type { Schemas } from '../services/api/types';
 
 /** One tap on a guest, on one phone. A guest has arrived while any of theirs is not undone. */
 export type CheckIn = Schemas['CheckIn'];
-export type CheckInsById = ReadonlyMap<string, CheckIn>;
 
 export const checkInSchema = v.object({
   checkInId: v.string(),
@@ -16,28 +15,35 @@ export const checkInSchema = v.object({
 
 /**
  * A check-in only ever gains its undo and its response id, so neither order, repetition nor any
- * clock changes the result. Returns `known` itself when `changes` add nothing.
+ * clock changes the result. Returns `known` itself when `change` adds nothing.
  */
-export function mergeCheckIns(
-  known: CheckInsById,
-  changes: readonly CheckIn[],
-): CheckInsById {
-  let merged: Map<string, CheckIn> | null = null;
-  for (const change of changes) {
-    const existing = (merged ?? known).get(change.checkInId);
-    const updated = existing ? applyChange(existing, change) : change;
-    if (updated !== existing) {
-      merged ??= new Map(known);
-      merged.set(change.checkInId, updated);
-    }
+export function mergeCheckIn(
+  known: CheckIn | undefined,
+  change: CheckIn,
+): CheckIn {
+  if (!known) {
+    return change;
   }
-  return merged ?? known;
+  const isUndone = known.isUndone || change.isUndone;
+  const responseId = known.responseId || change.responseId;
+  return isUndone === known.isUndone && responseId === known.responseId
+    ? known
+    : { ...known, isUndone, responseId };
 }
 
-function applyChange(existing: CheckIn, change: CheckIn): CheckIn {
-  const isUndone = existing.isUndone || change.isUndone;
-  const responseId = existing.responseId || change.responseId;
-  return isUndone === existing.isUndone && responseId === existing.responseId
-    ? existing
-    : { ...existing, isUndone, responseId };
+/** Merges `changes` into `checkInsById`, and returns the check-ins that this added or changed. */
+export function mergeCheckIns(
+  checkInsById: Map<string, CheckIn>,
+  changes: readonly CheckIn[],
+): CheckIn[] {
+  const changedCheckIns: CheckIn[] = [];
+  for (const change of changes) {
+    const known = checkInsById.get(change.checkInId);
+    const merged = mergeCheckIn(known, change);
+    if (merged !== known) {
+      checkInsById.set(merged.checkInId, merged);
+      changedCheckIns.push(merged);
+    }
+  }
+  return changedCheckIns;
 }

@@ -1,17 +1,19 @@
-import { normalizeSearchText } from '../utils/text';
-import type { AttendanceRow } from './attendance';
+import { hasArrived, type AttendanceRow } from './attendance';
+import { normalizeGuestText } from './guests';
 
 export type ArrivalFilter = 'all' | 'notArrived' | 'arrived';
 
 /**
- * Returns the rows that contain every word of `query`, with matches in the name first. A search
- * also finds guests who are not expected, because some of them come anyway.
+ * Returns the rows that contain every word of `query`, names that start with them first. A
+ * search also finds guests who are not expected, because some of them come anyway.
  */
 export function searchGuests(
   rows: readonly AttendanceRow[],
   query: string,
 ): readonly AttendanceRow[] {
-  const words = normalizeSearchText(query).split(/[ ,]/).filter(Boolean);
+  const words = normalizeGuestText(query)
+    .split(/[ ,.-]/)
+    .filter(Boolean);
   if (words.length === 0) {
     return rows.filter(row => row.isExpected);
   }
@@ -20,26 +22,32 @@ export function searchGuests(
       remaining.filter(row => row.guest.searchText.includes(word)),
     rows,
   );
-  const isNameMatch = ({ guest }: AttendanceRow): boolean =>
-    words.every(word => guest.normalizedName.includes(word));
-  const nameMatches: AttendanceRow[] = [];
-  const detailMatches: AttendanceRow[] = [];
+  const isPrefixMatch = ({ guest }: AttendanceRow): boolean =>
+    words.every(word => hasWordWithPrefix(guest.normalizedName, word));
+  const prefixMatches: AttendanceRow[] = [];
+  const otherMatches: AttendanceRow[] = [];
   matches.forEach(row =>
-    (isNameMatch(row) ? nameMatches : detailMatches).push(row),
+    (isPrefixMatch(row) ? prefixMatches : otherMatches).push(row),
   );
-  return nameMatches.concat(detailMatches);
+  return prefixMatches.concat(otherMatches);
 }
 
+function hasWordWithPrefix(text: string, prefix: string): boolean {
+  return text.startsWith(prefix) || text.includes(` ${prefix}`);
+}
+
+/** The guests in `pinnedIds` stay under `notArrived` after they arrive. */
 export function filterByArrival(
   rows: readonly AttendanceRow[],
   filter: ArrivalFilter,
+  pinnedIds: ReadonlySet<string>,
 ): readonly AttendanceRow[] {
   switch (filter) {
     case 'all':
       return rows;
     case 'arrived':
-      return rows.filter(row => row.arrivedAtMs !== null);
+      return rows.filter(hasArrived);
     case 'notArrived':
-      return rows.filter(row => row.arrivedAtMs === null);
+      return rows.filter(row => !hasArrived(row) || pinnedIds.has(row.guestId));
   }
 }

@@ -23,6 +23,11 @@ export interface Guest {
   searchText: string;
 }
 
+/** Also drops apostrophes, because O’Brien is as often typed OBrien. */
+export function normalizeGuestText(text: string): string {
+  return normalizeSearchText(text).replace(/'/g, '');
+}
+
 /** Returns one guest for each of `rows`, sorted by name. */
 export function buildGuests(
   rows: readonly GuestAnswers[],
@@ -48,7 +53,7 @@ export function buildGuests(
       row,
       name,
       guestId: row.responseId,
-      normalizedName: normalizeSearchText(name),
+      normalizedName: normalizeGuestText(name),
     };
   });
   // Sorting first allocates the guests in the order that a search reads them, which is faster.
@@ -57,7 +62,7 @@ export function buildGuests(
     .map(({ row, name, guestId, normalizedName }) => {
       const { email = '', answers } = row;
       const details = detailQuestionIds.map(id => getAnswerText(row, id));
-      const detailText = normalizeSearchText([...details, email].join(' '));
+      const detailText = normalizeGuestText([...details, email].join(' '));
       return {
         guestId,
         name,

@@ -46,7 +46,7 @@ async function recordWalkIn(
   const { formId, localId, originalLocalId: guestId = localId } = submission;
   const store = checkIns.getStore(formId);
   await store.loadFromStorage();
-  if (store.getState().checkIns.has(localId)) {
+  if (store.hasCheckIn(localId)) {
     return;
   }
   if (submission.state !== 'sent') {
@@ -63,7 +63,7 @@ async function recordWalkIn(
       checkInId: localId,
       guestId,
       checkedInAtMs: submission.createdAtMs,
-      isUndone: localId !== guestId && store.getState().checkIns.has(guestId),
+      isUndone: localId !== guestId && store.hasCheckIn(guestId),
       isWalkIn: true,
       responseId: '',
     },

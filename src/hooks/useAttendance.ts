@@ -1,8 +1,8 @@
-import { useEffect, useMemo } from 'react';
-import { buildAttendance, type Attendance } from '../checkin/attendance';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { EMPTY_ATTENDANCE, type Attendance } from '../checkin/attendance';
+import { AttendanceIndex } from '../checkin/AttendanceIndex';
 import { buildGuests } from '../checkin/guests';
 import type { GuestList } from './useGuestList';
-import { useStoreSelector } from './useStore';
 
 /** Joins the guests with their check-ins. It is empty until the list is loaded and set up. */
 export function useAttendance({
@@ -13,7 +13,7 @@ export function useAttendance({
   checkInStore,
   startRefresh,
 }: GuestList): Attendance {
-  const checkIns = useStoreSelector(checkInStore, state => state.checkIns);
+  const [attendance, setAttendance] = useState(EMPTY_ATTENDANCE);
   const responses = snapshot?.responses;
   const guests = useMemo(
     () => (setup && responses ? buildGuests(responses, setup, fields) : null),
@@ -23,13 +23,28 @@ export function useAttendance({
     () => (setup ? buildGuests(walkIns, setup, fields) : []),
     [walkIns, setup, fields],
   );
-  const attendance = useMemo(
-    () => buildAttendance(guests ?? [], walkInGuests, checkIns),
-    [guests, walkInGuests, checkIns],
-  );
+
+  // A layout effect runs before the frame is drawn, so the empty list never shows.
+  useLayoutEffect(() => {
+    if (!guests) {
+      return undefined;
+    }
+    const buildIndex = (): AttendanceIndex =>
+      new AttendanceIndex(guests, walkInGuests, checkInStore.listCheckIns());
+    let index = buildIndex();
+    setAttendance(index.getAttendance());
+    return checkInStore.onCheckInsChanged(checkIns => {
+      if (checkIns.some(checkIn => checkIn.isWalkIn)) {
+        index = buildIndex();
+      } else {
+        index.applyCheckIns(checkIns);
+      }
+      setAttendance(index.getAttendance());
+    });
+  }, [guests, walkInGuests, checkInStore]);
 
   // A deleted response stays missing, so only a change of these ids causes another refresh.
-  const missingIds = guests && attendance.missingResponseIds.join();
+  const missingIds = attendance.missingResponseIds.join();
   useEffect(() => {
     if (missingIds) {
       startRefresh();

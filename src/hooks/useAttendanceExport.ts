@@ -15,14 +15,19 @@ interface AttendanceExport {
 /** Exports the whole list as this phone shows it, whatever the search and filter. */
 export function useAttendanceExport(
   { form, setup, fields }: GuestList,
-  { rows, expectedCount }: Attendance,
+  { listRows, expectedCount }: Attendance,
 ): AttendanceExport {
   const { platform, toasts } = useServices();
   const requirePro = useProGate();
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
       if (form && setup) {
-        const table = buildAttendanceTable(form.title, rows, setup, fields);
+        const table = buildAttendanceTable(
+          form.title,
+          listRows(),
+          setup,
+          fields,
+        );
         const file = await writeCsvFile(platform.sharing, table);
         await file.openShareSheet();
       }

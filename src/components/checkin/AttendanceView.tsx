@@ -1,6 +1,10 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import type { Attendance, AttendanceRow } from '../../checkin/attendance';
+import {
+  hasArrived,
+  type Attendance,
+  type AttendanceRow,
+} from '../../checkin/attendance';
 import { useCheckInActions } from '../../hooks/useCheckInActions';
 import type { GuestList } from '../../hooks/useGuestList';
 import { CheckInBanner } from './CheckInBanner';
@@ -30,12 +34,12 @@ export function AttendanceView({
 
   const handlePressGuest = useCallback(
     (row: AttendanceRow) => {
-      if (row.arrivedAtMs === null) {
-        checkInGuest(row);
-      } else {
+      if (hasArrived(row)) {
         Keyboard.dismiss();
         setSelectedRow(row);
         setOpenSheet('guest');
+      } else {
+        checkInGuest(row);
       }
     },
     [checkInGuest],
@@ -45,7 +49,7 @@ export function AttendanceView({
     <>
       <CheckInBanner guestList={guestList} />
       <GuestRowList
-        rows={attendance.rows}
+        attendance={attendance}
         summary={
           <HeadCountCard
             attendance={attendance}

@@ -32,7 +32,7 @@ export function EmptyGuestList({
         message={
           isSearching
             ? 'Check the spelling, or add them as a walk-in.'
-            : 'People who say they’re coming appear here.'
+            : 'Everyone who’s coming appears here.'
         }
       >
         <Button label="Add a walk-in" icon={UserPlus} onPress={onAddWalkIn} />

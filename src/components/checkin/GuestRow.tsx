@@ -1,7 +1,6 @@
-import { dequal } from 'dequal';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { AttendanceRow } from '../../checkin/attendance';
+import { hasArrived, type AttendanceRow } from '../../checkin/attendance';
 import { describeGuest, getGuestName } from '../../checkin/guestText';
 import { spacing } from '../../theme';
 import { AppText, SelectionMark, Touchable } from '../ui';
@@ -11,16 +10,14 @@ interface Props {
   onPress: (row: AttendanceRow) => void;
 }
 
-// Each check-in rebuilds every row object, so rows are compared by value.
 export const GuestRow = memo(({ row, onPress }: Props): ReactNode => {
   const name = getGuestName(row);
   const detail = describeGuest(row);
-  const hasArrived = row.arrivedAtMs !== null;
   return (
     <Touchable
       role="checkbox"
       aria-label={detail ? `${name}, ${detail}` : name}
-      aria-checked={hasArrived}
+      aria-checked={hasArrived(row)}
       onPress={() => onPress(row)}
       style={styles.row}
     >
@@ -39,10 +36,10 @@ export const GuestRow = memo(({ row, onPress }: Props): ReactNode => {
           </AppText>
         )}
       </View>
-      <SelectionMark isSelected={hasArrived} />
+      <SelectionMark isSelected={hasArrived(row)} />
     </Touchable>
   );
-}, dequal);
+});
 
 const styles = StyleSheet.create({
   row: {

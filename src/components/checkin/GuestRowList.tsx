@@ -1,12 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { AttendanceRow } from '../../checkin/attendance';
 import {
-  filterByArrival,
-  searchGuests,
-  type ArrivalFilter,
-} from '../../checkin/guestSearch';
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import type { Attendance, AttendanceRow } from '../../checkin/attendance';
+import { useGuestSearch } from '../../hooks/useGuestSearch';
 import { contentColumn, spacing } from '../../theme';
 import { PullToRefresh } from '../PullToRefresh';
 import { ListGroupRow, SearchField, SegmentedControl } from '../ui';
@@ -19,7 +22,7 @@ const FILTER_SEGMENTS = [
   { value: 'arrived', label: 'Arrived' },
 ] as const;
 
-// Below this window height, a fixed summary and the keyboard leave no room for results.
+// Below this window height, a fixed summary leaves too little room for the guests.
 const MIN_HEIGHT_FOR_FIXED_SUMMARY = 760;
 // Lets the last guest scroll above the Undo toast.
 const TOAST_CLEARANCE = 80;
@@ -27,7 +30,7 @@ const TOAST_CLEARANCE = 80;
 const SCROLL_ANCHORING = { disabled: true };
 
 interface Props {
-  rows: readonly AttendanceRow[];
+  attendance: Attendance;
   summary: ReactNode;
   onPressGuest: (row: AttendanceRow) => void;
   onAddWalkIn: () => void;
@@ -35,7 +38,7 @@ interface Props {
 }
 
 export function GuestRowList({
-  rows,
+  attendance,
   summary,
   onPressGuest,
   onAddWalkIn,
@@ -43,13 +46,17 @@ export function GuestRowList({
 }: Props): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   const listRef = useRef<FlashListRef<AttendanceRow>>(null);
-  const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<ArrivalFilter>('all');
-  const matches = useMemo(() => searchGuests(rows, query), [rows, query]);
-  const visibleRows = useMemo(
-    () => filterByArrival(matches, filter),
-    [matches, filter],
-  );
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const [isQuerySelected, setIsQuerySelected] = useState(false);
+  const {
+    query,
+    filter,
+    visibleRows,
+    matchCount,
+    changeQuery,
+    changeFilter,
+    pinGuest,
+  } = useGuestSearch(attendance);
   const isSearching = query.trim() !== '';
   const isSummaryFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_SUMMARY;
 
@@ -57,19 +64,39 @@ export function GuestRowList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, filter]);
 
+  const handlePressGuest = useCallback(
+    (row: AttendanceRow) => {
+      // If the row left the list, a double tap would check in the guest below it.
+      pinGuest(row.guestId);
+      // Typing the next name replaces the query, and the other results stay for a family.
+      setIsQuerySelected(true);
+      onPressGuest(row);
+    },
+    [pinGuest, onPressGuest],
+  );
+
+  function handleChangeQuery(text: string): void {
+    setIsQuerySelected(false);
+    changeQuery(text);
+  }
+
   return (
     <>
       <View style={styles.header}>
-        {isSummaryFixed && summary}
+        {isSummaryFixed && !isKeyboardVisible && summary}
         <SearchField
           label="Search guests"
           value={query}
-          onChangeText={setQuery}
+          onChangeText={handleChangeQuery}
+          selection={
+            isQuerySelected ? { start: 0, end: query.length } : undefined
+          }
+          onSelectionChange={() => setIsQuerySelected(false)}
         />
         <SegmentedControl
           segments={FILTER_SEGMENTS}
           value={filter}
-          onChange={setFilter}
+          onChange={changeFilter}
         />
       </View>
       <FlashList
@@ -82,12 +109,12 @@ export function GuestRowList({
               isFirst={index === 0}
               isLast={index === visibleRows.length - 1}
             >
-              <GuestRow row={item} onPress={onPressGuest} />
+              <GuestRow row={item} onPress={handlePressGuest} />
             </ListGroupRow>
           </View>
         )}
         ListHeaderComponent={
-          isSummaryFixed || isSearching ? null : (
+          isSummaryFixed || isSearching || isKeyboardVisible ? null : (
             <View style={styles.scrollingSummary}>{summary}</View>
           )
         }
@@ -95,8 +122,8 @@ export function GuestRowList({
           <EmptyGuestList
             isSearching={isSearching}
             filter={filter}
-            hasHiddenGuests={matches.length > 0}
-            onShowAll={() => setFilter('all')}
+            hasHiddenGuests={matchCount > 0}
+            onShowAll={() => changeFilter('all')}
             onAddWalkIn={onAddWalkIn}
           />
         }
