@@ -7,4 +7,5 @@ class LocalAppStoreClient(AppStoreServerAPIClient):
     """Apple's client has no option for its base URL."""
 
     def _get_full_url(self, path: str) -> str:
-        return FAKES_URL + path
+        environment = "Sandbox" if "sandbox" in self._base_url else "Production"
+        return f"{FAKES_URL}/{environment}{path}"

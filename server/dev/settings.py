@@ -31,7 +31,6 @@ APP_STORE_CLIENT_CLASS = "dev.app_store_client.LocalAppStoreClient"
 APP_STORE_PRIVATE_KEY = store_credentials.encode_private_key(store_credentials.APP_STORE_API_KEY)
 APP_STORE_KEY_ID = APP_STORE_ISSUER_ID = "development"
 APP_STORE_ROOT_CERTIFICATES = store_credentials.build_certificate_chain()[-1:]
-APP_STORE_IS_SANDBOX = True
 APP_STORE_CHECKS_REVOCATION = False
 
 # The preview signs in through a popup, which this policy would cut off from its opener.

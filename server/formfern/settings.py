@@ -137,7 +137,8 @@ APP_STORE_PRIVATE_KEY: str = env.str("APP_STORE_PRIVATE_KEY", "", multiline=True
 APP_STORE_KEY_ID: str = env.str("APP_STORE_KEY_ID", "")
 APP_STORE_ISSUER_ID: str = env.str("APP_STORE_ISSUER_ID", "")
 APP_STORE_APPLE_ID: int = env.int("APP_STORE_APPLE_ID", default=0)
-APP_STORE_IS_SANDBOX: bool = env.bool("APP_STORE_IS_SANDBOX", default=False)
+# App Review and TestFlight make sandbox purchases with the release build.
+APP_STORE_ACCEPTS_SANDBOX: bool = env.bool("APP_STORE_ACCEPTS_SANDBOX", default=True)
 APP_STORE_ROOT_CERTIFICATES = [
     Path(path).read_bytes() for path in env.list("APP_STORE_ROOT_CERTIFICATE_PATHS", default=[])
 ]

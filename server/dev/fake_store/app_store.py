@@ -24,7 +24,7 @@ def sign_payload(original_transaction_id: str, fields: Json, root_name: str = "r
     payload = {
         "originalTransactionId": original_transaction_id,
         "bundleId": APPLICATION_ID,
-        "environment": "Sandbox",
+        "environment": "Production",
         "signedDate": _convert_to_milliseconds(get_current_time()),
         **fields,
     }
@@ -36,21 +36,29 @@ async def list_subscription_statuses(request: Request) -> Response:
     if not _is_authorized(request):
         return Response("Unauthenticated", 401)
     transaction_id = request.path_params["transaction_id"]
+    environment = request.path_params["environment"]
     subscription = find_subscription(transaction_id)
-    if subscription is None or subscription.state not in STATUS_CODES:
+    if (
+        subscription is None
+        or subscription.state not in STATUS_CODES
+        or subscription.apple_environment != environment
+    ):
         return JSONResponse(TRANSACTION_NOT_FOUND, 404)
     group = {
         "subscriptionGroupIdentifier": "1",
         "lastTransactions": [_encode_last_transaction(transaction_id, subscription)],
     }
-    return JSONResponse({"environment": "Sandbox", "bundleId": APPLICATION_ID, "data": [group]})
+    return JSONResponse({"environment": environment, "bundleId": APPLICATION_ID, "data": [group]})
 
 
 def _encode_last_transaction(transaction_id: str, subscription: FakeSubscription) -> Json:
     now = get_current_time()
     access_ends_at_ms = _convert_to_milliseconds(subscription.expires_at)
-    transaction = {"productId": subscription.product_id, "expiresDate": access_ends_at_ms}
-    renewal: Json = {"productId": subscription.product_id}
+    renewal: Json = {
+        "productId": subscription.product_id,
+        "environment": subscription.apple_environment,
+    }
+    transaction = {**renewal, "expiresDate": access_ends_at_ms}
     # Unlike Google Play, Apple leaves `expiresDate` at the end of the paid period in both cases.
     if subscription.state == "grace":
         transaction["expiresDate"] = _convert_to_milliseconds(now - timedelta(days=1))
@@ -81,4 +89,7 @@ def _convert_to_milliseconds(time: datetime) -> int:
     return int(time.timestamp() * 1000)
 
 
-routes = [Route("/inApps/v1/subscriptions/{transaction_id}", list_subscription_statuses)]
+# Apple has one host for each environment. Here the first path segment stands for the host.
+routes = [
+    Route("/{environment}/inApps/v1/subscriptions/{transaction_id}", list_subscription_statuses)
+]

@@ -21,6 +21,7 @@ class FakeSubscription:
     product_id: str = "pro_monthly"
     is_acknowledged: bool = False
     linked_purchase_token: str | None = None
+    apple_environment: str = "Production"
 
     def change_state(self, state: str) -> None:
         self.state = state

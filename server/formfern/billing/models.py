@@ -31,6 +31,8 @@ class Entitlement(models.Model):
     product_id = models.CharField(max_length=200, blank=True)
     # Google Play's purchase token, or the App Store's original transaction id.
     purchase_token = models.CharField(max_length=MAX_STORED_TOKEN_LENGTH, blank=True)
+    # The App Store reports a sandbox purchase on a separate host.
+    is_sandbox = models.BooleanField(default=False)
     status = models.CharField(max_length=20, choices=EntitlementStatus)
     expires_at = models.DateTimeField()
     verified_at = models.DateTimeField(default=timezone.now)

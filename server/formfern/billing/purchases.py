@@ -37,8 +37,10 @@ def verify_purchase(user: User, *, store: str, purchase_token: str) -> None:
     """For the App Store, `purchase_token` is StoreKit's signed transaction."""
     VERIFICATION_LIMIT.count_user_call(user.pk)
     if store == EntitlementSource.APP_STORE:
-        purchase_token = app_store.verify_signed_transaction(purchase_token)
-    _store_subscription(user.pk, _fetch_subscription(store, purchase_token))
+        subscription = app_store.verify_signed_transaction(purchase_token)
+    else:
+        subscription = google_play.fetch_subscription(purchase_token)
+    _store_subscription(user.pk, subscription)
 
 
 def list_stale_entitlements() -> EntitlementQuerySet:
@@ -57,7 +59,7 @@ def list_stale_entitlements() -> EntitlementQuerySet:
 def refresh_entitlement(entitlement: Entitlement) -> None:
     """Ask the store again. An unreachable store leaves `entitlement` as it is."""
     try:
-        subscription = _fetch_subscription(entitlement.source, entitlement.purchase_token)
+        subscription = _fetch_subscription(entitlement)
     except StoreUnavailableError as error:
         logger.warning("refresh of entitlement_id=%s failed: %s", entitlement.pk, error)
     except PurchaseInvalidError:
@@ -68,15 +70,17 @@ def refresh_entitlement(entitlement: Entitlement) -> None:
         _store_subscription(entitlement.user_id, subscription)
 
 
-def _fetch_subscription(store: str, purchase_token: str) -> Subscription:
-    if store == EntitlementSource.APP_STORE:
-        return app_store.fetch_subscription(purchase_token)
+def _fetch_subscription(entitlement: Entitlement) -> Subscription:
+    purchase_token = entitlement.purchase_token
+    if entitlement.source == EntitlementSource.APP_STORE:
+        return app_store.fetch_subscription(purchase_token, is_sandbox=entitlement.is_sandbox)
     return google_play.fetch_subscription(purchase_token)
 
 
 def _store_subscription(user_id: int, subscription: Subscription) -> None:
     fields = {
         "product_id": subscription.product_id,
+        "is_sandbox": subscription.is_sandbox,
         "status": subscription.status,
         "expires_at": subscription.expires_at,
         "verified_at": timezone.now(),

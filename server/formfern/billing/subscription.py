@@ -17,3 +17,4 @@ class Subscription:
     # Google Play issues a new token when a subscription is changed or restarted.
     replaced_purchase_token: str | None = None
     needs_acknowledgement: bool = False
+    is_sandbox: bool = False

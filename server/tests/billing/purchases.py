@@ -15,8 +15,9 @@ class Purchase:
         self.subscription = find_subscription(self.store_id)
 
     def verify_as(self, client):
-        is_app_store = self.store == "appStore"
-        token = sign_payload(self.store_id, {}) if is_app_store else self.store_id
+        token = self.store_id
+        if self.store == "appStore":
+            token = sign_payload(token, {"environment": self.subscription.apple_environment})
         return post_purchase(client, self.store, token)
 
 
