@@ -22,6 +22,7 @@ describe('the account', () => {
   test.each([
     [{ status: 'active' }, /^Active until 1\d Jun 2099$/],
     [{ status: 'grace' }, /^Payment failed\. Update it by/],
+    [{ expiresAt: '2020-01-01T00:00:00Z' }, 'Renewal not confirmed yet'],
     [EXPIRED_ENTITLEMENT, 'Your Pro has ended'],
   ])('describes the plan %j', async (entitlement, expectedText) => {
     const platform = createFakePlatform();

@@ -25,9 +25,9 @@ async function launchApp() {
   return services;
 }
 
-function grantProForMinutes(minuteCount) {
+function grantProForMinutes(minuteCount, grantedBy = 'googlePlay') {
   const expiresAt = new Date(Date.now() + minuteCount * MINUTE_MS);
-  grantPro(platform, { expiresAt: expiresAt.toISOString() });
+  grantPro(platform, { grantedBy, expiresAt: expiresAt.toISOString() });
 }
 
 describe('at launch', () => {
@@ -66,8 +66,15 @@ describe('at launch', () => {
     expect((await launchApp()).entitlement.getState()).toEqual(NO_ENTITLEMENT);
   });
 
-  test('ends a Pro that expired while the app was closed', async () => {
+  test('keeps a subscription offline after its renewal date', async () => {
     grantProForMinutes(-1);
+    platform.network.isOnline.setState(false);
+
+    expect((await launchApp()).entitlement.getState().isPro).toBe(true);
+  });
+
+  test('ends a grant that expired while the app was closed', async () => {
+    grantProForMinutes(-1, 'operator');
     platform.network.isOnline.setState(false);
 
     expect((await launchApp()).entitlement.getState().isPro).toBe(false);
@@ -86,8 +93,28 @@ describe('while the app runs', () => {
     expect(entitlement.getState().isPro).toBe(true);
   });
 
-  test('ends Pro at its expiry when the server is unreachable', async () => {
+  test('keeps a subscription when the check at its renewal fails', async () => {
     grantProForMinutes(5);
+    const { entitlement } = await launchApp();
+    platform.api.rejectNextRequest('GET /entitlement', 'server_unavailable');
+
+    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+
+    expect(entitlement.getState().isPro).toBe(true);
+  });
+
+  test('ends a subscription that the server reports as expired', async () => {
+    grantProForMinutes(5);
+    const { entitlement } = await launchApp();
+    platform.api.setHandler('GET /entitlement', () => EXPIRED_ENTITLEMENT);
+
+    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+
+    expect(entitlement.getState().isPro).toBe(false);
+  });
+
+  test('ends a grant at its expiry when the server is unreachable', async () => {
+    grantProForMinutes(5, 'operator');
     const { entitlement } = await launchApp();
     platform.network.isOnline.setState(false);
 

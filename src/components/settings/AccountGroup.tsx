@@ -18,6 +18,9 @@ function describePlan({ status, expiresAt }: Entitlement): string {
   if (expiresAt === null) {
     return status === 'expired' ? 'Your Pro has ended' : 'Free plan';
   }
+  if (Date.parse(expiresAt) <= Date.now()) {
+    return 'Renewal not confirmed yet';
+  }
   const endDate = format(expiresAt, 'd MMM yyyy');
   return status === 'grace'
     ? `Payment failed. Update it by ${endDate} to keep Pro.`

@@ -24,7 +24,7 @@ export class EntitlementStore extends Store<Entitlement> {
     this.setState(stored ?? NO_ENTITLEMENT);
   }
 
-  /** On failure, keeps the last known entitlement unless its `expiresAt` has passed. */
+  /** On failure, keeps the last known entitlement unless it is a grant that has ended. */
   async refreshEntitlement(): Promise<void> {
     const previous = this.getState();
     // A purchase can be verified while this request is in flight, and its result is newer.
@@ -40,7 +40,7 @@ export class EntitlementStore extends Store<Entitlement> {
         ),
       );
     } catch (error) {
-      if (this.isPastExpiry()) {
+      if (this.hasGrantEnded()) {
         applyUnlessStale({ ...NO_ENTITLEMENT, status: 'expired' });
       }
       throw error;
@@ -50,6 +50,11 @@ export class EntitlementStore extends Store<Entitlement> {
   isPastExpiry(): boolean {
     const { expiresAt } = this.getState();
     return expiresAt !== null && Date.parse(expiresAt) <= Date.now();
+  }
+
+  /** A subscription usually renews at `expiresAt`, so only the server can report its end. */
+  hasGrantEnded(): boolean {
+    return this.getState().grantedBy === 'operator' && this.isPastExpiry();
   }
 
   setEntitlement(entitlement: Entitlement): void {

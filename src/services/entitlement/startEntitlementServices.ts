@@ -25,7 +25,7 @@ export async function startEntitlementServices(
 
   const canConnect = createCanConnectStore(context);
   const checkEntitlement = (): void => {
-    if (canConnect.getState() || entitlement.isPastExpiry()) {
+    if (canConnect.getState() || entitlement.hasGrantEnded()) {
       runInBackground('refreshEntitlement', entitlement.refreshEntitlement());
     }
     if (canConnect.getState()) {
