@@ -163,3 +163,14 @@ test('stops reconnecting once the session has ended', async () => {
 
   expect(sockets).toHaveLength(1);
 });
+
+test('reports no expired session when a sign-out closes the socket', async () => {
+  const { sockets, platform, session } = await launchApp();
+  platform.api.rejectNextRequest('POST /auth/refresh', 'session_expired');
+  acceptSocket(sockets[0]);
+
+  sockets[0].onclose({ code: 4401 });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(session.getState().tokens).toEqual(TOKENS);
+});

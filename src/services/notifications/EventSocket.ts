@@ -39,6 +39,7 @@ export class EventSocket implements PushMessageSource {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
   private isEnabled = false;
+  private isAuthenticated = false;
 
   constructor(
     private readonly context: Pick<AccountContext, 'api' | 'platform'>,
@@ -70,13 +71,16 @@ export class EventSocket implements PushMessageSource {
     const accessToken = api.tokens.getAccessToken();
     const url = `${platform.apiBaseUrl.replace(/^http/, 'ws')}/events`;
     this.socket = platform.network.openWebSocket(url);
+    this.isAuthenticated = false;
     // The token is a message, because proxies log URLs.
     this.socket.onopen = () =>
       this.sendMessage({ type: 'authenticate', accessToken });
     this.socket.onmessage = event => this.handleMessage(event.data);
     this.socket.onclose = event => {
       this.scheduleReconnect();
-      if (event.code === SESSION_EXPIRED_CLOSE_CODE) {
+      // This device's own sign-out closes an authenticated socket with the same code. A refresh
+      // would then report an expired session before the sign-out has finished.
+      if (event.code === SESSION_EXPIRED_CLOSE_CODE && !this.isAuthenticated) {
         runInBackground(
           'refreshAccessToken',
           api.tokens.refreshAccessToken(accessToken),
@@ -108,6 +112,7 @@ export class EventSocket implements PushMessageSource {
     if (!result.success) {
       logError('handleMessage', v.summarize(result.issues));
     } else if (result.output.type === 'ready') {
+      this.isAuthenticated = true;
       this.setTimer(() => this.sendHeartbeat(), HEARTBEAT_INTERVAL_MS);
     } else {
       const message = { formId: result.output.formId, isTapped: false };
