@@ -101,6 +101,22 @@ test('signs out offline', async () => {
   expect(await findSignInButton()).toBeOnTheScreen();
 });
 
+test.each([
+  [false, 1],
+  [true, 0],
+])(
+  'with isOnline=%s, shows %i warning that emails continue',
+  async (isOnline, expectedCount) => {
+    platform.network.isOnline.setState(isOnline);
+
+    await openSheet('Sign out');
+
+    expect(screen.queryAllByText(/emails .* keep coming/)).toHaveLength(
+      expectedCount,
+    );
+  },
+);
+
 test('signs out although the images cannot be deleted', async () => {
   platform.imageFiles.deleteDirectory.mockRejectedValue(new Error('EBUSY'));
 

@@ -98,5 +98,9 @@ test.describe(() => {
     await app.pressButton('Settings');
     await expect(page.getByText(/Notifications paused/)).toBeVisible();
     await captureScreen(page, 'settings-offline-paused');
+
+    await app.pressButton('Sign out');
+    await expect(page.getByText(/^Reconnect first/)).toBeVisible();
+    await captureScreen(page, 'sign-out-offline');
   });
 });

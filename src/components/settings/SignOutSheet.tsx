@@ -1,8 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import Mail from 'lucide-react-native/icons/mail';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
-import { useStore } from '../../hooks/useStore';
+import { useStore, useStoreSelector } from '../../hooks/useStore';
 import { useUnsentCheckInCount } from '../../hooks/useUnsentCheckInCount';
 import { useUnsentCount } from '../../hooks/useUnsentCount';
 import { getErrorMessage } from '../../services/api/errorMessages';
@@ -73,6 +75,7 @@ export function SignOutSheet({
         </AppText>
       )}
       <UnsentWarnings onOpenOutbox={onOpenOutbox} />
+      {action === 'signOut' && <OfflineEmailWarning />}
     </ConfirmSheet>
   );
 }
@@ -103,5 +106,24 @@ function UnsentWarnings({
         />
       )}
     </>
+  );
+}
+
+/** An offline sign-out leaves this device's registrations on the server. */
+function OfflineEmailWarning(): ReactNode {
+  const isOnline = useIsOnline();
+  const hasWatches = useStoreSelector(
+    useServices().watches,
+    state => state.registrationsByFormId.size > 0,
+  );
+  if (isOnline || !hasWatches) {
+    return null;
+  }
+  return (
+    <Banner
+      isInset
+      icon={Mail}
+      message="Reconnect first, or emails about new responses will keep coming."
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { logError } from '../../utils/logging';
 import type { AccountContext } from '../serviceContext';
 
-export const SIGN_OUT_TIMEOUT_MS = 5_000;
+const SIGN_OUT_TIMEOUT_MS = 5_000;
 
 /** Also works offline: the server's session then remains, but no device holds its tokens. */
 export async function signOut(context: AccountContext): Promise<void> {
