@@ -150,6 +150,20 @@ test('switches everything off when the permission was withdrawn', async () => {
   expect(listEnabledFormIds(watches)).toEqual([]);
 });
 
+test('notices a permission that was granted in the system settings', async () => {
+  const platform = await createWatchingPlatform({ registrations: [] });
+  platform.push.permission = 'denied';
+  const { watches } = await launchApp(platform);
+  await watches.setNotifications('form-1', true);
+
+  platform.isForeground.setState(false);
+  platform.push.permission = 'granted';
+  platform.isForeground.setState(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(watches.getState().isPermissionDenied).toBe(false);
+});
+
 test('switches off a registration that the server no longer has', async () => {
   const platform = await createWatchingPlatform();
   const { watches } = await launchApp(platform);

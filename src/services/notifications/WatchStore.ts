@@ -79,7 +79,7 @@ export class WatchStore extends Store<WatchState> {
       this.storeRegistrations([...this.listRegistrations(), ...onServer]);
       const registrations = this.listRegistrations();
       // Checking the permission can show a system prompt, which needs a reason.
-      if (registrations.length === 0) {
+      if (registrations.length === 0 && !this.getState().isPermissionDenied) {
         return;
       }
       await this.checkPermission();
