@@ -24,7 +24,10 @@ export interface Readiness {
 }
 
 /** Whether a form can be collected: from the cache at once, then from the server. */
-export function useReadiness(formId: string): Readiness {
+export function useReadiness(
+  formId: string,
+  { allowsClosedForm = false } = {},
+): Readiness {
   const { formCache, responderRules } = useServices();
   const form = useStoreSelector(formCache, forms => forms.get(formId));
   const rules = useStoreSelector(responderRules, all => all.get(formId));
@@ -48,10 +51,12 @@ export function useReadiness(formId: string): Readiness {
     if (!form || isDeleted) {
       return { blockers: [], runnableForm: null };
     }
-    const blockers = listBlockers(form, rules);
+    const blockers = listBlockers(form, rules).filter(
+      blocker => !(allowsClosedForm && blocker === 'closed'),
+    );
     const isRunnable = rules && blockers.length === 0;
     return { blockers, runnableForm: isRunnable ? { form, rules } : null };
-  }, [form, rules, isDeleted]);
+  }, [form, rules, isDeleted, allowsClosedForm]);
 
   return {
     ...result,

@@ -44,7 +44,8 @@ export function OfflineFillScreen({
 }: Props): ReactNode {
   const { fillDrafts, outbox } = useServices();
   const isOnline = useIsOnline();
-  const readiness = useReadiness(formId);
+  // RSVPs usually close before the event, and a walk-in must still be counted.
+  const readiness = useReadiness(formId, { allowsClosedForm: isWalkIn });
   const [resetCount, setResetCount] = useState(0);
   const [savedCount, setSavedCount] = useState(0);
   const [isSaved, setIsSaved] = useState(false);
