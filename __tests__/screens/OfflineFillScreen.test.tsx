@@ -29,6 +29,7 @@ test('counts the responses filled in a row', async () => {
   await user.press(await findButton('Submit'));
 
   await user.press(await findButton('Fill another'));
+  await user.type(await findNameInput(), 'Grace');
   await user.press(await findButton('Submit'));
 
   expect(
@@ -65,6 +66,19 @@ describe('an unfinished response', () => {
 
     unmount();
     removeMany.mockRestore();
+    await renderOfflineFill(platform);
+
+    expect(await findNameInput()).toHaveDisplayValue('');
+  });
+
+  test('is not restored when it was queued but cannot be deleted', async () => {
+    const { platform, user, unmount } = await startOfflineResponse('Ada');
+    jest
+      .spyOn(platform.keyValueStorage, 'removeMany')
+      .mockRejectedValue(new Error('database or disk is full'));
+    await user.press(await findButton('Submit'));
+
+    unmount();
     await renderOfflineFill(platform);
 
     expect(await findNameInput()).toHaveDisplayValue('');

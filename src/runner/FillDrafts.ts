@@ -35,8 +35,11 @@ export class FillDrafts {
     });
   }
 
-  loadDraft(formId: string): Promise<FilledResponse | null> {
-    return this.context.storage.readRecord(KEY_PREFIX + formId, DRAFT_FORMAT);
+  /** Ignores a draft that is already in the Outbox, which remains when its deletion failed. */
+  async loadDraft(formId: string): Promise<FilledResponse | null> {
+    const { storage, outbox } = this.context;
+    const draft = await storage.readRecord(KEY_PREFIX + formId, DRAFT_FORMAT);
+    return draft && !outbox.hasSubmission(draft.localId) ? draft : null;
   }
 
   deleteDraft(formId: string): void {
