@@ -170,6 +170,15 @@ test('requires a typed email', async () => {
   expect(await submitSession(session)).toBeNull();
 });
 
+test('rejects a typed email that is too long to be sent', async () => {
+  const session = createSession([seat], {}, { emailCollection: 'typed' });
+  const [emailItem] = session.pages[0].items;
+
+  enterAnswer(session, emailItem, `${'a'.repeat(400)}@example.com`);
+
+  expect(await submitSession(session)).toBeNull();
+});
+
 test('saves once when submitted twice at the same time', async () => {
   const session = createSession([seat]);
   const saveResponse = jest.fn().mockResolvedValue(undefined);

@@ -168,6 +168,28 @@ test('requires text for a selected Other option', () => {
   expect(getError(field)).toBe('Type your answer for “Other”.');
 });
 
+test('rejects Other text that repeats an option', () => {
+  const item = buildChoiceQuestion({
+    type: 'checkbox',
+    options: ['Tea', createOtherOption()],
+  });
+  const field = answerQuestion(item, ['Tea']);
+
+  field.setOtherText('Tea ');
+
+  expect(getError(field)).toContain('“Tea” is already an option');
+});
+
+test('joins the lines pasted into a short answer', () => {
+  expect(typeText('1 High St\r\nLeeds\n').getAnswers()).toEqual({
+    name: ['1 High St Leeds'],
+  });
+});
+
+test('removes a pasted null character, which the server refuses', () => {
+  expect(typeText('A\0da').getAnswers()).toEqual({ name: ['Ada'] });
+});
+
 test('requires both halves of a timed date', () => {
   const item = buildQuestion({ type: 'date', includeTime: true });
 

@@ -6,7 +6,12 @@ import {
 } from '../forms/types';
 import { Store } from '../utils/Store';
 import { allowsMultipleValues, isPossibleValue } from './answerFormats';
-import { getAnswerError, normalizeValue } from './answerValidation';
+import {
+  getAnswerError,
+  getOtherTextError,
+  normalizeText,
+  normalizeValue,
+} from './answerValidation';
 import type { ValidationRule } from './responderRules';
 
 interface FieldState {
@@ -144,7 +149,7 @@ export class InputField extends Store<FieldState> {
         answers[questionId] = values;
       }
     }
-    const otherValue = otherText?.trim();
+    const otherValue = normalizeText(otherText ?? '');
     if (otherValue && isChoiceQuestion(question)) {
       (answers[question.questionId] ??= []).push(otherValue);
     }
@@ -154,10 +159,13 @@ export class InputField extends Store<FieldState> {
   /** Shows the answer's error, if it has one. Returns true when the answer is valid. */
   validateAnswer(): boolean {
     const state = this.getState();
+    const otherTextError =
+      state.otherText === null
+        ? null
+        : getOtherTextError(this.item.question, normalizeText(state.otherText));
     const error =
-      state.otherText?.trim() === ''
-        ? 'Type your answer for “Other”.'
-        : getAnswerError(this.item, this.rules, this.getAnswers());
+      otherTextError ??
+      getAnswerError(this.item, this.rules, this.getAnswers());
     if (error !== state.error) {
       this.setState({ ...state, error });
     }

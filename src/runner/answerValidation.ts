@@ -1,5 +1,6 @@
 import type { AnswerableItem, Answers, Question } from '../forms/types';
 import { formatCount } from '../utils/text';
+import { isPossibleValue } from './answerFormats';
 import {
   isDurationAnswer,
   MAX_DURATION_HOURS,
@@ -34,12 +35,32 @@ export function normalizeValue(
   value: string,
 ): string {
   if (question.type === 'short' || question.type === 'paragraph') {
-    const text = value.trim();
+    const text = normalizeText(value, question.type === 'paragraph');
     return getTextFormat(rules) === 'number' ? normalizeNumber(text) : text;
   }
   return question.type === 'time' && question.isDuration
     ? padDuration(value)
     : value;
+}
+
+/** Pasted text can hold null characters, and line breaks even in a single-line field. */
+export function normalizeText(text: string, isMultiline = false): string {
+  const trimmedText = text.replace(/\0/g, '').trim();
+  return isMultiline ? trimmedText : trimmedText.replace(/[\r\n]+/g, ' ');
+}
+
+/** Returns what the respondent must change in the normalized `otherText`, or null. */
+export function getOtherTextError(
+  question: Question,
+  otherText: string,
+): string | null {
+  if (otherText === '') {
+    return 'Type your answer for “Other”.';
+  }
+  // It would be sent as that option, which can have another jump and counts once in a rule.
+  return isPossibleValue(question, otherText)
+    ? `“${otherText}” is already an option. Choose it instead of “Other”.`
+    : null;
 }
 
 /** Returns what the respondent must change in the normalized `answers` of `item`, or null. */

@@ -18,8 +18,10 @@ const EMAIL_ITEM = createQuestionItem(
   createQuestion('short', { questionId: EMAIL_QUESTION_ID }),
   { itemId: EMAIL_QUESTION_ID, title: 'Email', required: true },
 );
+const MAX_EMAIL_LENGTH = 254;
 const EMAIL_RULES: ValidationRule[] = [
   { type: 'email', arguments: [], message: '' },
+  { type: 'lengthAtMost', arguments: [String(MAX_EMAIL_LENGTH)], message: '' },
 ];
 
 export interface Page {
