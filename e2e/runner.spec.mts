@@ -118,6 +118,30 @@ test('the kiosk survives a restart and exits on a long press with an unlock', as
   ).toBeVisible();
 });
 
+test('the kiosk delivers each response once after a Wi-Fi outage and a restart', async ({
+  app,
+  google,
+  page,
+}) => {
+  const formId = await importNewForm({ app, google }, SIGNUP_FORM);
+  await startKiosk(app);
+  await app.updateDeviceSettings({ isAirplaneMode: true });
+  for (const name of ['Ada', 'Ada']) {
+    await getTextbox(app, 'Name').fill(name);
+    await page.getByRole('button', { name: 'Submit' }).dblclick();
+    await expect(
+      page.getByRole('heading', { name: 'Thank you' }),
+    ).toBeVisible();
+    await app.launchApp();
+  }
+
+  await app.updateDeviceSettings({ isAirplaneMode: false });
+
+  await expect
+    .poll(() => listRecordedValues(google, formId))
+    .toEqual([['Ada'], ['Ada']]);
+});
+
 test("an error from the form's own rule scrolls to its question", async ({
   app,
   google,

@@ -1,6 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { EXPIRED_ENTITLEMENT } from '../support/entitlement';
-import { buildForm, buildQuestion } from '../support/formBuilders';
+import {
+  buildChoiceQuestion,
+  buildForm,
+  buildQuestion,
+} from '../support/formBuilders';
 import { renderApp } from '../support/renderApp';
 import {
   advanceTime,
@@ -26,6 +30,18 @@ const typeName = name => fireEvent.changeText(getNameInput(), name);
 async function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
   await advanceTime(0);
+}
+
+async function startKioskWithOpenDropdown() {
+  const dropdown = buildChoiceQuestion({
+    title: 'Table',
+    type: 'dropdown',
+    options: [...'ABCDEFGHIJK'],
+  });
+  await startKiosk({ items: [buildQuestion(), dropdown] });
+  typeName('Ada');
+  await pressButton('Table: Choose');
+  await screen.findByLabelText('Search options');
 }
 
 /** A reconnect makes the app read the form and the entitlement again. */
@@ -87,6 +103,7 @@ describe('submitting', () => {
 
   test('succeeds on a second try once storage has space', async () => {
     const { platform } = await startKiosk();
+    typeName('Ada');
     platform.keyValueStorage.isFull = true;
     await pressButton('Submit');
     platform.keyValueStorage.isFull = false;
@@ -145,6 +162,17 @@ describe('the idle timeout', () => {
     expect(getNameInput()).toHaveDisplayValue('Ada');
   });
 
+  test('closes a sheet that would cover its warning', async () => {
+    await startKioskWithOpenDropdown();
+
+    await advanceTime(100_000);
+
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Search options')).not.toBeOnTheScreen(),
+    );
+    expect(screen.getByText('Still there?')).toBeOnTheScreen();
+  });
+
   test('does not run on an untouched form', async () => {
     await startKiosk();
 
@@ -172,6 +200,15 @@ describe('privacy', () => {
       importantForAutofill: 'no',
       autoCorrect: false,
     });
+  });
+
+  test("hides the paste menu of a dropdown's search field", async () => {
+    await startKioskWithOpenDropdown();
+
+    expect(screen.getByLabelText('Search options')).toHaveProp(
+      'contextMenuHidden',
+      true,
+    );
   });
 });
 

@@ -111,6 +111,8 @@ test.describe(() => {
     );
     await startKiosk(app);
     await captureScreen(page, 'kiosk-long-text');
+    await app.pressButton('Submit');
+    await captureScreen(page, 'kiosk-blank-response');
   });
 
   test('offline fill', async ({ app, google, page }) => {

@@ -82,6 +82,12 @@ export class FormSession extends Store<SessionState> {
     return false;
   }
 
+  /** True when submitting now would send no answer. */
+  isResponseBlank(): boolean {
+    const { answers, email } = this.buildResponse(this.listPathFields());
+    return !email && Object.keys(answers).length === 0;
+  }
+
   goToNextPage(): void {
     const nextPageIndex = this.getNextPageIndex();
     const { pageHistory } = this.getState();

@@ -4,9 +4,11 @@ const THANK_YOU_DURATION_MS = 3_000;
 const IDLE_TIMEOUT_MS = 120_000;
 export const IDLE_WARNING_DURATION_MS = 20_000;
 
+/** `waiting` lasts until a respondent first touches the screen. */
+export type KioskPhase = 'waiting' | 'answering' | 'idleWarning' | 'thankYou';
+
 interface KioskState {
-  /** `waiting` lasts until a respondent first touches the screen. */
-  phase: 'waiting' | 'answering' | 'idleWarning' | 'thankYou';
+  phase: KioskPhase;
   /** Increases whenever the form must be blank again. */
   resetCount: number;
 }
@@ -52,7 +54,7 @@ export class KioskCycle extends Store<KioskState> {
   };
 
   private enterPhase(
-    phase: KioskState['phase'],
+    phase: KioskPhase,
     durationMs: number,
     onTimeout: () => void,
   ): void {

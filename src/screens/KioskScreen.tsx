@@ -60,11 +60,7 @@ export function KioskScreen({ formId }: { formId: string }): ReactNode {
             fallback={<RenderErrorView onRestart={cycle.resetForm} />}
             onError={error => logError('renderKiosk', error)}
           >
-            <KioskForm
-              readiness={readiness}
-              cycle={cycle}
-              hasRespondent={phase !== 'waiting'}
-            />
+            <KioskForm readiness={readiness} cycle={cycle} phase={phase} />
           </ErrorBoundary>
         )}
       </Screen>

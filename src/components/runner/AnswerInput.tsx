@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useStore } from '../../hooks/useStore';
+import { useStoreSelector } from '../../hooks/useStore';
 import type { InputField } from '../../runner/InputField';
 import { ChoiceInput } from './ChoiceInput';
 import { DateInput, TimeInput } from './DateTimeInputs';
@@ -16,7 +16,7 @@ interface Props {
 
 /** The input for the field's question type. */
 export function AnswerInput({ field, label }: Props): ReactElement {
-  const { answers } = useStore(field);
+  const answers = useStoreSelector(field, state => state.answers);
   const { question } = field.item;
   if (question.type === 'grid') {
     return <GridInput field={field} question={question} />;

@@ -1,7 +1,8 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ChoiceQuestion } from '../../forms/types';
-import { useStore } from '../../hooks/useStore';
+import { useStoreSelector } from '../../hooks/useStore';
 import type { InputField } from '../../runner/InputField';
 import { getImageKey } from '../../runner/FormImageCache';
 import { spacing } from '../../theme';
@@ -18,8 +19,11 @@ interface Props {
 }
 
 export function ChoiceInput({ field, question, label }: Props): ReactNode {
-  const { answers, otherText } = useStore(field);
-  const privateInputProps = usePrivateInputProps();
+  const answers = useStoreSelector(field, state => state.answers);
+  const isOtherSelected = useStoreSelector(
+    field,
+    state => state.otherText !== null,
+  );
   // A restored answer, or one that scrolls back into view, must not open the keyboard.
   const [wasOtherPressed, setWasOtherPressed] = useState(false);
   const { questionId } = question;
@@ -64,25 +68,45 @@ export function ChoiceInput({ field, question, label }: Props): ReactNode {
         <OptionButton
           label="Other"
           isMultiple={isMultiple}
-          isSelected={otherText !== null}
+          isSelected={isOtherSelected}
           onPress={() => {
             setWasOtherPressed(true);
             field.selectOther();
           }}
         />
       )}
-      {otherText !== null && (
-        <TextField
-          {...privateInputProps}
+      {isOtherSelected && (
+        <OtherTextField
+          field={field}
           label={`${label}: other answer`}
-          placeholder="Your answer"
-          value={otherText}
-          onChangeText={text => field.setOtherText(text)}
           autoFocus={wasOtherPressed}
-          returnKeyType="done"
         />
       )}
     </View>
+  );
+}
+
+/** Subscribes by itself, so that a keystroke does not re-render the options. */
+function OtherTextField({
+  field,
+  ...textFieldProps
+}: {
+  field: InputField;
+  label: string;
+  autoFocus: boolean;
+}): ReactNode {
+  const otherText = useStoreSelector(field, state => state.otherText);
+  const privateInputProps = usePrivateInputProps();
+  return (
+    <TextField
+      {...privateInputProps}
+      {...textFieldProps}
+      icon={Pencil}
+      placeholder="Your answer"
+      value={otherText ?? ''}
+      onChangeText={text => field.setOtherText(text)}
+      returnKeyType="done"
+    />
   );
 }
 

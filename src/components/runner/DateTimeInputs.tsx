@@ -15,6 +15,7 @@ import {
 import { spacing } from '../../theme';
 import type { ValueInputProps } from './inputProps';
 import { PickerButton } from './PickerButton';
+import { useModalState } from './RunnerContext';
 
 export function DateInput({
   question,
@@ -84,7 +85,7 @@ function SystemPickerField({
   onPick,
 }: PickerFieldProps): ReactNode {
   const { DateTimePicker } = usePlatform().components;
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useModalState();
   // An open picker jumps back whenever it receives a new Date object.
   const [initialValue, setInitialValue] = useState(getInitialValue);
   return (

@@ -14,6 +14,7 @@ import { RunnerFooter } from './RunnerFooter';
 interface Props {
   session: FormSession;
   isSharedDevice: boolean;
+  isIdleWarningVisible?: boolean;
   /** Shown above the questions of every page. */
   notice?: ReactNode;
   onSubmit: () => void;
@@ -24,6 +25,7 @@ interface Props {
 export function FormRunner({
   session,
   isSharedDevice,
+  isIdleWarningVisible = false,
   notice,
   onSubmit,
   onStartOver,
@@ -38,8 +40,8 @@ export function FormRunner({
   const items = session.pages[pageIndex]?.items;
   const { formId } = session.form;
   const settings = useMemo(
-    () => ({ formId, isSharedDevice }),
-    [formId, isSharedDevice],
+    () => ({ formId, isSharedDevice, isIdleWarningVisible }),
+    [formId, isSharedDevice, isIdleWarningVisible],
   );
 
   useEffect(() => {

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getItemTitle } from '../../editor/itemNames';
 import type { Item } from '../../forms/types';
-import { useStore } from '../../hooks/useStore';
+import { useStoreSelector } from '../../hooks/useStore';
 import type { InputField } from '../../runner/InputField';
 import { getImageKey } from '../../runner/FormImageCache';
 import { spacing, useTheme } from '../../theme';
@@ -18,10 +18,15 @@ export const QuestionCard = memo(function QuestionCardContent({
   field: InputField;
 }): ReactNode {
   const { colors } = useTheme();
-  const { error } = useStore(field);
+  const error = useStoreSelector(field, state => state.error);
   const { item } = field;
   const label = getItemTitle(item);
   const isTyped = ['short', 'paragraph'].includes(item.question.type);
+  const isClearable = !item.required && !isTyped;
+  const canClear = useStoreSelector(
+    field,
+    () => isClearable && field.hasInput(),
+  );
   const borderColor = error ? colors.errorText : colors.transparent;
   return (
     <Card style={[styles.questionCard, { borderColor }]}>
@@ -39,10 +44,10 @@ export const QuestionCard = memo(function QuestionCardContent({
             </AppText>
           )}
         </AppText>
-        {!item.required && !isTyped && (
+        {isClearable && (
           // The slot is always laid out, so that answering does not rewrap the title.
           <View style={styles.clearButton}>
-            {field.hasInput() && (
+            {canClear && (
               <TextButton
                 label="Clear"
                 accessibleName={`Clear answer to ${label}`}

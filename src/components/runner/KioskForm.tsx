@@ -1,11 +1,11 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsPro } from '../../hooks/useIsPro';
 import type { Readiness } from '../../hooks/useReadiness';
 import { useSubmitResponse } from '../../hooks/useSubmitResponse';
 import { FormSession } from '../../runner/FormSession';
-import type { KioskCycle } from '../../runner/KioskCycle';
+import type { KioskCycle, KioskPhase } from '../../runner/KioskCycle';
 import type { RunnableForm } from '../../runner/readiness';
 import { ScrollColumn, Skeleton, StatusView } from '../ui';
 import { FormRunner } from './FormRunner';
@@ -13,16 +13,13 @@ import { FormRunner } from './FormRunner';
 interface Props {
   readiness: Readiness;
   cycle: KioskCycle;
-  hasRespondent: boolean;
+  phase: KioskPhase;
 }
 
 /** The form for one respondent. A changed form or an expired plan applies only before they begin. */
-export function KioskForm({
-  readiness,
-  cycle,
-  hasRespondent,
-}: Props): ReactNode {
+export function KioskForm({ readiness, cycle, phase }: Props): ReactNode {
   const isPro = useIsPro();
+  const hasRespondent = phase !== 'waiting';
   const latestForm = isPro ? readiness.runnableForm : null;
   const [runnableForm, setRunnableForm] = useState(latestForm);
   if (runnableForm !== latestForm && !(runnableForm && hasRespondent)) {
@@ -30,7 +27,13 @@ export function KioskForm({
   }
 
   if (runnableForm) {
-    return <KioskRunner runnableForm={runnableForm} cycle={cycle} />;
+    return (
+      <KioskRunner
+        runnableForm={runnableForm}
+        cycle={cycle}
+        isIdleWarningVisible={phase === 'idleWarning'}
+      />
+    );
   }
   if (isPro && readiness.blockers.length === 0 && !readiness.error) {
     return (
@@ -61,12 +64,15 @@ function describePauseReason(isPro: boolean, { blockers }: Readiness): string {
     : 'the form couldn’t be loaded';
 }
 
-function KioskRunner({
+// Memoized, so that neither the first touch nor a background check re-renders the page.
+const KioskRunner = memo(function KioskRunnerContent({
   runnableForm,
   cycle,
+  isIdleWarningVisible,
 }: {
   runnableForm: RunnableForm;
   cycle: KioskCycle;
+  isIdleWarningVisible: boolean;
 }): ReactNode {
   const session = useMemo(() => {
     const newSession = new FormSession(runnableForm);
@@ -90,12 +96,13 @@ function KioskRunner({
       <FormRunner
         session={session}
         isSharedDevice
+        isIdleWarningVisible={isIdleWarningVisible}
         onSubmit={submitResponse}
         onStartOver={cycle.resetForm}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import Ban from 'lucide-react-native/icons/ban';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Lock from 'lucide-react-native/icons/lock';
@@ -92,7 +93,12 @@ export function NotReadyView({
       </View>
       <ListGroup>
         {blockers.map(blocker => (
-          <ListItem key={blocker} {...BLOCKER_TEXTS[blocker]} />
+          <ListItem
+            key={blocker}
+            icon={Ban}
+            iconTone="warning"
+            {...BLOCKER_TEXTS[blocker]}
+          />
         ))}
       </ListGroup>
       <Button label="Check again" isBusy={isChecking} onPress={checkAgain} />

@@ -1,12 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
 import { normalizeSearchText } from '../../utils/text';
 import { AppText, Button, SearchField, Sheet } from '../ui';
 import { OptionButton } from './OptionButton';
 import { PickerButton } from './PickerButton';
+import { useModalState, usePrivateInputProps } from './RunnerContext';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 10;
 
@@ -26,7 +33,7 @@ export function OptionPicker({
   isMultiple,
   onSelect,
 }: Props): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useModalState();
   const hasSearch = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
   const closeSheet = (): void => setIsOpen(false);
 
@@ -81,6 +88,8 @@ interface ListProps {
 
 function SearchableOptionList({ options, renderOption }: ListProps): ReactNode {
   const { height } = useWindowDimensions();
+  const privateInputProps = usePrivateInputProps();
+  const listRef = useRef<FlashListRef<string>>(null);
   const [query, setQuery] = useState('');
   const searchTexts = useMemo(
     () => options.map(normalizeSearchText),
@@ -93,11 +102,16 @@ function SearchableOptionList({ options, renderOption }: ListProps): ReactNode {
   return (
     <View style={[styles.searchableList, { height }]}>
       <SearchField
+        {...privateInputProps}
         label="Search options"
         value={query}
-        onChangeText={setQuery}
+        onChangeText={text => {
+          setQuery(text);
+          listRef.current?.scrollToTop();
+        }}
       />
       <FlashList
+        ref={listRef}
         data={matches}
         renderItem={({ item }) => (
           <View style={styles.row}>{renderOption(item)}</View>

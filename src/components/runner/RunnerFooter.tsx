@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStoreSelector } from '../../hooks/useStore';
 import type { FormSession } from '../../runner/FormSession';
@@ -11,6 +11,8 @@ import {
   IconButton,
   ScreenFooter,
 } from '../ui';
+import { useModalState } from './RunnerContext';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface Props {
   session: FormSession;
@@ -24,7 +26,8 @@ export function RunnerFooter({
   onStartOver,
 }: Props): ReactNode {
   const { colors } = useTheme();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isConfirmingReset, setIsConfirmingReset] = useModalState();
+  const [isConfirmingBlank, setIsConfirmingBlank] = useModalState();
   const status = useStoreSelector(session, state => state.status);
   const canGoBack = useStoreSelector(
     session,
@@ -34,6 +37,15 @@ export function RunnerFooter({
     session,
     () => session.getNextPageIndex() === null,
   );
+  const handleMainPress = useDoubleTapGuard(session, () => {
+    if (!isLastPage) {
+      session.goToNextPage();
+    } else if (!session.isResponseBlank()) {
+      onSubmit();
+    } else if (session.validateResponse()) {
+      setIsConfirmingBlank(true);
+    }
+  });
 
   return (
     <View>
@@ -58,7 +70,7 @@ export function RunnerFooter({
               label="Start over"
               variant="secondary"
               onPress={() =>
-                session.hasInput() ? setIsConfirming(true) : onStartOver()
+                session.hasInput() ? setIsConfirmingReset(true) : onStartOver()
               }
             />
           )}
@@ -66,23 +78,35 @@ export function RunnerFooter({
             <Button
               label={isLastPage ? 'Submit' : 'Next'}
               isBusy={status === 'saving'}
-              onPress={isLastPage ? onSubmit : () => session.goToNextPage()}
+              onPress={handleMainPress}
             />
           </View>
         </View>
       </ScreenFooter>
       <ConfirmSheet
-        isOpen={isConfirming}
+        isOpen={isConfirmingReset}
         title="Start over?"
         message="This clears every answer in this response."
         confirmLabel="Clear answers"
         cancelLabel="Keep going"
         isDestructive
         onConfirm={() => {
-          setIsConfirming(false);
+          setIsConfirmingReset(false);
           onStartOver?.();
         }}
-        onCancel={() => setIsConfirming(false)}
+        onCancel={() => setIsConfirmingReset(false)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirmingBlank}
+        title="Submit a blank response?"
+        message="None of the questions has an answer yet."
+        confirmLabel="Submit blank"
+        cancelLabel="Keep going"
+        onConfirm={() => {
+          setIsConfirmingBlank(false);
+          onSubmit();
+        }}
+        onCancel={() => setIsConfirmingBlank(false)}
       />
     </View>
   );
