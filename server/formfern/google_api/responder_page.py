@@ -60,6 +60,7 @@ class ResponderPage:
     # Changes whenever the access, the items or the settings change.
     fingerprint: str
     item_ids: list[str] = field(default_factory=list)
+    question_ids: set[str] = field(default_factory=set)
     blockers: list[Blocker] = field(default_factory=list)
     after_section_jumps: list[AfterSectionJump] = field(default_factory=list)
     validation_rules: dict[str, list[ValidationRule]] = field(default_factory=dict)
@@ -102,6 +103,9 @@ def build_unexpected_reply_error(response: httpx.Response) -> ApiError:
 def decode_page_data(data: PageArray) -> ResponderPage:
     """Decode the value of `FB_PUBLIC_LOAD_DATA_`."""
     items = _get_element(data[1], 1) or []
+    entries = {
+        _format_id(entry[0]): entry for item in items for entry in _get_element(item, 4) or []
+    }
     form_settings = _get_element(data[1], 10) or []
     blockers: list[Blocker] = []
     if _get_element(form_settings, 1):
@@ -112,12 +116,12 @@ def decode_page_data(data: PageArray) -> ResponderPage:
         access="signInRequired" if _get_element(data, 18) else "open",
         fingerprint=hashlib.sha256(msgspec.json.encode([items, form_settings])).hexdigest(),
         item_ids=[_format_id(item[0]) for item in items],
+        question_ids=set(entries),
         blockers=blockers,
         after_section_jumps=_decode_after_section_jumps(items),
         validation_rules={
-            _format_id(entry[0]): rules
-            for item in items
-            for entry in _get_element(item, 4) or []
+            question_id: rules
+            for question_id, entry in entries.items()
             if (rules := _decode_rules(entry))
         },
     )

@@ -23,6 +23,8 @@ from formfern.submissions.models import DeliveryState, SubmissionRecord
 
 # How long Google may take to list a response that it has accepted.
 LISTING_DELAY = timedelta(seconds=60)
+# How far this server's clock may run ahead of Google's without causing a second post.
+MAX_CLOCK_OFFSET = timedelta(seconds=60)
 # How far back an identical response from the web makes a surplus ambiguous.
 LOOKBACK_PERIOD = timedelta(hours=1)
 
@@ -55,8 +57,8 @@ def reconcile_record(user: User, form_id: str, record: SubmissionRecord) -> None
     ]
     # An earlier match shows that web respondents give these answers, so a surplus may be theirs.
     is_surplus_ambiguous = any(time < span.start for time in unexplained_times)
-    # A later match may be a post that Google recorded after its window had ended.
-    is_deficit_ambiguous = any(time > span.end for time in unexplained_times)
+    # A match near the span may be our post: Google recorded it late, or the clocks differ.
+    is_deficit_ambiguous = any(time > span.start - MAX_CLOCK_OFFSET for time in unexplained_times)
     _resolve_group(
         record.digest,
         span,

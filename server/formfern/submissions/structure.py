@@ -10,6 +10,7 @@ from formfern.core.cache import build_user_key
 from formfern.forms.types import Form
 from formfern.google_api.forms import fetch_form
 from formfern.google_api.responder_page import ResponderPage, fetch_responder_page
+from formfern.submissions.questions import index_questions
 from formfern.submissions.types import Blocker, ResponderRules
 
 CACHE_TIMEOUT_SECONDS = 60
@@ -48,7 +49,10 @@ def _build_cache_key(user_id: int, form_id: str) -> str:
 
 
 def _has_other_items(page: ResponderPage, form: Form) -> bool:
-    return page.access == "open" and page.item_ids != [item["itemId"] for item in form["items"]]
+    return page.access == "open" and (
+        page.item_ids != [item["itemId"] for item in form["items"]]
+        or not page.question_ids.issuperset(index_questions(form))
+    )
 
 
 def _build_rules(form: Form, page: ResponderPage) -> ResponderRules:

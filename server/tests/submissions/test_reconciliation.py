@@ -1,5 +1,9 @@
-import pytest
+from datetime import timedelta
 
+import pytest
+from django.utils import timezone
+
+from dev.fake_google.state import format_timestamp
 from formfern.google_api import responder_post
 from tests.submissions.support import (
     NAME_ID,
@@ -146,6 +150,17 @@ def test_reconciled_response_is_not_later_taken_for_a_web_response(
     advance_seconds(60)
 
     assert retry_after_delay(post_with_fault(is_recorded=True)) == ["delivered"]
+
+
+def test_fast_server_clock_causes_no_second_post(
+    post_with_fault, retry_after_delay, fake_google, form_id
+):
+    submission = post_with_fault(is_recorded=True)
+    [response] = fake_google.get_stored_form(form_id).responses
+    response["createTime"] = format_timestamp(timezone.now() - timedelta(seconds=30))
+
+    assert retry_after_delay(submission) == ["delivery_ambiguous"]
+    assert count_responses(fake_google, form_id) == 1
 
 
 def test_answer_that_google_trims_is_recognised(

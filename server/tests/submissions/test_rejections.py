@@ -14,7 +14,13 @@ from tests.submissions.support import (
     post_submission,
     set_publish_state,
 )
-from tests.support.google_json import build_choice_item, build_question_item, build_short_item
+from tests.support.google_json import (
+    build_choice_item,
+    build_google_form,
+    build_grid_item,
+    build_question_item,
+    build_short_item,
+)
 
 
 @pytest.mark.parametrize(
@@ -58,6 +64,22 @@ def test_question_removed_between_the_form_read_and_the_page_read_is_rejected(
     monkeypatch.setattr(structure, "fetch_responder_page", fetch_page_after_edit)
 
     assert post_submission(api_client, form_id).status_code == 422
+
+
+def test_grid_row_removed_between_the_form_read_and_the_page_read_is_rejected(
+    api_client, fake_google, monkeypatch
+):
+    form_id = fake_google.add_form(build_google_form([build_grid_item()]))
+    rows = fake_google.get_stored_form(form_id).form["items"][0]["questionGroupItem"]["questions"]
+    submission = build_submission({rows[1]["questionId"]: ["Good"]})
+
+    def fetch_page_after_edit(form):
+        del rows[1:]
+        return fetch_responder_page(form)
+
+    monkeypatch.setattr(structure, "fetch_responder_page", fetch_page_after_edit)
+
+    assert post_submission(api_client, form_id, submission).status_code == 422
 
 
 def test_answer_to_a_question_added_after_caching_is_delivered(api_client, fake_google, form_id):
