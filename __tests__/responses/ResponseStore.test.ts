@@ -102,6 +102,19 @@ test('publishes the first page as incomplete while the rest loads', async () => 
   await refresh;
 });
 
+test('counts no download progress while a refresh verifies the cached responses', async () => {
+  await storeResponses([1, 2]);
+  const downloadedCounts = new Set();
+  store.subscribe(() => downloadedCounts.add(store.getState().downloadedCount));
+
+  await refreshWithReplies(
+    buildBatch([101], { isReset: false, hasMore: true }),
+    buildBatch([], { isReset: false }),
+  );
+
+  expect([...downloadedCounts]).toEqual([0]);
+});
+
 test('replaces the responses after the previous cutoff', async () => {
   await refreshWithReplies(buildBatch([100, 101]));
 
@@ -255,6 +268,18 @@ test('deletes the stored responses of a form that is removed from the list', asy
   services.formList.removeForm('form-1');
 
   await waitFor(() => expect(listStoredKeys()).toEqual([]));
+});
+
+test('stores no responses of a form that is removed during a load', async () => {
+  const reply = createDeferred();
+  const refresh = refreshWithReplies(reply.promise);
+  await waitForRequestCount(1);
+
+  services.formList.removeForm('form-1');
+  reply.resolve(buildBatch([1]));
+  await Promise.allSettled([refresh]);
+
+  expect(listStoredKeys()).toEqual([]);
 });
 
 test('keeps only the three most recently used stores in memory', () => {

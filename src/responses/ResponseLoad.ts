@@ -22,6 +22,10 @@ export class ResponseLoad {
     return this.receivedById.size;
   }
 
+  get isFullLoad(): boolean {
+    return this.base === null;
+  }
+
   addBatch(batch: Schemas['ResponseBatch']): void {
     if (batch.isReset) {
       this.base = null;

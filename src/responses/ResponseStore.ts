@@ -15,7 +15,7 @@ export interface ResponseState {
   responses: readonly FormResponse[];
   /** When the last complete load started. */
   updatedAtMs: number | null;
-  /** The responses received so far by a running load that takes several requests. */
+  /** The responses received so far by a running full load that takes several requests. */
   downloadedCount: number;
 }
 
@@ -23,7 +23,7 @@ export interface ResponseStoreDependencies {
   api: ApiClient;
   formCache: FormCache;
   cache: ResponseCache;
-  /** Aborts when the account signs out. */
+  /** Aborts when the form is removed or the account signs out. */
   signal?: AbortSignal;
 }
 
@@ -131,7 +131,7 @@ export class ResponseStore extends Store<ResponseState> {
 
   private publishProgress(load: ResponseLoad): void {
     const state = this.getState();
-    if (load.receivedCount === state.downloadedCount) {
+    if (!load.isFullLoad || load.receivedCount === state.downloadedCount) {
       return;
     }
     // Publishing a first load only when it has doubled keeps the total sorting and charting linear.

@@ -12,14 +12,12 @@ export async function startResponseServices(
   context: AccountContext & FormServices,
 ): Promise<ResponseServices> {
   const { api, formCache, formList, storage, onDispose } = context;
-  const controller = new AbortController();
-  onDispose(() => controller.abort());
   const responses = new ResponseStores({
     api,
     formCache,
     cache: new ResponseCache(storage),
-    signal: controller.signal,
   });
+  onDispose(() => responses.abortLoads());
 
   // Removing a form from Home also removes its respondents' answers from the phone.
   onDispose(
