@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { createOption } from '../../src/forms/itemDefaults';
 import {
   buildChoiceQuestion,
   buildForm,
@@ -29,6 +30,19 @@ describe('Summary', () => {
 
     expect(
       screen.getByLabelText('Venue, Good: 1 response, 100%'),
+    ).toBeOnTheScreen();
+  });
+
+  test('still charts a deleted option on a question that offers Other', async () => {
+    const options = ['A', 'C', { ...createOption(''), isOther: true }];
+
+    await renderForm(
+      [buildChoiceQuestion({ type: 'checkbox', options })],
+      buildAnswerResponses('drink', [['A', 'B', 'C'], 'oat, no foam']),
+    );
+
+    expect(
+      screen.getByRole('button', { name: 'B: 1 response, 50%' }),
     ).toBeOnTheScreen();
   });
 

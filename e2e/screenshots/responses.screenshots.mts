@@ -63,8 +63,9 @@ async function scrollAndCapture(page, distance, name) {
 test('responses of a survey', async ({ page }) => {
   const app = await openSeededForm(page, 'How was your visit?');
   await captureScreen(page, 'responses-summary');
+  await scrollAndCapture(page, 240, 'responses-other-answers');
   await page.getByRole('button', { name: /^Tea:/ }).click();
-  await scrollAndCapture(page, 400, 'responses-filtered');
+  await scrollAndCapture(page, 160, 'responses-filtered');
 
   await selectTab(page, 'Question');
   await app.pressButton(/^Choose a question/);

@@ -72,11 +72,11 @@ export function createAnswerFilter(
 export function createValueBar(
   field: AnswerField,
   value: string,
-  { countsByValue }: AnswerCounts,
+  count = 0,
 ): Bar {
   return {
     label: value,
-    count: countsByValue.get(value) ?? 0,
+    count,
     filter: createAnswerFilter(field, value, answer => answer === value),
     isCorrect: field.correctAnswers.includes(value),
   };

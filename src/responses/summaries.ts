@@ -184,7 +184,7 @@ function buildScaleChart(
   high: number,
 ): Chart {
   const bars = SCALE_VALUES.map(value =>
-    createValueBar(field, value, counts),
+    createValueBar(field, value, counts.countsByValue.get(value)),
   ).filter((bar, value) => bar.count > 0 || (value >= low && value <= high));
   const totalCount = bars.reduce((total, bar) => total + bar.count, 0);
   const sum = bars.reduce(
@@ -233,7 +233,7 @@ function listOptionBars(
   removedValues: readonly string[],
 ): Bar[] {
   return Array.from(values, value => ({
-    ...createValueBar(field, value, counts),
+    ...createValueBar(field, value, counts.countsByValue.get(value)),
     isRemoved: removedValues.includes(value),
   }));
 }

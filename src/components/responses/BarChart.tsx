@@ -18,63 +18,78 @@ const BAR_HEIGHT = 8;
 const MIN_BAR_PERCENTAGE = 2;
 
 export function BarChart({ bars, totalCount }: ChartProps): ReactNode {
-  const { colors } = useTheme();
-  const hasCorrectBar = bars.some(bar => bar.isCorrect);
-
-  function renderBar(bar: Bar): ReactNode {
-    const isWrong = hasCorrectBar && !bar.isCorrect;
-    return (
-      <BarButton
-        key={bar.filter.key}
-        bar={bar}
-        description={describeBar(bar, totalCount)}
-        style={styles.row}
-      >
-        <View style={styles.textRow}>
-          <AppText numberOfLines={3} style={styles.label}>
-            {formatBarLabel(bar)}
-          </AppText>
-          {bar.isCorrect && (
-            <Icon icon={Check} size={iconSize.small} color="primaryText" />
-          )}
-          <AppText
-            variant="caption"
-            color="mutedForeground"
-            isTabular
-            style={styles.count}
-          >
-            {formatNumber(bar.count)} ·{' '}
-            {formatPercentage(bar.count, totalCount)}
-          </AppText>
-        </View>
-        <Svg width="100%" height={BAR_HEIGHT}>
-          <Rect
-            width="100%"
-            height={BAR_HEIGHT}
-            rx={BAR_HEIGHT / 2}
-            fill={colors.control}
-          />
-          {bar.count > 0 && (
-            <Rect
-              width={`${Math.max((100 * bar.count) / totalCount, MIN_BAR_PERCENTAGE)}%`}
-              height={BAR_HEIGHT}
-              rx={BAR_HEIGHT / 2}
-              fill={isWrong ? colors.neutralFill : colors.primary}
-            />
-          )}
-        </Svg>
-      </BarButton>
-    );
-  }
-
+  const hasAnswerKey = bars.some(bar => bar.isCorrect);
   return (
     <View>
       <ExpandableList
         rows={bars}
         initialCount={MAX_COLLAPSED_BAR_COUNT}
-        renderRow={renderBar}
+        renderRow={bar => (
+          <BarRow
+            key={bar.filter.key}
+            bar={bar}
+            totalCount={totalCount}
+            hasAnswerKey={hasAnswerKey}
+          />
+        )}
       />
     </View>
+  );
+}
+
+interface BarRowProps {
+  bar: Bar;
+  totalCount: number;
+  /** Mutes the bar unless it is correct. */
+  hasAnswerKey: boolean;
+}
+
+export function BarRow({
+  bar,
+  totalCount,
+  hasAnswerKey,
+}: BarRowProps): ReactNode {
+  const { colors } = useTheme();
+  const isWrong = hasAnswerKey && !bar.isCorrect;
+  return (
+    <BarButton
+      bar={bar}
+      description={describeBar(bar, totalCount)}
+      style={styles.row}
+    >
+      <View style={styles.textRow}>
+        <AppText numberOfLines={3} style={styles.label}>
+          {formatBarLabel(bar)}
+        </AppText>
+        {bar.isCorrect && (
+          <Icon icon={Check} size={iconSize.small} color="primaryText" />
+        )}
+        <AppText
+          variant="caption"
+          color="mutedForeground"
+          isTabular
+          style={styles.count}
+        >
+          {formatNumber(bar.count)} · {formatPercentage(bar.count, totalCount)}
+        </AppText>
+      </View>
+      <Svg width="100%" height={BAR_HEIGHT}>
+        <Rect
+          width="100%"
+          height={BAR_HEIGHT}
+          rx={BAR_HEIGHT / 2}
+          fill={colors.control}
+        />
+        {bar.count > 0 && (
+          <Rect
+            width={`${Math.max((100 * bar.count) / totalCount, MIN_BAR_PERCENTAGE)}%`}
+            height={BAR_HEIGHT}
+            rx={BAR_HEIGHT / 2}
+            fill={isWrong ? colors.neutralFill : colors.primary}
+          />
+        )}
+      </Svg>
+    </BarButton>
   );
 }
 

@@ -8,11 +8,12 @@ import { summarizeField } from '../../responses/summaries';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { AppText, Badge, TextButton } from '../ui';
-import { LatestAnswers, OtherAnswers } from './AnswerExcerpts';
 import { BarChart } from './BarChart';
 import { AnswerKeyText } from './GradeMarks';
 import { Histogram } from './Histogram';
 import { formatAverage, formatCorrectCount } from './labels';
+import { LatestAnswers } from './LatestAnswers';
+import { OtherAnswersChart } from './OtherAnswersChart';
 import { SummaryCard } from './SummaryCard';
 
 export function QuestionSummaryCard({
@@ -70,7 +71,7 @@ export function QuestionSummaryCard({
     >
       <Chart bars={bars} totalCount={answerCount} />
       <ScaleLabels question={field.question} />
-      <OtherAnswers valueCounts={otherValueCounts} />
+      <OtherAnswersChart field={field} summary={summary} />
     </SummaryCard>
   );
 }
