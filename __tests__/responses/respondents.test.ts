@@ -3,6 +3,7 @@ import { RespondentIndex } from '../../src/responses/RespondentIndex';
 import {
   findNameField,
   getRespondentName,
+  listNameFields,
   sortRespondents,
 } from '../../src/responses/respondents';
 import { buildQuestion } from '../support/formBuilders';
@@ -36,6 +37,19 @@ test.each([
   ).toEqual(expected);
 });
 
+test('a large index reports its first responses before it is complete', async () => {
+  const manyResponses = Array.from({ length: 5_001 }, (_, index) =>
+    buildResponse(index),
+  );
+  const indexedCounts = [];
+
+  await new RespondentIndex().indexResponses(manyResponses, {
+    onProgress: indexedResponses => indexedCounts.push(indexedResponses.length),
+  });
+
+  expect(indexedCounts).toEqual([5_000, 5_001]);
+});
+
 test.each([
   ['newest', ['r2', 'r1', 'r0']],
   ['oldest', ['r0', 'r1', 'r2']],
@@ -46,13 +60,30 @@ test.each([
 });
 
 test('a respondent is named by their name, else their email, else their number', () => {
-  const nameField = findNameField(listAnswerFields([buildQuestion()]));
+  const nameFields = listNameFields(listAnswerFields([buildQuestion()]));
 
   expect(
     responses.map(response =>
-      getRespondentName(response, nameField, responses),
+      getRespondentName(response, nameFields, responses),
     ),
   ).toEqual(['José O’Neil', 'Ada@example.com', 'Respondent 3']);
+});
+
+test.each([
+  [{ 'First name': ['Ada '], 'Last name': ['Lovelace'] }, 'Ada Lovelace'],
+  [{ Surname: ['Lovelace'], 'Given Name': ['Ada'] }, 'Ada Lovelace'],
+  [{ 'First name and last name': ['Ada Lovelace'] }, 'Ada Lovelace'],
+  [{ 'Your name': ['Ada'], 'Teacher’s last name': ['Somerville'] }, 'Ada'],
+])('the answers %j give the name %j', (answers, expected) => {
+  const fields = Object.keys(answers).map(title => ({
+    ...listAnswerFields([buildQuestion({ title })])[0],
+    questionId: title,
+  }));
+  const response = buildResponse(0, { answers });
+
+  expect(getRespondentName(response, listNameFields(fields), [])).toBe(
+    expected,
+  );
 });
 
 test('a quiz question that starts with "Name" does not name the respondent', () => {

@@ -10,37 +10,43 @@ import { useResponseView } from './useResponseView';
 
 type Responses = readonly FormResponse[];
 
-/** Returns the sorted matches of `query`, or null while a search waits for the first indexing. */
+interface RespondentSearch {
+  /** The sorted matches that were found so far. */
+  respondents: Responses;
+  /** The share of the responses that was searched. Below 1 while the index is being built. */
+  searchedRatio: number;
+}
+
 export function useRespondentSearch(
   respondentIndex: RespondentIndex,
   order: RespondentOrder,
   query: string,
-): Responses | null {
+): RespondentSearch {
   const { fields, responses } = useResponseView();
   const deferredQuery = useDeferredValue(query);
-  const [indexedResponses, setIndexedResponses] = useState<Responses | null>(
-    null,
+  const [indexedResponses, setIndexedResponses] = useState<Responses>([]);
+  const sortedResponses = useMemo(
+    () => sortRespondents(responses, order, fields),
+    [responses, order, fields],
   );
 
+  // Indexing in the order of the list makes later matches appear below the earlier ones.
   useEffect(() => {
     const controller = new AbortController();
-    async function updateIndex(): Promise<void> {
-      await respondentIndex.indexResponses(responses, controller.signal);
-      if (!controller.signal.aborted) {
-        setIndexedResponses(responses);
-      }
-    }
-    runInBackground('updateIndex', updateIndex());
+    runInBackground(
+      'indexResponses',
+      respondentIndex.indexResponses(sortedResponses, {
+        onProgress: setIndexedResponses,
+        signal: controller.signal,
+      }),
+    );
     return () => controller.abort();
-  }, [respondentIndex, responses]);
+  }, [respondentIndex, sortedResponses]);
 
-  const candidates = deferredQuery === '' ? responses : indexedResponses;
-  const sorted = useMemo(
-    () => candidates && sortRespondents(candidates, order, fields),
-    [candidates, order, fields],
+  const candidates = deferredQuery === '' ? sortedResponses : indexedResponses;
+  const respondents = useMemo(
+    () => respondentIndex.searchResponses(candidates, deferredQuery),
+    [respondentIndex, candidates, deferredQuery],
   );
-  return useMemo(
-    () => sorted && respondentIndex.searchResponses(sorted, deferredQuery),
-    [respondentIndex, sorted, deferredQuery],
-  );
+  return { respondents, searchedRatio: candidates.length / responses.length };
 }

@@ -21,8 +21,8 @@ const FOLDED_CHARACTER_PATTERN = new RegExp(
   'g',
 );
 
-/** Removes the differences that a search ignores: case, accents, quote style and spacing. */
-export function normalizeSearchText(text: string): string {
+/** Removes the differences of case, accents and quote style. */
+export function foldCharacters(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -30,9 +30,12 @@ export function normalizeSearchText(text: string): string {
     .replace(
       FOLDED_CHARACTER_PATTERN,
       match => FOLDED_CHARACTERS[match] ?? match,
-    )
-    .replace(/\s+/g, ' ')
-    .trim();
+    );
+}
+
+/** Removes the differences that a search ignores: case, accents, quote style and spacing. */
+export function normalizeSearchText(text: string): string {
+  return foldCharacters(text).replace(/\s+/g, ' ').trim();
 }
 
 const numberFormat = new Intl.NumberFormat('en', { maximumFractionDigits: 2 });

@@ -8,7 +8,7 @@ import type { RespondentIndex } from '../../responses/RespondentIndex';
 import type { RespondentOrder } from '../../responses/respondents';
 import type { FormResponse } from '../../responses/types';
 import { contentColumn, cornerRadius, spacing, useTheme } from '../../theme';
-import { IconButton, SearchField } from '../ui';
+import { IconButton, ProgressBar, SearchField } from '../ui';
 import { RespondentList } from './RespondentList';
 import { RespondentPager } from './RespondentPager';
 
@@ -30,7 +30,12 @@ export function IndividualTab({
   const { openRespondent } = useResponseView();
   const [isListShown, setIsListShown] = useState(false);
   const [query, setQuery] = useState('');
-  const respondents = useRespondentSearch(respondentIndex, order, query);
+  const { respondents, searchedRatio } = useRespondentSearch(
+    respondentIndex,
+    order,
+    query,
+  );
+  const isSearching = searchedRatio < 1;
 
   function changeQuery(text: string): void {
     setQuery(text);
@@ -57,14 +62,20 @@ export function IndividualTab({
           <IconButton
             icon={isListShown ? User : List}
             label={isListShown ? 'Show one at a time' : 'Show as a list'}
-            isDisabled={!respondents?.length}
+            isDisabled={respondents.length === 0}
             onPress={() => setIsListShown(!isListShown)}
           />
         </View>
       </View>
-      {isListShown || !respondents?.length ? (
+      {isSearching && (
+        <View style={styles.progress}>
+          <ProgressBar label="Searching" ratio={searchedRatio} />
+        </View>
+      )}
+      {isListShown || respondents.length === 0 ? (
         <RespondentList
           respondents={respondents}
+          isSearching={isSearching}
           query={query}
           order={order}
           onChangeOrder={onChangeOrder}
@@ -85,5 +96,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   search: { flex: 1 },
+  progress: { ...contentColumn, paddingBottom: spacing.sm },
   toggle: { justifyContent: 'center', borderRadius: cornerRadius.field },
 });

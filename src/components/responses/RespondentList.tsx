@@ -20,8 +20,9 @@ const QUIZ_ORDERS = [
 ] as const;
 
 interface Props {
-  /** Null while the search is being prepared. */
-  respondents: readonly FormResponse[] | null;
+  respondents: readonly FormResponse[];
+  /** More matches may follow `respondents`. */
+  isSearching: boolean;
   query: string;
   order: RespondentOrder;
   onChangeOrder: (order: RespondentOrder) => void;
@@ -30,13 +31,14 @@ interface Props {
 
 export function RespondentList({
   respondents,
+  isSearching,
   query,
   order,
   onChangeOrder,
   onSelect,
 }: Props): ReactNode {
   const { form } = useResponseView();
-  if (respondents === null) {
+  if (respondents.length === 0 && isSearching) {
     return (
       <ScrollColumn>
         <Skeleton />

@@ -12,8 +12,8 @@ import { listAnswerFields } from '../../responses/answerFields';
 import { applyFilters } from '../../responses/filters';
 import { RespondentIndex } from '../../responses/RespondentIndex';
 import {
-  findNameField,
   getRespondentName,
+  listNameFields,
   type RespondentOrder,
 } from '../../responses/respondents';
 import type { FormResponse } from '../../responses/types';
@@ -64,13 +64,14 @@ function UnmemoizedResponseTabs({
     [form.items, allResponses],
   );
   const view = useMemo((): ResponseView => {
-    const nameField = findNameField(fields);
+    const nameFields = listNameFields(fields);
     return {
       form,
       fields,
       totalPoints: getTotalPoints(form.items),
       responses: applyFilters(allResponses, responseFilters.filters),
-      getName: response => getRespondentName(response, nameField, allResponses),
+      getName: response =>
+        getRespondentName(response, nameFields, allResponses),
       isFilterApplied: responseFilters.isFilterApplied,
       toggleFilter: responseFilters.toggleFilter,
       openQuestion: field => {
