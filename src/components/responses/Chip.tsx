@@ -36,6 +36,21 @@ export function Chip({
   );
 }
 
+/** Wraps, so that the selected chip is never scrolled out of view. */
+export function ChipGroup({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {children}
+    </View>
+  );
+}
+
 /** An applied filter, which a press clears. */
 export function FilterChip({ label, onPress }: Props): ReactNode {
   return (
@@ -88,6 +103,7 @@ function ChipContent({
 }
 
 const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   row: { gap: spacing.sm },
   target: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
   chip: {

@@ -3,7 +3,6 @@ import { min } from 'date-fns/min';
 import { subDays } from 'date-fns/subDays';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { ResponseFilters } from '../../hooks/useResponseFilters';
 import { usePlatform } from '../../hooks/useServices';
 import {
@@ -12,9 +11,8 @@ import {
   formatFilterDay,
   type ResponseFilter,
 } from '../../responses/filters';
-import { spacing } from '../../theme';
 import { AppText, Button, GroupLabel, ListItem, Sheet } from '../ui';
-import { Chip } from './Chip';
+import { Chip, ChipGroup } from './Chip';
 
 const PRESETS = [
   { label: 'Today', dayCount: 1 },
@@ -103,7 +101,7 @@ export function DateFilterSheet({
       <AppText variant="caption" color="mutedForeground">
         To filter by an answer, tap its bar in Summary.
       </AppText>
-      <View role="radiogroup" aria-label="Period" style={styles.presets}>
+      <ChipGroup label="Period">
         <Chip
           label="All"
           isSelected={appliedLabel === undefined}
@@ -117,7 +115,7 @@ export function DateFilterSheet({
             onPress={() => applyPreset(label, dayCount)}
           />
         ))}
-      </View>
+      </ChipGroup>
       <GroupLabel>Or choose dates</GroupLabel>
       {renderBound('From', 'firstDay')}
       {renderBound('To', 'lastDay')}
@@ -131,7 +129,3 @@ export function DateFilterSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

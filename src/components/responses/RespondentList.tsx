@@ -1,11 +1,10 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useResponseView } from '../../hooks/useResponseView';
 import type { RespondentOrder } from '../../responses/respondents';
 import type { FormResponse } from '../../responses/types';
 import { ScrollColumn, Skeleton, StatusView } from '../ui';
-import { Chip, ChipRow } from './Chip';
+import { Chip, ChipGroup } from './Chip';
 import { RespondentRow } from './RespondentRow';
 import { TabList } from './TabList';
 
@@ -67,20 +66,16 @@ export function RespondentList({
       )}
       keyExtractor={response => response.responseId}
       header={
-        <View role="radiogroup" aria-label="Sort by">
-          <ChipRow>
-            {(form.isQuiz ? QUIZ_ORDERS : TIME_ORDERS).map(
-              ({ value, label }) => (
-                <Chip
-                  key={value}
-                  label={label}
-                  isSelected={value === order}
-                  onPress={() => onChangeOrder(value)}
-                />
-              ),
-            )}
-          </ChipRow>
-        </View>
+        <ChipGroup label="Sort by">
+          {(form.isQuiz ? QUIZ_ORDERS : TIME_ORDERS).map(({ value, label }) => (
+            <Chip
+              key={value}
+              label={label}
+              isSelected={value === order}
+              onPress={() => onChangeOrder(value)}
+            />
+          ))}
+        </ChipGroup>
       }
     />
   );
