@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useResponseView } from '../../hooks/useResponseView';
 import { getFieldLabel, type AnswerField } from '../../responses/answerFields';
 import {
@@ -23,6 +23,8 @@ export function QuestionPicker({
   const { colors } = useTheme();
   const { fields, openQuestion } = useResponseView();
   const [isOpen, setIsOpen] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const optionHeight = OPTION_HEIGHT * Math.max(fontScale, 1);
 
   function renderOption({ item: field }: { item: AnswerField }): ReactElement {
     const isSelected = field === selectedField;
@@ -65,7 +67,7 @@ export function QuestionPicker({
         <View
           style={[
             styles.list,
-            { height: fields.length * OPTION_HEIGHT + spacing.md },
+            { height: fields.length * optionHeight + spacing.md },
           ]}
         >
           <FlashList

@@ -14,6 +14,8 @@ import { AppText, Banner, ProgressBar } from '../ui';
 import { formatUpdateTime } from './labels';
 
 const INCOMPLETE_MESSAGE = 'Only some responses have loaded.';
+// Leaves room for the form's title on the same line.
+const MAX_FRESHNESS_FONT_SCALE = 1.2;
 
 interface Props extends ResponsesResult {
   form: Form;
@@ -81,6 +83,7 @@ export function RefreshStatus({
             variant="caption"
             color={downloadedCount > 0 ? 'warningText' : 'mutedForeground'}
             isTabular={downloadedCount > 0}
+            maxFontSizeMultiplier={MAX_FRESHNESS_FONT_SCALE}
             style={styles.freshness}
           >
             {getFreshnessText()}
