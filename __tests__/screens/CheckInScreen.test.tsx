@@ -98,6 +98,20 @@ test('a search with no match leads to a walk-in, who is then listed as arrived',
   expect(await findGuest('Zoë Kim, Arrived .* Walk-in')).toBeChecked();
 });
 
+test('a walk-in is checked in offline after the form has closed', async () => {
+  const platform = await new FakeEventServer().createPlatform({
+    formFields: { acceptingResponses: false },
+  });
+  const { user } = await renderCheckIn(platform);
+  await user.press(await findButton('Start check-in'));
+  await act(async () => platform.network.isOnline.setState(false));
+
+  await user.press(await findButton('Add walk-in'));
+  await submitWalkIn(user, 'Zoë Kim');
+
+  expect(await findGuest('Zoë Kim')).toBeChecked();
+});
+
 test('a cold start offline shows the list, its age and the unsent count', async () => {
   await renderCheckIn(await createPlatformWithUnsentCheckIn());
 
