@@ -4,16 +4,26 @@ import {
   buildItemUpdate,
   buildJumpOption,
   buildNewQuestion,
+  buildSection,
   openSession,
 } from '../support/editorSession';
 import { withholdReply } from '../support/FakeApi';
 import { READ_ROUTE, WRITE_ROUTE } from '../support/FakeFormServer';
+import { buildChoiceQuestion } from '../support/formBuilders';
 
 /** Opens a session whose next write is refused. */
 async function openFailingSession(code = 'provider_rejected') {
   const context = await openSession();
   context.api.rejectNextRequest(WRITE_ROUTE, code);
   return context;
+}
+
+/** Edits the first question as it is shown, with the pending edits applied. */
+function shuffleFirstQuestion({ session, getItems }) {
+  const [{ itemId, question }] = getItems();
+  session.submitEdit(
+    buildItemUpdate(itemId, { question: { ...question, shuffle: true } }),
+  );
 }
 
 describe('a refused edit', () => {
@@ -99,6 +109,50 @@ describe('a refused edit', () => {
     session.submitEdit(edit);
 
     expect(getFailures()).toHaveLength(expectedCount);
+  });
+
+  test('does not overwrite a later edit of one of its fields on Retry', async () => {
+    const { session, server, getFailures, waitUntilIdle } =
+      await openFailingSession();
+    session.submitEdit(
+      buildItemUpdate('item-A', { title: 'A2', required: true }),
+    );
+    await waitUntilIdle();
+    session.submitEdit(buildItemUpdate('item-A', { title: 'A3' }));
+
+    session.retryFailure(getFailures()[0]);
+    await waitUntilIdle();
+
+    expect(server.form.items[0]).toMatchObject({ title: 'A3', required: true });
+  });
+
+  test('keeps the grading of a question edited after it failed to turn the quiz off', async () => {
+    const item = buildChoiceQuestion({ points: 5, correctAnswers: ['Tea'] });
+    const context = await openSession({ isQuiz: true, items: [item] });
+    const { api, session, server, waitUntilIdle } = context;
+    api.rejectNextRequest(WRITE_ROUTE, 'rate_limited');
+
+    session.submitEdit({ type: 'updateSettings', changes: { isQuiz: false } });
+    shuffleFirstQuestion(context);
+    await waitUntilIdle();
+
+    expect(server.form.items[0].question.correctAnswers).toEqual(['Tea']);
+  });
+
+  test('keeps the jump of a question edited after it failed to delete the section', async () => {
+    const section = buildSection();
+    const options = [buildJumpOption('Tea', section.itemId)];
+    const context = await openSession({
+      items: [buildChoiceQuestion({ options }), section],
+    });
+    const { api, session, server, waitUntilIdle } = context;
+    api.rejectNextRequest(WRITE_ROUTE, 'rate_limited');
+
+    session.submitEdit({ type: 'deleteItem', itemId: section.itemId });
+    shuffleFirstQuestion(context);
+    await waitUntilIdle();
+
+    expect(server.form.items[0].question.options).toEqual(options);
   });
 
   test('is retried from a toast after the user has left the screen', async () => {

@@ -103,6 +103,29 @@ test('has nothing to undo for an edit that failed', async () => {
   expect(session.history.getState()).toEqual([]);
 });
 
+test('undoes a change of a multi-line title on one line, as Google requires', async () => {
+  const { session, server, waitUntilIdle } = await openSession({
+    items: [buildQuestion({ title: 'Your\nname' })],
+  });
+  session.submitEdit(buildItemUpdate('item-name', { title: 'Full name' }));
+
+  session.undoLastEdit();
+  await waitUntilIdle();
+
+  expect(server.listTitles()).toEqual(['Your name']);
+});
+
+test('offers no Undo that would restore duplicate options, which Google refuses', async () => {
+  const { session } = await openSession({
+    items: [buildChoiceQuestion({ options: ['Tea', 'Tea'] })],
+  });
+  const { itemId, question } = buildChoiceQuestion({ options: ['Tea'] });
+
+  session.submitEdit(buildItemUpdate(itemId, { question }));
+
+  expect(session.history.getState()).toEqual([]);
+});
+
 test('offers no Undo after deleting a video', async () => {
   const video = buildUnsupportedItem('video', 'Intro');
   const { session, services } = await openSession({ items: [video] });

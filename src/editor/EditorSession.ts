@@ -50,6 +50,10 @@ export class EditorSession {
     }
     this.hasConflict.setState(false);
     this.history.recordEdit(form, edit);
+    if (edit.type === 'createItem' && edit.imageSourceItemId) {
+      // Renews the image URI from which Google fetches the copy.
+      this.queue.requestRead();
+    }
     this.queue.enqueueEdit(edit);
 
     const item = findItem(form.items, getTargetId(edit));

@@ -7,8 +7,8 @@ import type { Edit } from './edits';
 import {
   isRetryable,
   listDroppedEdits,
-  removeFailedEdits,
-  supersedesEdit,
+  removeFailedEdit,
+  removeSupersededChanges,
   type Failure,
 } from './failures';
 import { reuseItems } from './formContent';
@@ -58,9 +58,7 @@ export class SaveQueue extends Store<SaveQueueState> {
     const { pendingEdits, failures } = this.getState();
     this.updateState({
       pendingEdits: [...pendingEdits, edit],
-      failures: removeFailedEdits(failures, failedEdit =>
-        supersedesEdit(edit, failedEdit),
-      ),
+      failures: failures.map(failure => removeSupersededChanges(failure, edit)),
     });
     runInBackground('processQueue', this.processQueue());
   }
@@ -147,7 +145,7 @@ export class SaveQueue extends Store<SaveQueueState> {
     const { pendingEdits, failures } = this.getState();
     this.updateState({
       pendingEdits: pendingEdits.filter(other => other !== edit),
-      failures: removeFailedEdits(failures, other => other === edit),
+      failures: failures.map(failure => removeFailedEdit(failure, edit)),
     });
   }
 
@@ -158,7 +156,8 @@ export class SaveQueue extends Store<SaveQueueState> {
     if (firstEdit !== edit) {
       return;
     }
-    const failure = { edits: listDroppedEdits(edit, laterEdits), error };
+    const edits = listDroppedEdits(this.remoteForm.getForm(), edit, laterEdits);
+    const failure = { edits, error };
     this.updateState({
       pendingEdits: laterEdits.filter(other => !failure.edits.includes(other)),
       failures: [...failures, failure],

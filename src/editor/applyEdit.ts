@@ -1,17 +1,20 @@
 import { replaceQuestion } from '../forms/itemDefaults';
 import {
+  getItemImage,
   getItemOptions,
   isAnswerableItem,
   isChoiceQuestion,
   type AnswerableItem,
   type FormDraft,
   type Item,
+  type ItemImage,
   type Question,
 } from '../forms/types';
 import {
   findItem,
   findItemIndex,
   omitItem,
+  type CreateItemEdit,
   type Edit,
   type ItemChanges,
 } from './edits';
@@ -62,9 +65,7 @@ export function applyStep<Draft extends FormDraft>(
           step.changes.isQuiz === false ? items.map(removeItemGrading) : items,
       };
     case 'createItem': {
-      const item = isAnswerableItem(step.item)
-        ? replaceQuestion(step.item, conformQuestion(step.item.question, form))
-        : step.item;
+      const item = buildCreatedItem(step, form);
       return findItem(items, item.itemId)
         ? form
         : { ...form, items: insertItem(items, item, step.precedingItemIds) };
@@ -102,12 +103,34 @@ function insertItem(
   return result;
 }
 
-function applyItemChanges(
-  item: Item,
-  { question, ...fields }: ItemChanges,
+function buildCreatedItem(
+  { item, imageSourceItemId }: CreateItemEdit,
   form: FormDraft,
 ): Item {
-  const updatedItem: Item = Object.assign({}, item, fields);
+  const createdItem = isAnswerableItem(item)
+    ? replaceQuestion(item, conformQuestion(item.question, form))
+    : item;
+  const sourceItem =
+    imageSourceItemId && findItem(form.items, imageSourceItemId);
+  const uri = sourceItem && getItemImage(sourceItem)?.uri;
+  return uri ? updateImage(createdItem, { uri }) : createdItem;
+}
+
+function updateImage(item: Item, changes: Partial<ItemImage>): Item {
+  return 'image' in item && item.image
+    ? { ...item, image: { ...item.image, ...changes } }
+    : item;
+}
+
+function applyItemChanges(
+  item: Item,
+  { question, imageAltText, ...fields }: ItemChanges,
+  form: FormDraft,
+): Item {
+  let updatedItem: Item = Object.assign({}, item, fields);
+  if (imageAltText !== undefined) {
+    updatedItem = updateImage(updatedItem, { altText: imageAltText });
+  }
   if (!question || !isAnswerableItem(updatedItem)) {
     return updatedItem;
   }

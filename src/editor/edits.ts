@@ -1,12 +1,29 @@
 import { dequal } from 'dequal';
-import type { Form, Item, ItemImage, Question } from '../forms/types';
+import {
+  getItemImage,
+  type Form,
+  type Item,
+  type ItemImage,
+  type Question,
+} from '../forms/types';
 
 export interface ItemChanges {
   title?: string;
   description?: string;
   required?: boolean;
+  /** Adds, replaces or removes the image. */
   image?: ItemImage | null;
+  /** Changes the current image without naming its URI, which expires. */
+  imageAltText?: string;
   question?: Question;
+}
+
+export interface CreateItemEdit {
+  type: 'createItem';
+  item: Item;
+  precedingItemIds: string[];
+  /** The item whose current image URI replaces that of `item`, which may have expired. */
+  imageSourceItemId?: string;
 }
 
 export interface UpdateItemEdit {
@@ -30,7 +47,7 @@ export type Edit =
       /** Restores the grading that turning the quiz off erased. */
       gradingEdits?: UpdateItemEdit[];
     }
-  | { type: 'createItem'; item: Item; precedingItemIds: string[] }
+  | CreateItemEdit
   | UpdateItemEdit
   | { type: 'moveItem'; itemId: string; precedingItemIds: string[] }
   | { type: 'deleteItem'; itemId: string };
@@ -73,7 +90,7 @@ export function buildCreateEdit(
   items: readonly Item[],
   item: Item,
   index: number,
-): Edit {
+): CreateItemEdit {
   const precedingItemIds = listItemIdsBefore(items, index);
   return { type: 'createItem', item, precedingItemIds };
 }
@@ -103,11 +120,12 @@ export function buildUpdateEdit(item: Item, updatedItem: Item): UpdateItemEdit {
   const changedEntries = EDITABLE_FIELDS.filter(
     name => !dequal(fields[name], updatedFields[name]),
   ).map(name => [name, updatedFields[name]]);
-  return {
-    type: 'updateItem',
-    itemId: item.itemId,
-    changes: Object.fromEntries(changedEntries),
-  };
+  const changes: ItemChanges = Object.fromEntries(changedEntries);
+  if (changes.image && changes.image.uri === getItemImage(item)?.uri) {
+    changes.imageAltText = changes.image.altText;
+    delete changes.image;
+  }
+  return { type: 'updateItem', itemId: item.itemId, changes };
 }
 
 /** Returns the item fields that `edit` sets. */

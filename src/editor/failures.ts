@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
-import type { FormDraft } from '../forms/types';
+import type { FormDraft, Item, Question } from '../forms/types';
 import { applyEdit } from './applyEdit';
-import { getTargetId, getWrittenFields, type Edit } from './edits';
+import { findItem, getTargetId, getWrittenFields, type Edit } from './edits';
 import { hasGrading } from './grading';
 import { hasJumpTo } from './jumps';
 
@@ -11,21 +11,30 @@ export interface Failure {
   error: unknown;
 }
 
-/** Returns `failedEdit`, then each of `laterEdits` that depends on it, directly or not. */
+/**
+ * Returns `failedEdit`, then each of `laterEdits` that depends on it, directly or not.
+ * `confirmedForm` holds none of them.
+ */
 export function listDroppedEdits(
+  confirmedForm: FormDraft | null,
   failedEdit: Edit,
   laterEdits: readonly Edit[],
 ): Edit[] {
+  const items = confirmedForm?.items ?? [];
   const droppedEdits = [failedEdit];
   for (const edit of laterEdits) {
-    if (droppedEdits.some(droppedEdit => dependsOn(edit, droppedEdit))) {
+    if (droppedEdits.some(droppedEdit => dependsOn(edit, droppedEdit, items))) {
       droppedEdits.push(edit);
     }
   }
   return droppedEdits;
 }
 
-function dependsOn(edit: Edit, earlierEdit: Edit): boolean {
+function dependsOn(
+  edit: Edit,
+  earlierEdit: Edit,
+  confirmedItems: readonly Item[],
+): boolean {
   if (getTargetId(edit) === getTargetId(earlierEdit)) {
     return true;
   }
@@ -33,38 +42,55 @@ function dependsOn(edit: Edit, earlierEdit: Edit): boolean {
   if (!question) {
     return false;
   }
-  if (earlierEdit.type === 'createItem') {
-    return hasJumpTo(question, earlierEdit.item.itemId);
+  // `question` either uses what `earlierEdit` adds, or lacks what it removes from the saved one.
+  const savedItem = findItem(confirmedItems, getTargetId(edit));
+  return (
+    affectsQuestion(earlierEdit, question) ||
+    (savedItem?.kind === 'question' &&
+      affectsQuestion(earlierEdit, savedItem.question))
+  );
+}
+
+/** Returns true when `edit` adds or removes a jump target or the quiz that `question` needs. */
+function affectsQuestion(edit: Edit, question: Question): boolean {
+  if (edit.type === 'createItem' || edit.type === 'deleteItem') {
+    return hasJumpTo(question, getTargetId(edit));
   }
   return (
-    earlierEdit.type === 'updateSettings' &&
-    earlierEdit.changes.isQuiz === true &&
+    edit.type === 'updateSettings' &&
+    'isQuiz' in edit.changes &&
     hasGrading(question)
   );
 }
 
-/** Returns true when `edit` sets everything that `failedEdit` would have set. */
-export function supersedesEdit(edit: Edit, failedEdit: Edit): boolean {
-  const listFieldNames = (candidate: Edit): string[] =>
-    'changes' in candidate ? Object.keys(candidate.changes) : [];
-  return (
-    edit.type === failedEdit.type &&
-    getTargetId(edit) === getTargetId(failedEdit) &&
-    listFieldNames(failedEdit).every(name =>
-      listFieldNames(edit).includes(name),
-    )
+/** Removes from `failure` what the later `edit` sets, so that Retry cannot overwrite it. */
+export function removeSupersededChanges(failure: Failure, edit: Edit): Failure {
+  const edits = failure.edits.flatMap(failedEdit =>
+    failedEdit.type === edit.type &&
+    getTargetId(failedEdit) === getTargetId(edit)
+      ? listRemainingEdits(failedEdit, edit)
+      : [failedEdit],
   );
+  return dequal(edits, failure.edits) ? failure : { ...failure, edits };
 }
 
-export function removeFailedEdits(
-  failures: readonly Failure[],
-  isRemoved: (edit: Edit) => boolean,
-): Failure[] {
-  return failures.map(failure =>
-    failure.edits.some(isRemoved)
-      ? { ...failure, edits: failure.edits.filter(edit => !isRemoved(edit)) }
-      : failure,
+/** Returns `failedEdit` without the fields that `edit` sets, or nothing when no field remains. */
+function listRemainingEdits(failedEdit: Edit, edit: Edit): Edit[] {
+  if (!('changes' in failedEdit && 'changes' in edit)) {
+    return [];
+  }
+  const remainingEntries = Object.entries(failedEdit.changes).filter(
+    ([name]) => !(name in edit.changes),
   );
+  return remainingEntries.length > 0
+    ? [{ ...failedEdit, changes: Object.fromEntries(remainingEntries) }]
+    : [];
+}
+
+export function removeFailedEdit(failure: Failure, edit: Edit): Failure {
+  return failure.edits.includes(edit)
+    ? { ...failure, edits: failure.edits.filter(other => other !== edit) }
+    : failure;
 }
 
 /** Returns false once retrying `failure` would leave `form` as it is. */

@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 import type { FormDraft, Item, QuestionItem } from '../forms/types';
+import { getFieldErrors } from '../forms/validation';
 import { applyEdit } from './applyEdit';
 import {
   buildCreateEdit,
@@ -11,7 +12,7 @@ import {
   type UpdateItemEdit,
 } from './edits';
 import { hasGrading } from './grading';
-import { buildRestoredItem } from './itemCopies';
+import { buildRestoredItem, getWritableTitle } from './itemCopies';
 import { listItemsJumpingTo } from './jumps';
 
 // The server takes 100 edits in one batch, one of which is the settings change.
@@ -74,7 +75,15 @@ function invertUpdate(form: FormDraft, edit: UpdateItemEdit): Edit[] {
   if (!item || !updatedItem) {
     return [];
   }
-  const inverseEdit = buildUpdateEdit(updatedItem, item);
+  const restoredItem =
+    item.title === updatedItem.title
+      ? item
+      : { ...item, title: getWritableTitle(item) };
+  // The web editor saves values, such as duplicate options, that cannot be written back.
+  if (!dequal(getFieldErrors(restoredItem, updatedItem), {})) {
+    return [];
+  }
+  const inverseEdit = buildUpdateEdit(updatedItem, restoredItem);
   // Google discards an image that was removed or replaced.
   if (inverseEdit.changes.image) {
     delete inverseEdit.changes.image;

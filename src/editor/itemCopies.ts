@@ -1,5 +1,6 @@
 import { createLocalItemId, replaceQuestion } from '../forms/itemDefaults';
 import {
+  getItemImage,
   isAnswerableItem,
   isChoiceQuestion,
   type Item,
@@ -27,7 +28,10 @@ export function buildRestoredItem(item: Item): Item | null {
 /** Returns the edit that adds a copy of `item` below it. */
 export function buildDuplicateEdit(items: readonly Item[], item: Item): Edit {
   const index = findItemIndex(items, item.itemId) + 1;
-  return buildCreateEdit(items, copyItem(item), index);
+  const edit = buildCreateEdit(items, copyItem(item), index);
+  return getItemImage(item)
+    ? { ...edit, imageSourceItemId: item.itemId }
+    : edit;
 }
 
 function copyItem(item: Item): Item {
@@ -38,8 +42,8 @@ function copyItem(item: Item): Item {
     : copy;
 }
 
-/** The web editor saves multi-line titles and untitled questions, which a new item cannot have. */
-function getWritableTitle(item: Item): string {
+/** The web editor saves multi-line titles and untitled questions, which cannot be written back. */
+export function getWritableTitle(item: Item): string {
   return convertToSingleLine(
     isAnswerableItem(item) ? getItemTitle(item) : item.title,
   );
