@@ -11,8 +11,14 @@ import { JumpFields } from './JumpFields';
 import type { QuestionFieldProps } from './questionFieldProps';
 import { SwitchRow } from './SwitchRow';
 
-export function ChoiceFields(props: QuestionFieldProps): ReactNode {
-  const { item, form, draft, errors, scrollRef, onChange } = props;
+export function ChoiceFields({
+  item,
+  form,
+  draft,
+  errors,
+  scrollRef,
+  onChange,
+}: QuestionFieldProps): ReactNode {
   const { colors } = useTheme();
   const isReadOnly = hasOptionImages(item);
   const hasOther = supportsOther(draft) && draft.otherOption !== null;
@@ -40,28 +46,35 @@ export function ChoiceFields(props: QuestionFieldProps): ReactNode {
   );
 
   return (
-    <>
-      <EntryList
-        heading={form.isQuiz ? 'Options · Tick the correct answer' : 'Options'}
-        entryName="Option"
-        entries={draft.options}
-        error={errors.options}
-        markRole={form.isQuiz ? markRole : undefined}
-        isReadOnly={isReadOnly}
-        scrollRef={scrollRef}
-        lastRow={hasOther && otherRow}
-        secondaryAction={supportsOther(draft) && !hasOther && addOtherButton}
-        onChange={options => onChange({ options })}
+    <EntryList
+      heading={form.isQuiz ? 'Options · Tick the correct answer' : 'Options'}
+      entryName="Option"
+      entries={draft.options}
+      error={errors.options}
+      markRole={form.isQuiz ? markRole : undefined}
+      isReadOnly={isReadOnly}
+      scrollRef={scrollRef}
+      lastRow={hasOther && otherRow}
+      secondaryAction={supportsOther(draft) && !hasOther && addOtherButton}
+      onChange={options => onChange({ options })}
+    />
+  );
+}
+
+/** The order of the options, and the section that each leads to. */
+export function ChoiceSettingFields(props: QuestionFieldProps): ReactNode {
+  const { item, draft, onChange } = props;
+  return (
+    <View>
+      <SwitchRow
+        label="Shuffle options"
+        value={draft.shuffle}
+        onChange={shuffle => onChange({ shuffle })}
       />
-      <View>
-        <SwitchRow
-          label="Shuffle options"
-          value={draft.shuffle}
-          onChange={shuffle => onChange({ shuffle })}
-        />
-        {supportsJumps(draft) && !isReadOnly && <JumpFields {...props} />}
-      </View>
-    </>
+      {supportsJumps(draft) && !hasOptionImages(item) && (
+        <JumpFields {...props} />
+      )}
+    </View>
   );
 }
 

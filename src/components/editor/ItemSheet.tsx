@@ -123,7 +123,9 @@ export function ItemSheet({
       onClose={editor.requestClose}
       onClosed={onClosed}
     >
-      {isEditable ? (
+      {!isEditable && <ItemSummary item={item} />}
+      <WebEditorNotice item={item} items={form.items} />
+      {isEditable && (
         <ItemFields
           item={item}
           form={form}
@@ -133,10 +135,7 @@ export function ItemSheet({
           errors={editor.errors}
           scrollRef={scrollRef}
         />
-      ) : (
-        <ItemSummary item={item} />
       )}
-      <WebEditorNotice item={item} items={form.items} />
       {editor.confirmationSheet}
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import { hasReadOnlyStructure } from '../../editor/restrictions';
-import type { QuestionType } from '../../forms/types';
-import { ChoiceFields } from './ChoiceFields';
+import { isChoiceType, type QuestionType } from '../../forms/types';
+import { ChoiceFields, ChoiceSettingFields } from './ChoiceFields';
 import { GridFields } from './GridFields';
 import type { QuestionFieldProps } from './questionFieldProps';
 import { QuizFields } from './QuizFields';
@@ -41,6 +41,7 @@ export function QuestionFields(props: QuestionFieldProps): ReactNode {
       />
       {TypeFields && <TypeFields {...props} />}
       {form.isQuiz && <QuizFields {...props} />}
+      {isChoiceType(draft.type) && <ChoiceSettingFields {...props} />}
     </>
   );
 }
