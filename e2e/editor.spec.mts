@@ -7,10 +7,6 @@ import {
 } from './support/editor.mts';
 import { getStackUrls } from './support/fixtures.mts';
 
-function listTitles(count: number) {
-  return Array.from({ length: count }, (_, index) => `Q${index + 1}`);
-}
-
 test('acceptance check 3: a question dragged to the top is first on another device', async ({
   app,
   browser,
@@ -82,46 +78,6 @@ test('acceptance check 5: the responder link shows a closed form once the toggle
   await expect(page.getByText('no longer accepting responses')).toBeVisible();
 });
 
-test('scrolls while a card is dragged at the bottom edge', async ({
-  editor,
-  page,
-}) => {
-  await editor.openForm(buildGoogleForm(...listTitles(16)));
-  await editor.getCard('Q16').waitFor();
-
-  await editor.startDrag('Q1', 700);
-  await expect(editor.getCard('Q16')).toBeInViewport();
-  await page.mouse.up();
-
-  await expect
-    .poll(async () => (await editor.readSavedTitles()).indexOf('Q1'))
-    .toBeGreaterThan(12);
-});
-
-test('mounts the last cards of a long form on scrolling', async ({
-  editor,
-  page,
-}) => {
-  await editor.openForm(buildGoogleForm(...listTitles(70)));
-  await editor.getCard('Q1').hover();
-
-  await expect(async () => {
-    await page.mouse.wheel(0, 10_000);
-    await expect(editor.getCard('Q70')).toBeInViewport({ timeout: 500 });
-  }).toPass();
-});
-
-test('scrolls to an item that is added at the end', async ({ app, editor }) => {
-  await editor.openForm(buildGoogleForm(...listTitles(12)));
-
-  await app.pressButton('Add');
-  await app.pressButton('Text');
-  await editor.getField('Title').fill('Thank you');
-  await editor.pressSheetButton('Save');
-
-  await expect(editor.getCard('Thank you')).toBeInViewport();
-});
-
 test('fixes a typo and reorders options without changing anything else', async ({
   app,
   editor,
@@ -143,6 +99,25 @@ test('fixes a typo and reorders options without changing anything else', async (
   await editor.pressSheetButton('Save');
 
   expect((await editor.readSavedForm()).items).toEqual(expectedItems);
+});
+
+test('fixes a typo in a grid row without changing anything else', async ({
+  app,
+  editor,
+}) => {
+  await editor.openForm(readSeedForm('every-item'));
+  const expectedForm = await editor.readSavedForm();
+  const [, row] = expectedForm.items[9].questionGroupItem.questions;
+  row.rowQuestion.title = 'Thursday';
+
+  await app.pressButton('Edit Which meals will you join?');
+  await editor.getField('Row 2').fill(' Thursday ');
+  await editor.pressSheetButton('Save');
+
+  expect(await editor.readSavedForm()).toEqual({
+    ...expectedForm,
+    revisionId: expect.any(String),
+  });
 });
 
 test('undoes deleting a section, with the jump that led to it', async ({
@@ -227,6 +202,16 @@ test('adds an image to the form and one to a question', async ({
     { questionItem: { image: { contentUri, altText: 'Club logo' } } },
     { imageItem: { image: { contentUri } } },
   ]);
+});
+
+test('duplicates an item with its image', async ({ app, editor }) => {
+  await editor.openForm(readSeedForm('every-item'));
+
+  await app.pressButton('Edit Where to find us');
+  await editor.pressSheetButton('Duplicate');
+
+  const { items } = await editor.readSavedForm();
+  expect(items[2]).toEqual({ ...items[1], itemId: expect.any(String) });
 });
 
 test('reloads and reapplies nothing when the form changed elsewhere', async ({

@@ -6,6 +6,7 @@ import { test as base, expect } from './fixtures.mts';
 
 export { expect };
 
+const DRAG_STEP_COUNT = 20;
 const IMAGE_PATH =
   'ios/Formfern/Images.xcassets/AppIcon.appiconset/AppIcon.png';
 
@@ -68,9 +69,34 @@ class EditorDriver {
     await handle.hover();
     const box = await getBox(handle);
     await this.page.mouse.down();
-    // The list dims the other rows once it has taken up the drag.
-    await this.page.locator('[style*="opacity: 0.6;"]').first().waitFor();
-    await this.page.mouse.move(box.x + box.width / 2, y, { steps: 20 });
+    await this.waitUntilDragging();
+    await this.page.mouse.move(box.x + box.width / 2, y, {
+      steps: DRAG_STEP_COUNT,
+    });
+  }
+
+  /** Like startDrag, with touch events. Returns the function that ends the touch. */
+  async startTouchDrag(name: string, y: number) {
+    const handle = this.page.getByLabel(`Reorder ${name}`, { exact: true });
+    const box = await getBox(handle);
+    const x = box.x + box.width / 2;
+    const startY = box.y + box.height / 2;
+    const devTools = await this.page.context().newCDPSession(this.page);
+    const dispatchTouch = (type, touchPoints) =>
+      devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+    await dispatchTouch('touchStart', [{ x, y: startY }]);
+    await this.waitUntilDragging();
+    for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
+      const offsetY = ((y - startY) * step) / DRAG_STEP_COUNT;
+      await dispatchTouch('touchMove', [{ x, y: startY + offsetY }]);
+    }
+    return () => dispatchTouch('touchEnd', []);
+  }
+
+  /** The list dims the other rows once a drag is active. */
+  private waitUntilDragging() {
+    return this.page.locator('[style*="opacity: 0.6;"]').first().waitFor();
   }
 
   async dragAbove(name: string, target: Locator) {
