@@ -8,7 +8,7 @@ import msgspec
 
 from formfern.core.errors import ApiError
 from formfern.forms.creation_lease import lease_creation
-from formfern.forms.draft_writing import prepare_draft, write_draft
+from formfern.forms.draft_writing import is_resumable, prepare_draft, write_draft
 from formfern.forms.models import FormCreation
 from formfern.forms.types import Form, FormDraft
 from formfern.google_api import drive
@@ -31,9 +31,10 @@ def create_form(client: GoogleClient, idempotency_key: str, draft: FormDraft) ->
             _trash_superseded_form(client, form["formId"])
             form = None
         if form and creation.is_complete:
+            drive.set_trashed(client, form["formId"], is_trashed=False)
             return form
         try:
-            if form:
+            if form and is_resumable(form, draft):
                 drive.set_trashed(client, form["formId"], is_trashed=False)
             else:
                 form = _start_form(client, creation, draft)

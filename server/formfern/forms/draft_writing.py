@@ -41,8 +41,17 @@ def prepare_draft(draft: FormDraft) -> FormDraft:
     return prepared
 
 
+def is_resumable(form: Form, draft: FormDraft) -> bool:
+    """Return False if `form` has titles that `write_draft` did not write: its owner edited it."""
+    stages = [[], _list_sections(draft), draft["items"]]
+    has_draft_title = form["title"].split() == draft["title"].split()
+    return has_draft_title and any(_have_same_titles(form["items"], items) for items in stages)
+
+
 def write_draft(client: GoogleClient, form: Form, draft: FormDraft) -> Form:
-    """Replace the content of `form`, which an earlier attempt may have partly filled."""
+    """Fill `form`, which an earlier attempt may have filled partly or completely."""
+    if form["items"] and _have_same_titles(form["items"], draft["items"]):
+        return form
     items = copy.deepcopy(draft["items"])
     edits: list[Edit] = [
         *(DeleteItemEdit(type="deleteItem", index=0) for _ in form["items"]),
@@ -69,6 +78,10 @@ def write_draft(client: GoogleClient, form: Form, draft: FormDraft) -> Form:
         jump["sectionId"] = assigned_ids[jump["sectionId"]]
     edits = [edit for edit in _build_create_edits(items) if edit["item"]["kind"] != "section"]
     return _send_batch(client, form, edits)
+
+
+def _have_same_titles(left: list[Item], right: list[Item]) -> bool:
+    return [item["title"].split() for item in left] == [item["title"].split() for item in right]
 
 
 def _send_batch(client: GoogleClient, form: Form, edits: list[Edit]) -> Form:

@@ -17,7 +17,7 @@ from formfern.google_api.forms import fetch_form_without_items
 from formfern.google_api.links import ResponderLink, find_link
 
 INDEX_CACHE_SECONDS = 30 * 24 * 60 * 60
-# Leaves time for the last batch and for the form itself within the app's 15 s timeout.
+# Leaves time for the last batch and for the form itself within the app's import timeout.
 SEARCH_TIMEOUT_SECONDS = 8.0
 BATCH_SIZE = 15
 # Keeps one search well below a user's read quota per minute.

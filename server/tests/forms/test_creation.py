@@ -1,3 +1,4 @@
+import copy
 from datetime import timedelta
 
 import pytest
@@ -182,6 +183,28 @@ def test_repeat_finds_a_form_that_the_cleanup_could_not(api_client, fake_google)
     form = post_form(api_client).json()
 
     assert list(fake_google.state.forms_by_id) == [form["formId"]]
+
+
+def test_repeat_restores_a_complete_form_from_the_trash(api_client, fake_google):
+    form_id = post_form(api_client).json()["formId"]
+    fake_google.get_stored_form(form_id).is_trashed = True
+
+    post_form(api_client)
+
+    assert [form["formId"] for form in list_drive_forms(fake_google)] == [form_id]
+
+
+@pytest.mark.parametrize("changes", [{"title": "Full name"}, {"description": "In capitals"}])
+def test_repeat_keeps_web_edits_to_an_incomplete_form(api_client, fake_google, changes):
+    fake_google.add_fault(path_pattern="setPublishSettings", status=503)
+    fake_google.add_fault(path_pattern="^/drive", status=503)
+    post_form(api_client)
+    [form] = list_drive_forms(fake_google)
+    form["items"][0].update(changes)
+    expected_items = copy.deepcopy(form["items"])
+
+    assert post_form(api_client).status_code == 201
+    assert fake_google.get_stored_form(form["formId"]).form["items"] == expected_items
 
 
 def test_cleanup_keeps_another_form_with_the_same_title(api_client, fake_google):
