@@ -234,3 +234,27 @@ test('makes a question of each lettered part that has its own points', () => {
     { title: 'Explain Y.', points: 3 },
   ]);
 });
+
+test('keeps the initials of bulleted names', () => {
+  expect(
+    parseQuestions(
+      'Who wrote Narnia?',
+      '• C. S. Lewis *',
+      '• J. K. Rowling',
+      '• A. A. Milne',
+    ),
+  ).toMatchObject([
+    {
+      options: ['C. S. Lewis', 'J. K. Rowling', 'A. A. Milne'],
+      correctAnswers: ['C. S. Lewis'],
+    },
+  ]);
+});
+
+test('splits a line of options below a stem that resembles a marker', () => {
+  expect(
+    parseQuestions('1) Simplify (a + b) - (a - b)', 'a) 2a   b) 2b   c) 0'),
+  ).toMatchObject([
+    { title: 'Simplify (a + b) - (a - b)', options: ['2a', '2b', '0'] },
+  ]);
+});

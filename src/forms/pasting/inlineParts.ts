@@ -58,10 +58,15 @@ export function splitInlineOptions(tokens: readonly Token[]): Token[] {
       blocks.push([token]);
     }
   }
-  return blocks.flatMap(block => {
-    const parts = block.map(splitAtMarkers);
-    return isOptionList(parts) ? parts.flat() : block;
-  });
+  return blocks.flatMap(splitBlock);
+}
+
+/** `block` is one line and the lettered lines below it. */
+function splitBlock(block: Token[]): Token[] {
+  const parts = block.map(splitAtMarkers);
+  // The "(a -" in the stem "Simplify (a - b)" is not a marker.
+  const partsWithWholeStem = [block.slice(0, 1), ...parts.slice(1)];
+  return [parts, partsWithWholeStem].find(isOptionList)?.flat() ?? block;
 }
 
 /** Splits at each later marker in the first one's style. Labels only rise, unlike in "c) a) and b)". */

@@ -9,7 +9,11 @@ import {
   splitInlineOptions,
 } from './inlineParts';
 import { splitLines, type Line } from './lines';
-import { addMissingDelimiters, removeEmphasis } from './markerRepair';
+import {
+  addMissingDelimiters,
+  removeEmphasis,
+  restoreInitials,
+} from './markerRepair';
 import { assignKeyEntries, type HeadingBlock, type Outline } from './outline';
 import { OutlineBuilder } from './OutlineBuilder';
 import { separatePrintOnlyLines } from './printOnlyLines';
@@ -30,7 +34,7 @@ export function parsePastedQuestions(pastedText: string): ParsedQuestions {
   const { contentLines, printOnlyLines, nameItems } =
     separatePrintOnlyLines(lines);
   const key = separateAnswerKey(
-    addMissingDelimiters(contentLines).map(tokenizeLine),
+    restoreInitials(addMissingDelimiters(contentLines).map(tokenizeLine)),
   );
   const paragraphs = joinWrappedLines(key.bodyTokens);
   const tokens = splitInlineOptions(
