@@ -1,4 +1,5 @@
 import type { Submission, UnsentSubmission } from '../../src/outbox/submission';
+import { writeAccountRecords } from './accountRecords.mts';
 import type { PreviewApp } from './PreviewApp.mts';
 
 function buildQueuedSubmission(index: number): UnsentSubmission {
@@ -24,27 +25,12 @@ export async function storeOutboxRecords(
   overrides: (Partial<Submission> | null)[],
 ): Promise<void> {
   const { account } = await app.storeSession();
-  // The first launch creates the preview's database.
+  // Callers change device settings before the next launch, which needs a running app.
   await app.launchApp();
   await app.page.getByRole('button', { name: 'Outbox' }).waitFor();
   const records = overrides.map((fields, index) => ({
-    key: `account/${account.providerUserId}/outbox/local-${index}`,
-    text: JSON.stringify({
-      version: 1,
-      value: fields && { ...buildQueuedSubmission(index), ...fields },
-    }),
+    key: `outbox/local-${index}`,
+    value: fields && { ...buildQueuedSubmission(index), ...fields },
   }));
-  await app.page.evaluate(
-    entries =>
-      new Promise(resolve => {
-        const request = indexedDB.open('keyval-store');
-        request.addEventListener('success', () => {
-          const transaction = request.result.transaction('keyval', 'readwrite');
-          const store = transaction.objectStore('keyval');
-          entries.forEach(({ key, text }) => store.put(text, key));
-          transaction.addEventListener('complete', () => resolve(null));
-        });
-      }),
-    records,
-  );
+  await writeAccountRecords(app, account, records);
 }

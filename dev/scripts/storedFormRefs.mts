@@ -1,4 +1,5 @@
 import type { FormRef } from '../../src/forms/formRef';
+import { writeAccountRecords } from './accountRecords.mts';
 import type { PreviewApp } from './PreviewApp.mts';
 
 export type FormRefFields = Pick<FormRef, 'formId' | 'title'> &
@@ -26,22 +27,8 @@ export async function storeSessionWithForms(
 ): Promise<void> {
   const { account } = await app.storeSession();
   const records = formRefs.map(fields => ({
-    key: `account/${account.providerUserId}/formRef/${fields.formId}`,
-    text: JSON.stringify({ version: 1, value: buildFormRef(fields) }),
+    key: `formRef/${fields.formId}`,
+    value: buildFormRef(fields),
   }));
-  await app.page.evaluate(async entries => {
-    // The default database and store of idb-keyval.
-    const request = indexedDB.open('keyval-store');
-    request.addEventListener('upgradeneeded', () =>
-      request.result.createObjectStore('keyval'),
-    );
-    await new Promise(resolve => request.addEventListener('success', resolve));
-    const transaction = request.result.transaction('keyval', 'readwrite');
-    entries.forEach(({ key, text }) =>
-      transaction.objectStore('keyval').put(text, key),
-    );
-    await new Promise(resolve =>
-      transaction.addEventListener('complete', resolve),
-    );
-  }, records);
+  await writeAccountRecords(app, account, records);
 }
