@@ -99,31 +99,49 @@ test('Google accepts every template, and Home lists each one', async ({
   ).toHaveCount(5);
 });
 
-test('a retry after a lost reply creates no second form', async ({
-  app,
-  google,
-  page,
-}) => {
-  await app.launchSignedIn();
-  await app.pressButton('New form');
-  await app.pressButton(/^RSVP/);
-  await page.route(
-    '**/forms',
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
-  await app.pressButton('Create');
-  await expect(page.getByRole('alert')).toContainText('Can’t connect');
+test.describe('after a lost Create reply', () => {
+  async function openRsvpTemplate(app: PreviewApp) {
+    await app.pressButton('New form');
+    await app.pressButton(/^RSVP/);
+  }
 
-  await pressCreate(app);
+  async function countCreatedForms(app: PreviewApp, google) {
+    return (await google.listRequests()).filter(
+      ({ email, path }) => email === app.email && path.endsWith('/v1/forms'),
+    ).length;
+  }
 
-  const creationRequests = (await google.listRequests()).filter(
-    ({ email, path }) => email === app.email && path.endsWith('/v1/forms'),
-  );
-  expect(creationRequests).toHaveLength(1);
+  test.beforeEach(async ({ app, page }) => {
+    await app.launchSignedIn();
+    await openRsvpTemplate(app);
+    await page.route(
+      '**/forms',
+      async route => {
+        await route.fetch();
+        await route.abort();
+      },
+      { times: 1 },
+    );
+    await app.pressButton('Create');
+    await expect(page.getByRole('alert')).toContainText('Can’t connect');
+  });
+
+  test('a retry creates no second form', async ({ app, google }) => {
+    await pressCreate(app);
+
+    expect(await countCreatedForms(app, google)).toBe(1);
+  });
+
+  test('starting again after a restart creates no second form', async ({
+    app,
+    google,
+  }) => {
+    await app.launchApp();
+    await openRsvpTemplate(app);
+    await pressCreate(app);
+
+    expect(await countCreatedForms(app, google)).toBe(1);
+  });
 });
 
 test('a pasted 25-question quiz becomes a graded form in four taps', async ({

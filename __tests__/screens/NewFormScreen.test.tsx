@@ -53,6 +53,21 @@ test('retries a failed creation with the same idempotency key', async () => {
   expect(secondBody).toEqual(firstBody);
 });
 
+test('repeats a failed creation after the screen was left and reopened', async () => {
+  const { api, pressButton, waitForCreation } =
+    await renderCreationScreen(TEMPLATE_ROUTE);
+  api.rejectNextRequest('POST /forms', 'provider_unavailable');
+  await pressButton('Create');
+  await screen.findByText(/Google isn’t responding/);
+
+  for (const name of ['Back', 'New form', /^RSVP/, 'Create']) {
+    await pressButton(name);
+  }
+
+  const [firstBody, secondBody] = await waitForCreation();
+  expect(secondBody).toEqual(firstBody);
+});
+
 test('uses a new idempotency key for the next form', async () => {
   const { pressButton, waitForCreation } =
     await renderCreationScreen(TEMPLATE_ROUTE);

@@ -20,6 +20,20 @@ export function createBlankDraft(title: string): FormDraft {
   };
 }
 
+/** Returns the JSON to send. Item ids become indexes, so equal drafts give equal text. */
+export function serializeDraft(draft: FormDraft): string {
+  const stableIdsByItemId = new Map(
+    draft.items.map((item, index) => [item.itemId, `local-${index}`]),
+  );
+  return JSON.stringify(
+    { ...draft, title: draft.title.trim() },
+    (key, value) =>
+      key === 'itemId' || key === 'sectionId'
+        ? (stableIdsByItemId.get(value) ?? value)
+        : value,
+  );
+}
+
 /** Formats "6 questions · 20 points" or "8 questions · 2 sections". */
 export function formatDraftSummary({ items, isQuiz }: FormDraft): string {
   const sectionBreaks = items.filter(item => item.kind === 'section');

@@ -1,9 +1,11 @@
 import type { AccountContext } from '../services/serviceContext';
 import { FormCache } from './FormCache';
+import { FormCreator } from './FormCreator';
 import { FormList } from './FormList';
 
 export interface FormServices {
   formCache: FormCache;
+  formCreator: FormCreator;
   formList: FormList;
 }
 
@@ -12,11 +14,15 @@ export async function startFormServices(
 ): Promise<FormServices> {
   const formCache = new FormCache(context);
   const formList = new FormList(context);
-  await formList.loadFromStorage();
+  const formCreator = new FormCreator({ ...context, formCache, formList });
+  await Promise.all([
+    formList.loadFromStorage(),
+    formCreator.loadFromStorage(),
+  ]);
   context.onDispose(
     formCache.onFormStored((form, source) =>
       formList.updateFromForm(form, source),
     ),
   );
-  return { formCache, formList };
+  return { formCache, formCreator, formList };
 }

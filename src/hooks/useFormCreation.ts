@@ -9,9 +9,6 @@ import {
 } from '../services/api/errorMessages';
 import { useServices } from './useServices';
 
-// The server makes four Google calls in sequence: create, fill, publish and share.
-const CREATION_TIMEOUT_MS = 30_000;
-
 const CREATION_ERROR_MESSAGES: ErrorMessages = {
   creation_in_progress:
     'This form is still being created. Try again in a moment.',
@@ -29,23 +26,13 @@ export interface FormCreation {
 export function useFormCreation(
   onCreated: (formId: string) => void,
 ): FormCreation {
-  const { api, formCache, formList } = useServices();
+  const { formCreator } = useServices();
   const [idempotencyKey, setIdempotencyKey] = useState(() => createUuid());
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { mutate, isPending } = useMutation({
-    mutationFn: (draft: FormDraft) => {
-      const body = { ...draft, title: draft.title.trim(), idempotencyKey };
-      return api.sendRequest(client => client.POST('/forms', { body }), {
-        timeoutMs: CREATION_TIMEOUT_MS,
-      });
-    },
-    // Unlike the callbacks passed to `mutate`, this also runs after the screen has closed.
-    onSuccess: form => {
-      setIdempotencyKey(createUuid());
-      formList.addForm(form);
-      formList.markResponsesSeen(form.formId, 0);
-      formCache.storeForm(form, 'write');
-    },
+    mutationFn: (draft: FormDraft) =>
+      formCreator.createForm(draft, idempotencyKey),
+    onSuccess: () => setIdempotencyKey(createUuid()),
     onError: error =>
       setErrorMessage(getErrorMessage(error, CREATION_ERROR_MESSAGES)),
   });
