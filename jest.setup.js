@@ -11,6 +11,21 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// React Native's own mock omits onDismiss, which iOS sends once a modal has closed.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { default: MockModal } = jest.requireActual(
+    '@react-native/jest-preset/jest/mocks/Modal',
+  );
+  class Modal extends MockModal {
+    componentDidUpdate(previousProps) {
+      if (previousProps.visible && !this.props.visible) {
+        this.props.onDismiss?.();
+      }
+    }
+  }
+  return { __esModule: true, default: Modal };
+});
+
 configure({ asyncUtilTimeout: 5_000 });
 
 // Tests provoke failures on purpose, and assert on the mock where the log matters.

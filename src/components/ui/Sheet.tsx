@@ -1,11 +1,11 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
-import { useStore } from '../../hooks/useStore';
 import { useTheme } from '../../theme';
-import { SheetLayer, useSheetLock } from './SheetLayer';
+import { SheetLayer } from './SheetLayer';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { useMotionDurationMs } from './useMotionDurationMs';
+import { useSheetPresentation } from './useSheetPresentation';
 
 export interface SheetProps extends SheetPanelProps {
   isOpen: boolean;
@@ -22,25 +22,12 @@ export function Sheet({
   const { colors } = useTheme();
   const window = useWindowDimensions();
   const durationMs = useMotionDurationMs();
-  const sheetId = useId();
-  const lock = useSheetLock();
-  const lockHolderId = useStore(lock);
-
-  useEffect(() => {
-    if (isOpen && lockHolderId === null) {
-      lock.acquireLock(sheetId);
-    }
-  }, [isOpen, lock, lockHolderId, sheetId]);
-  useEffect(() => () => lock.releaseLock(sheetId), [lock, sheetId]);
+  const presentationProps = useSheetPresentation(isOpen, onClosed);
 
   return (
     <Modal
-      isVisible={isOpen && lockHolderId === sheetId}
+      {...presentationProps}
       onBackButtonPress={panelProps.onClose}
-      onModalHide={() => {
-        lock.releaseLock(sheetId);
-        onClosed?.();
-      }}
       backdropColor={colors.scrim}
       backdropOpacity={1}
       animationInTiming={durationMs}
