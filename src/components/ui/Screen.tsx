@@ -3,12 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  useKeyboardState,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentColumn, spacing, useTheme } from '../../theme';
 
 // Keeps the focused field and its error text above a footer that sits on the keyboard.
 const FOCUSED_FIELD_OFFSET = 112;
+// Keeps the scroll inset above zero when the keyboard drops its suggestion bar between renders.
+const SUGGESTION_BAR_HEIGHT = 48;
 
 /** The root of every screen: background, safe areas and keyboard avoidance. */
 export function Screen({ children }: { children: ReactNode }): ReactNode {
@@ -44,9 +47,12 @@ export function ScrollColumn({
   contentContainerStyle,
   ...scrollViewProps
 }: ScrollColumnProps): ReactNode {
+  const keyboardHeight = useKeyboardState(state => state.height);
   return (
     <KeyboardAwareScrollView
       bottomOffset={FOCUSED_FIELD_OFFSET}
+      // Screen and Sheet already end at the keyboard, so this cancels the library's own inset.
+      extraKeyboardSpace={Math.min(SUGGESTION_BAR_HEIGHT - keyboardHeight, 0)}
       keyboardShouldPersistTaps="handled"
       {...scrollViewProps}
       contentContainerStyle={[styles.column, contentContainerStyle]}

@@ -21,7 +21,8 @@ import {
   useTheme,
 } from '../../theme';
 import { AppText } from './AppText';
-import { ScrollColumn, type ScrollColumnProps } from './Screen';
+import type { ScrollColumnProps } from './Screen';
+import { SheetScrollColumn } from './SheetScrollColumn';
 
 const MIN_SCRIM_HEIGHT = 56;
 const DISMISS_DISTANCE = 80;
@@ -61,11 +62,10 @@ export function SheetPanel({
     onUpdate: event => {
       dragOffset.value = Math.max(event.translationY, 0);
     },
-    onDeactivate: event => {
-      if (
-        event.translationY > DISMISS_DISTANCE ||
-        event.velocityY > DISMISS_VELOCITY
-      ) {
+    onDeactivate: ({ translationY, velocityY, canceled }) => {
+      const isSwipe =
+        translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
+      if (isSwipe && !canceled) {
         scheduleOnRN(onClose);
       }
       // The owner may keep the sheet open to ask about unsaved text.
@@ -120,12 +120,7 @@ export function SheetPanel({
             </View>
           </GestureDetector>
           {isScrollable ? (
-            <ScrollColumn
-              ref={scrollRef}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollColumn>
+            <SheetScrollColumn ref={scrollRef}>{children}</SheetScrollColumn>
           ) : (
             children
           )}
@@ -155,7 +150,6 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadius.pill,
   },
   title: { marginTop: spacing.md, marginBottom: spacing.xs },
-  content: { paddingTop: spacing.xs },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
