@@ -56,6 +56,10 @@ describe('manifest', () => {
     });
   });
 
+  test('keeps the layout left to right in every device language', () => {
+    expect(application.supportsRtl).toBe('false');
+  });
+
   test('forbids cleartext traffic in release builds', () => {
     expect(application.usesCleartextTraffic).toBe('false');
     expect(application.networkSecurityConfig).toBeUndefined();
