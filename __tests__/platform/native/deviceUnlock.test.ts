@@ -21,6 +21,13 @@ test.each([
   expect(await createDeviceUnlock().isAvailable()).toBe(expected);
 });
 
+test('isAvailable rejects while the sensor is busy', async () => {
+  const error = 'BIOMETRIC_ERROR_HW_UNAVAILABLE';
+  isSensorAvailable.mockResolvedValue({ available: false, error });
+
+  await expect(createDeviceUnlock().isAvailable()).rejects.toThrow(error);
+});
+
 test('unlocks when the prompt succeeds', async () => {
   simplePrompt.mockResolvedValue({ success: true });
 

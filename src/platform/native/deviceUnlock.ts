@@ -5,7 +5,14 @@ import type { DeviceUnlock } from '../PlatformServices';
 export function createDeviceUnlock(): DeviceUnlock {
   const biometrics = new Biometrics({ allowDeviceCredentials: true });
   return {
-    isAvailable: async () => (await biometrics.isSensorAvailable()).available,
+    async isAvailable() {
+      const { available, error } = await biometrics.isSensorAvailable();
+      // A busy sensor is temporary, and a result of false lets the kiosk exit without a prompt.
+      if (error === 'BIOMETRIC_ERROR_HW_UNAVAILABLE') {
+        throw new Error(`isSensorAvailable returned error=${error}`);
+      }
+      return available;
+    },
     async requestUnlock(promptMessage) {
       try {
         return (await biometrics.simplePrompt({ promptMessage })).success;
