@@ -36,6 +36,30 @@ const INDEX_MODULES = [
   { name: 'date-fns', message: 'Import date-fns/<function>.' },
 ];
 
+// These typecheck and run in Jest, but are missing or incomplete in Hermes and React Native.
+const UNSUPPORTED_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'process',
+  'ReadableStream',
+  'structuredClone',
+  'TextDecoder',
+  'URL',
+  'URLSearchParams',
+];
+const UNSUPPORTED_PROPERTIES = [
+  { object: 'AbortSignal' },
+  { property: 'throwIfAborted' },
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ].map(property => ({ object: 'Intl', property })),
+];
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -98,6 +122,13 @@ module.exports = {
           'error',
           { paths: [...INDEX_MODULES, 'react', 'react-native'] },
         ],
+      },
+    },
+    {
+      files: ['App.tsx', 'src/**'],
+      rules: {
+        'no-restricted-globals': ['error', ...UNSUPPORTED_GLOBALS],
+        'no-restricted-properties': ['error', ...UNSUPPORTED_PROPERTIES],
       },
     },
     { files: ['jest.setup.js', '__tests__/**'], env: { jest: true } },
