@@ -5,6 +5,9 @@ const REGULAR = 'Inter-Regular';
 const SEMIBOLD = 'Inter-SemiBold';
 const BOLD = 'Inter-Bold';
 
+// iOS scales text up to 357%, where fixed bars and footers would leave no room for content.
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   largeTitle: {
     fontFamily: BOLD,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
+  MAX_FONT_SCALE,
   typography,
   useTheme,
   type ColorName,
@@ -26,6 +27,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

@@ -1,10 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, IconTile, type IconComponent } from './Icon';
 import { Touchable } from './Touchable';
+
+// Larger text needs the icon's width, or a word breaks beside a button.
+const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
 interface Props {
   title: string;
@@ -31,10 +34,11 @@ export function ListItem({
   isDestructive,
   isDisabled,
 }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const hasChevron = onPress && accessory === undefined && !isDestructive;
   const content = (
     <>
-      {icon && (
+      {icon && fontScale <= MAX_FONT_SCALE_WITH_ICON && (
         <IconTile
           icon={icon}
           tone={isDestructive ? 'error' : iconTone}

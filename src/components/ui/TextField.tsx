@@ -2,6 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import {
   cornerRadius,
+  MAX_FONT_SCALE,
   MIN_TOUCH_TARGET,
   spacing,
   typography,
@@ -67,6 +68,7 @@ export function TextField({
           placeholderTextColor={colors.mutedForeground}
           cursorColor={colors.primaryText}
           keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           value={value}
           onFocus={event => {
