@@ -46,7 +46,9 @@ test('refuses the kiosk on a device without a screen lock', async () => {
   expect(
     await screen.findByText('Set up a screen lock first'),
   ).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Start kiosk' })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: 'Start kiosk' }),
+  ).not.toBeOnTheScreen();
 });
 
 test('refuses the kiosk for a form that needs sign-in', async () => {
@@ -57,7 +59,9 @@ test('refuses the kiosk for a form that needs sign-in', async () => {
   await chooseCollectMode(platform, /^Kiosk/);
 
   expect(await screen.findByText('People must sign in')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Start kiosk' })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: 'Start kiosk' }),
+  ).not.toBeOnTheScreen();
 });
 
 test('offers the upgrade to a free account', async () => {

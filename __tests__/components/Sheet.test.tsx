@@ -48,7 +48,7 @@ test('keeps the next sheet closed during the closing animation', async () => {
 
   screen.rerender(<TwoSheets openTitle="Second" />);
 
-  expect(screen.queryByText('Second')).toBeNull();
+  expect(screen.queryByText('Second')).not.toBeOnTheScreen();
 });
 
 test('opens the next sheet after the closing animation on Android', async () => {
@@ -57,12 +57,12 @@ test('opens the next sheet after the closing animation on Android', async () => 
   await switchSheets();
 
   expect(screen.getByText('Second')).toBeOnTheScreen();
-  expect(screen.queryByText('First')).toBeNull();
+  expect(screen.queryByText('First')).not.toBeOnTheScreen();
 });
 
 test('keeps the next sheet closed until iOS has dismissed the modal', async () => {
   await switchSheets();
-  expect(screen.queryByText('Second')).toBeNull();
+  expect(screen.queryByText('Second')).not.toBeOnTheScreen();
 
   act(() => screen.UNSAFE_getAllByType(Modal)[0].props.onDismiss());
 

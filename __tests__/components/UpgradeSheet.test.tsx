@@ -62,16 +62,20 @@ test('stays open without an error when the purchase is cancelled', async () => {
   await pressInUpgradeSheet(BUY_LABEL);
 
   await screen.findByRole('button', { name: BUY_LABEL, disabled: false });
-  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
 test('forgets the feature when it is dismissed', async () => {
   const user = await pressInUpgradeSheet('Close');
-  await waitFor(() => expect(screen.queryByText(BUY_LABEL)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(BUY_LABEL)).not.toBeOnTheScreen(),
+  );
 
   await user.press(screen.getByRole('button', { name: 'Upgrade' }));
   await user.press(await screen.findByRole('button', { name: BUY_LABEL }));
-  await waitFor(() => expect(screen.queryByText(BUY_LABEL)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(BUY_LABEL)).not.toBeOnTheScreen(),
+  );
 
   expect(screen.getByRole('switch')).not.toBeChecked();
 });

@@ -42,7 +42,7 @@ test('hides the banner when it is dismissed', async () => {
     screen.getByRole('button', { name: 'Dismiss notification' }),
   );
 
-  expect(screen.queryByLabelText(BANNER_LABEL)).toBeNull();
+  expect(screen.queryByLabelText(BANNER_LABEL)).not.toBeOnTheScreen();
 });
 
 test('hides the banner by itself', async () => {
@@ -63,7 +63,7 @@ test('shows no banner above that form’s Responses', async () => {
 
   await emitMessage();
 
-  expect(screen.queryByLabelText(BANNER_LABEL)).toBeNull();
+  expect(screen.queryByLabelText(BANNER_LABEL)).not.toBeOnTheScreen();
 });
 
 test('opens a tap that arrives before the navigator is ready', async () => {

@@ -72,5 +72,5 @@ test('cancels drafting without an error', async () => {
   expect(
     await screen.findByRole('button', { name: 'Draft questions' }),
   ).toBeEnabled();
-  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });

@@ -136,7 +136,7 @@ test('searches without regard to accents, case or word order', async () => {
   await user.paste(screen.getByLabelText('Search forms'), 'feed CAFE ');
 
   expect(screen.getByText('Café feedback')).toBeOnTheScreen();
-  expect(screen.queryByText('Club signup')).toBeNull();
+  expect(screen.queryByText('Club signup')).not.toBeOnTheScreen();
 });
 
 test('removes a form from the list', async () => {

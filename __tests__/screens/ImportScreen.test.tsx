@@ -118,7 +118,7 @@ test('lists the Drive forms that match the search', async () => {
   await user.paste(screen.getByLabelText('Search your drive'), ' rota ');
 
   expect(await screen.findByText('Volunteer rota')).toBeOnTheScreen();
-  expect(screen.queryByText('Book fair')).toBeNull();
+  expect(screen.queryByText('Book fair')).not.toBeOnTheScreen();
 });
 
 test('appends the next page without repeating a form', async () => {

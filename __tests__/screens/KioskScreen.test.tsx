@@ -98,7 +98,7 @@ describe('submitting', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
     expect(getNameInput()).toHaveDisplayValue('Ada');
-    expect(screen.queryByText('Thank you')).toBeNull();
+    expect(screen.queryByText('Thank you')).not.toBeOnTheScreen();
   });
 
   test('succeeds on a second try once storage has space', async () => {
@@ -178,7 +178,7 @@ describe('the idle timeout', () => {
 
     await advanceTime(110_000);
 
-    expect(screen.queryByText('Still there?')).toBeNull();
+    expect(screen.queryByText('Still there?')).not.toBeOnTheScreen();
   });
 });
 
@@ -248,7 +248,7 @@ test('applies an edit made elsewhere only between respondents', async () => {
   );
 
   await reconnectDevice(platform);
-  expect(screen.queryByText('Full name')).toBeNull();
+  expect(screen.queryByText('Full name')).not.toBeOnTheScreen();
 
   await pressButton('Submit');
   await advanceTime(3_000);

@@ -106,7 +106,9 @@ describe('readiness', () => {
     await renderOfflineFill(await createRunnerPlatform(options));
 
     expect(await screen.findByText(instruction)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Submit' })).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: 'Submit' }),
+    ).not.toBeOnTheScreen();
   });
 
   test('shows the form once a second check finds no blocker', async () => {

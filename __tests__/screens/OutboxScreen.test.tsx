@@ -149,7 +149,9 @@ test('a submission of unknown outcome offers no correction', async () => {
   await renderOutbox([buildFailure('provider_unavailable')]);
 
   await screen.findByRole('button', { name: 'Retry' });
-  expect(screen.queryByRole('button', { name: 'Edit answers' })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: 'Edit answers' }),
+  ).not.toBeOnTheScreen();
 });
 
 test('Send again delivers a submission that may already be recorded', async () => {

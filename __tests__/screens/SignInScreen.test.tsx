@@ -58,5 +58,5 @@ test('shows no error when the browser is dismissed', async () => {
     name: 'Continue with Google',
     disabled: false,
   });
-  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
