@@ -1,14 +1,7 @@
 import type { PreviewApp } from '../dev/scripts/PreviewApp.mts';
 import { openConsentPage } from './support/consent.mts';
+import { pressCreate } from './support/creation.mts';
 import { expect, test } from './support/fixtures.mts';
-
-/** Presses Create, and returns the new form once its Editor is open. */
-async function pressCreate(app: PreviewApp) {
-  const reply = app.page.waitForResponse('**/forms');
-  await app.pressButton('Create');
-  await app.page.getByRole('heading', { name: 'Edit form' }).waitFor();
-  return (await reply).json();
-}
 
 async function createClubSignup(app: PreviewApp) {
   const { page } = app;

@@ -8,6 +8,7 @@ import {
 import { useHasConflict } from '../../hooks/useEditorSession';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
 import {
+  MAX_FONT_SCALE,
   MIN_TOUCH_TARGET,
   typography,
   useTheme,
@@ -73,6 +74,7 @@ export function InlineTextInput({
   return (
     <>
       <TextInput
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.mutedForeground}

@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import type { Range } from '../../forms/limits';
 import {
   cornerRadius,
+  MAX_FONT_SCALE,
   MIN_TOUCH_TARGET,
   typography,
   useTheme,
@@ -48,6 +49,7 @@ export function StepperRow({
         onPress={() => stepValue(-1)}
       />
       <TextInput
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         aria-label={label}
         value={text}
         inputMode="numeric"
