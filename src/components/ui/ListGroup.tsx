@@ -2,6 +2,7 @@ import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cornerRadius, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
+import { Separator } from './Separator';
 
 export function GroupLabel({ children }: { children: string }): ReactNode {
   return (
@@ -50,11 +51,12 @@ export function ListGroupRow({
   return (
     <View
       style={[
-        isFirst ? styles.firstRow : styles.laterRow,
+        isFirst && styles.firstRow,
         isLast && styles.lastRow,
-        { backgroundColor: colors.card, borderTopColor: colors.separator },
+        { backgroundColor: colors.card },
       ]}
     >
+      <Separator isVisible={!isFirst} style={styles.separator} />
       {children}
     </View>
   );
@@ -66,7 +68,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: cornerRadius.card,
     borderTopRightRadius: cornerRadius.card,
   },
-  laterRow: { borderTopWidth: StyleSheet.hairlineWidth },
+  // It adds no height, because FlashList ignores a change of one pixel when it recycles a row.
+  separator: { position: 'absolute', top: 0, right: 0, left: 0 },
   lastRow: {
     borderBottomLeftRadius: cornerRadius.card,
     borderBottomRightRadius: cornerRadius.card,

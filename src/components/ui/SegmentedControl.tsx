@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { cornerRadius, MIN_TOUCH_TARGET, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -8,28 +8,35 @@ const TRACK_PADDING = 2;
 
 interface Props<Value> {
   segments: readonly { value: Value; label: string }[];
-  value: Value;
+  /** Null selects no segment. */
+  value: Value | null;
   onChange: (value: Value) => void;
+  /** Makes the segments radio buttons in a group of this name, instead of tabs. */
+  radioGroupLabel?: string;
 }
 
 export function SegmentedControl<Value extends string | number>({
   segments,
   value,
   onChange,
+  radioGroupLabel,
 }: Props<Value>): ReactNode {
   const { colors } = useTheme();
   return (
     <View
-      role="tablist"
+      role={radioGroupLabel ? 'radiogroup' : 'tablist'}
+      aria-label={radioGroupLabel}
       style={[styles.track, { backgroundColor: colors.control }]}
     >
       {segments.map(segment => {
         const isSelected = segment.value === value;
+        const accessibilityProps: AccessibilityProps = radioGroupLabel
+          ? { role: 'radio', 'aria-checked': isSelected }
+          : { role: 'tab', 'aria-selected': isSelected };
         return (
           <Touchable
             key={segment.value}
-            role="tab"
-            aria-selected={isSelected}
+            {...accessibilityProps}
             hitSlop={TRACK_PADDING}
             onPress={() => onChange(segment.value)}
             style={[

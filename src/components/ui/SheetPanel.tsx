@@ -120,9 +120,14 @@ export function SheetPanel({
             </View>
           </GestureDetector>
           {isScrollable ? (
-            <SheetScrollColumn ref={scrollRef}>{children}</SheetScrollColumn>
+            <SheetScrollColumn ref={scrollRef} hasFooter={Boolean(footer)}>
+              {children}
+            </SheetScrollColumn>
           ) : (
-            children
+            <>
+              {children}
+              {footer && <Separator isVisible />}
+            </>
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
@@ -149,11 +154,10 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
     borderRadius: cornerRadius.pill,
   },
-  title: { marginTop: spacing.md, marginBottom: spacing.xs },
+  title: { marginTop: spacing.md, marginBottom: spacing.sm },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
+    paddingVertical: spacing.md,
   },
 });

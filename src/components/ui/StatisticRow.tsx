@@ -39,5 +39,6 @@ const styles = StyleSheet.create({
     gap: 0,
     paddingVertical: spacing.md,
     paddingRight: 0,
+    paddingLeft: spacing.md,
   },
 });
