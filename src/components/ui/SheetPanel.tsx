@@ -22,6 +22,7 @@ import {
 } from '../../theme';
 import { AppText } from './AppText';
 import type { ScrollColumnProps } from './Screen';
+import { Separator } from './Separator';
 import { SheetScrollColumn } from './SheetScrollColumn';
 
 const MIN_SCRIM_HEIGHT = 56;
