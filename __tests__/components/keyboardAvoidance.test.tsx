@@ -3,7 +3,7 @@ import {
   KeyboardEvents,
   useKeyboardState,
 } from 'react-native-keyboard-controller';
-import { ScrollColumn } from '../../src/components/ui/Screen';
+import { ScrollColumn } from '../../src/components/ui/ScrollColumn';
 import { SheetScrollColumn } from '../../src/components/ui/SheetScrollColumn';
 
 function emitKeyboardEvent(eventName) {

@@ -10,7 +10,13 @@ const TEXT_COLORS = [
   'errorText',
   'warningText',
 ];
-const OPAQUE_SURFACES = ['background', 'card', 'control', 'selectedControl'];
+const OPAQUE_SURFACES = [
+  'background',
+  'card',
+  'floatingCard',
+  'control',
+  'selectedControl',
+];
 const TINTED_SURFACES = ['background', 'card'];
 
 /** Each entry is a text color and the fills behind it, from back to front. */

@@ -1,6 +1,8 @@
 export const darkColors = {
   background: '#000000',
   card: '#141414',
+  floatingCard: '#2C2C2E',
+  floatingCardBorder: '#39393D',
   control: '#1C1C1E',
   selectedControl: '#2C2C2E',
   separator: '#2C2C2E',
@@ -31,6 +33,8 @@ export const lightColors: Colors = {
   ...darkColors,
   background: '#F5F5F7',
   card: '#FFFFFF',
+  floatingCard: '#FFFFFF',
+  floatingCardBorder: '#D1D1D6',
   control: '#E8E8ED',
   selectedControl: '#FFFFFF',
   separator: '#E5E5EA',

@@ -9,11 +9,11 @@ import {
   useTheme,
   type Tone,
 } from '../../theme';
-import { AppText } from './AppText';
+import { AlertText } from './AlertText';
 import { Icon, type IconComponent } from './Icon';
 import { TextButton } from './TextButton';
 
-interface Props {
+export interface BannerProps {
   icon: IconComponent;
   message: string;
   tone?: Tone;
@@ -28,22 +28,16 @@ export function Banner({
   tone = 'warning',
   action,
   isInset,
-}: Props): ReactNode {
+}: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { text, tint } = toneColors[tone];
   return (
     <View style={[isInset && styles.inset, { backgroundColor: colors[tint] }]}>
-      <View style={styles.content}>
+      <View style={[styles.content, isInset && styles.insetContent]}>
         <Icon icon={icon} size={iconSize.small} color={text} />
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="captionStrong"
-          color={text}
-          style={styles.message}
-        >
+        <AlertText variant="captionStrong" color={text} style={styles.message}>
           {message}
-        </AppText>
+        </AlertText>
         {action && (
           <TextButton {...action} variant="captionStrong" color="foreground" />
         )}
@@ -60,5 +54,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  insetContent: { paddingHorizontal: spacing.md },
   message: { flex: 1, paddingVertical: 10 },
 });

@@ -14,10 +14,16 @@ import { Touchable } from './Touchable';
 
 type Variant = 'primary' | 'secondary' | 'destructive';
 
-const VARIANT_COLORS: Record<Variant, { fill: ColorName; text: ColorName }> = {
+interface ButtonColors {
+  fill: ColorName;
+  text: ColorName;
+}
+
+const BUTTON_COLORS: Record<Variant | 'disabled', ButtonColors> = {
   primary: { fill: 'primary', text: 'onPrimary' },
   secondary: { fill: 'control', text: 'foreground' },
   destructive: { fill: 'control', text: 'errorText' },
+  disabled: { fill: 'control', text: 'mutedForeground' },
 };
 
 const COMPACT_HEIGHT = 36;
@@ -45,12 +51,14 @@ export function Button({
   isDisabled,
 }: Props): ReactNode {
   const { colors } = useTheme();
-  const { fill, text } = VARIANT_COLORS[variant];
+  const { fill, text } =
+    BUTTON_COLORS[isDisabled && !isBusy ? 'disabled' : variant];
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      isDimmed={false}
       onPress={onPress}
       hitSlop={isCompact ? (MIN_TOUCH_TARGET - COMPACT_HEIGHT) / 2 : 0}
       style={[

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AppText } from './AppText';
+import { AlertText } from './AlertText';
 
 export function FieldError({
   message,
@@ -7,13 +7,8 @@ export function FieldError({
   message?: string | null;
 }): ReactNode {
   return message ? (
-    <AppText
-      role="alert"
-      aria-live="polite"
-      variant="caption"
-      color="errorText"
-    >
+    <AlertText variant="caption" color="errorText">
       {message}
-    </AppText>
+    </AlertText>
   ) : null;
 }

@@ -12,6 +12,8 @@ const MAX_FONT_SCALE_WITH_ICON = 1.5;
 interface Props {
   title: string;
   detail?: string;
+  /** Drawn in place of `detail`. Screen readers announce it as a hint, not as part of the name. */
+  hint?: string;
   icon?: IconComponent;
   iconTone?: Tone;
   /** Replaces the chevron of a pressable row. Null shows nothing. */
@@ -26,6 +28,7 @@ interface Props {
 export function ListItem({
   title,
   detail,
+  hint,
   icon,
   iconTone,
   accessory,
@@ -36,6 +39,7 @@ export function ListItem({
 }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
   const hasChevron = onPress && accessory === undefined && !isDestructive;
+  const caption = hint ?? detail;
   const content = (
     <>
       {icon && fontScale <= MAX_FONT_SCALE_WITH_ICON && (
@@ -45,17 +49,18 @@ export function ListItem({
           size={layout === 'large' ? 44 : 36}
         />
       )}
-      <View style={styles.text}>
+      <View style={[styles.text, layout === 'standard' && styles.standardText]}>
         <AppText
           variant="bodyStrong"
           color={isDestructive ? 'errorText' : 'foreground'}
           numberOfLines={3}
+          style={styles.title}
         >
           {title}
         </AppText>
-        {detail ? (
+        {caption ? (
           <AppText variant="caption" color="mutedForeground">
-            {detail}
+            {caption}
           </AppText>
         ) : null}
       </View>
@@ -68,7 +73,13 @@ export function ListItem({
   );
   const rowStyle = [styles.row, styles[layout]];
   return onPress ? (
-    <Touchable disabled={isDisabled} onPress={onPress} style={rowStyle}>
+    <Touchable
+      aria-label={hint && title}
+      accessibilityHint={hint}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={rowStyle}
+    >
       {content}
     </Touchable>
   ) : (
@@ -78,12 +89,11 @@ export function ListItem({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  standard: {
-    minHeight: 60,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-  },
+  standard: { minHeight: 60, paddingHorizontal: spacing.lg },
   large: { padding: spacing.lg },
   flush: { minHeight: 48, paddingVertical: spacing.xs },
   text: { flex: 1, gap: 2 },
+  standardText: { paddingVertical: 10 },
+  // Keeps a right-to-left title beside its icon.
+  title: { textAlign: 'left' },
 });

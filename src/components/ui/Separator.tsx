@@ -4,10 +4,10 @@ import { useTheme } from '../../theme';
 
 interface Props extends Pick<ViewProps, 'style'> {
   /** A hidden separator keeps its height, so that showing it moves nothing. */
-  isVisible: boolean;
+  isVisible?: boolean;
 }
 
-export function Separator({ isVisible, style }: Props): ReactNode {
+export function Separator({ isVisible = true, style }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <View

@@ -7,18 +7,14 @@ import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { useMotionDurationMs } from './useMotionDurationMs';
 import { useSheetPresentation } from './useSheetPresentation';
 
-export interface SheetProps extends SheetPanelProps {
+interface Props extends SheetPanelProps {
   isOpen: boolean;
   /** Runs after the closing animation. */
   onClosed?: () => void;
 }
 
 /** A bottom sheet. It opens once every other sheet of its layer has closed. */
-export function Sheet({
-  isOpen,
-  onClosed,
-  ...panelProps
-}: SheetProps): ReactNode {
+export function Sheet({ isOpen, onClosed, ...panelProps }: Props): ReactNode {
   const { colors } = useTheme();
   const window = useWindowDimensions();
   const durationMs = useMotionDurationMs();

@@ -21,7 +21,7 @@ import {
   useTheme,
 } from '../../theme';
 import { AppText } from './AppText';
-import type { ScrollColumnProps } from './Screen';
+import type { ScrollColumnProps } from './ScrollColumn';
 import { Separator } from './Separator';
 import { SheetScrollColumn } from './SheetScrollColumn';
 
@@ -127,7 +127,7 @@ export function SheetPanel({
           ) : (
             <>
               {children}
-              {footer && <Separator isVisible />}
+              {footer && <Separator />}
             </>
           )}
           {footer && <View style={styles.footer}>{footer}</View>}

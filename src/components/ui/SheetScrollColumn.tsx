@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { spacing } from '../../theme';
-import { ScrollColumn, type ScrollColumnProps } from './Screen';
+import { ScrollColumn, type ScrollColumnProps } from './ScrollColumn';
 import { Separator } from './Separator';
 import { useScrollOverflow } from './useScrollOverflow';
 
@@ -59,6 +59,6 @@ function useHasKeyboardOpened(): boolean {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.xs },
+  content: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
   contentAboveFooter: { paddingBottom: spacing.sm },
 });

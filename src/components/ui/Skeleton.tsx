@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { cornerRadius, spacing, useTheme } from '../../theme';
 import { Card } from './Card';
 
@@ -12,18 +12,8 @@ interface Props {
 
 /** Placeholder cards for content that is loading. */
 export function Skeleton({ cardCount = 4, lineCount = 2 }: Props): ReactNode {
-  const { colors } = useTheme();
   const lines = Array.from({ length: lineCount }, (_, index) => (
-    <View
-      key={index}
-      style={[
-        styles.line,
-        {
-          width: LINE_WIDTHS[index % LINE_WIDTHS.length],
-          backgroundColor: colors.separator,
-        },
-      ]}
-    />
+    <SkeletonBar key={index} width={LINE_WIDTHS[index % LINE_WIDTHS.length]} />
   ));
   return (
     <View
@@ -41,8 +31,23 @@ export function Skeleton({ cardCount = 4, lineCount = 2 }: Props): ReactNode {
   );
 }
 
+interface BarProps {
+  width?: DimensionValue;
+  height?: number;
+}
+
+/** A placeholder for one line of text or one control. */
+export function SkeletonBar({ width, height = 12 }: BarProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[styles.bar, { width, height, backgroundColor: colors.separator }]}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
   card: { gap: spacing.md, paddingVertical: spacing.xl },
-  line: { height: 12, borderRadius: cornerRadius.pill },
+  bar: { borderRadius: cornerRadius.pill },
 });

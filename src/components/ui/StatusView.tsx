@@ -53,7 +53,7 @@ export function StatusView({
           {title}
         </AppText>
         {message ? (
-          <AppText color="mutedForeground" isCentered>
+          <AppText color="mutedForeground" isCentered style={styles.message}>
             {message}
           </AppText>
         ) : null}
@@ -80,4 +80,5 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadius.pill,
   },
   text: { gap: spacing.sm },
+  message: { alignSelf: 'center', width: '100%', maxWidth: 320 },
 });

@@ -10,12 +10,15 @@ import {
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
+  /** Defaults to `disabled`. */
+  isDimmed?: boolean;
 }
 
 /** The base of every control: a button role, and pressed and disabled states. */
 export function Touchable({
   style,
   disabled,
+  isDimmed = Boolean(disabled),
   onPress,
   ...pressableProps
 }: Props): ReactNode {
@@ -28,7 +31,7 @@ export function Touchable({
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        disabled && !pressableProps['aria-busy'] && styles.disabled,
+        isDimmed && styles.dimmed,
       ]}
     />
   );
@@ -36,5 +39,5 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.45 },
+  dimmed: { opacity: 0.45 },
 });
