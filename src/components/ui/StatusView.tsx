@@ -11,6 +11,7 @@ import {
 import { AppText } from './AppText';
 import { ButtonRow } from './Button';
 import { Icon, type IconComponent } from './Icon';
+import { ScrollColumn } from './ScrollColumn';
 
 interface IconCircleProps {
   icon: IconComponent;
@@ -63,7 +64,17 @@ export function StatusView({
   );
 }
 
+/** A StatusView that fills a screen, and scrolls when large text does not fit. */
+export function ScrollingStatusView(props: Props): ReactNode {
+  return (
+    <ScrollColumn contentContainerStyle={styles.scrollContent}>
+      <StatusView {...props} />
+    </ScrollColumn>
+  );
+}
+
 const styles = StyleSheet.create({
+  scrollContent: { paddingHorizontal: 0 },
   container: {
     ...contentColumn,
     flexGrow: 1,
