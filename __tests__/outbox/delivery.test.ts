@@ -1,5 +1,6 @@
 import { buildErrorResponse, withholdReply } from '../support/FakeApi';
 import { ACCOUNT, TOKENS } from '../support/fakePlatform';
+import { buildForm } from '../support/formBuilders';
 import {
   buildFailure,
   buildReceipt,
@@ -130,6 +131,53 @@ test.each([
 
   expect(listPostedLocalIds(platform)).toHaveLength(2);
   expect(outbox.getSubmission('local-1').attemptCount).toBe(1);
+});
+
+describe.each([
+  [
+    'a network error',
+    () => {
+      throw new TypeError('Network request failed');
+    },
+  ],
+  ['a timeout', withholdReply],
+  ['a Wi-Fi login page', () => new Response('<html>Log in</html>')],
+])('a submission in hourly backoff after %s', (_, handleSubmit) => {
+  async function startAfterOutage() {
+    const services = await startOutbox({ stored: [{}], handleSubmit });
+    await advanceTime(HOUR_MS / 2);
+    services.platform.api.setHandler(SUBMIT_ROUTE, buildReceipt);
+    return services;
+  }
+
+  test('is sent as soon as another submission is delivered', async () => {
+    const { outbox } = await startAfterOutage();
+
+    await outbox.enqueueSubmission(buildSubmission({ localId: 'local-2' }));
+    await advanceTime();
+
+    expect(outbox.getState().sent).toBe(2);
+  });
+
+  test('is sent as soon as a form is fetched', async () => {
+    const { outbox, formCache, platform } = await startAfterOutage();
+    platform.api.setHandler('GET /forms/{formId}', () => buildForm());
+
+    await formCache.fetchForm('form-1');
+    await advanceTime();
+
+    expect(outbox.getState().sent).toBe(1);
+  });
+});
+
+test('keeps the backoff after a server error when another submission is delivered', async () => {
+  const { outbox, platform } = await startFailingOutbox();
+  platform.api.setHandler(SUBMIT_ROUTE, buildReceipt);
+
+  await outbox.enqueueSubmission(buildSubmission({ localId: 'local-2' }));
+  await advanceTime();
+
+  expect(listPostedLocalIds(platform)).toEqual(['local-1', 'local-2']);
 });
 
 test('repeats the same localId when the app is killed during the request', async () => {

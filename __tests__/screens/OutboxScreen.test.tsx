@@ -50,6 +50,19 @@ test('shows queued submissions offline, and as sent after reconnecting', async (
   expect(await screen.findByLabelText('Sent: 2')).toBeOnTheScreen();
 });
 
+test('confirms that Google has every response once all are sent', async () => {
+  await renderOutbox([{ state: 'sent' }]);
+
+  expect(await screen.findByText(/^All sent/)).toBeOnTheScreen();
+});
+
+test('does not say "All sent" while a submission has failed', async () => {
+  await renderOutbox([{ state: 'sent' }, { ...CLOSED, localId: 'local-2' }]);
+
+  await screen.findByLabelText('Sent: 1');
+  expect(screen.queryByText(/^All sent/)).not.toBeOnTheScreen();
+});
+
 test('shows the cause and the time of the next retry', async () => {
   const { pressButton } = await renderOutbox([{}], {
     handleSubmit: () => buildErrorResponse('provider_unavailable'),

@@ -7,6 +7,7 @@ import { collectQuestionTitles } from './submissionFields';
 import { applyOutcome } from './retrySchedule';
 import {
   isAmbiguous,
+  isConnectionError,
   isCorrectable,
   type NewSubmission,
   type Submission,
@@ -33,6 +34,8 @@ export interface OutboxContext extends DeliveryContext {
 export class Outbox extends SubmissionIndex {
   private readonly pendingEnqueues = new Map<string, Promise<void>>();
   private readonly insertListeners = new Set<InsertListener>();
+  /** The submissions whose latest attempt ended with a connection error. */
+  private readonly disconnectedLocalIds = new Set<string>();
   private readonly unreadableLocalIds: string[];
   private readonly scheduler = new AttemptScheduler(
     () => this.context.canSend(),
@@ -74,6 +77,17 @@ export class Outbox extends SubmissionIndex {
         this.scheduler.scheduleAttempt(localId);
       }
     }
+  }
+
+  /**
+   * Call it when the server has replied. A Wi-Fi network that loses and regains its internet access
+   * raises no reconnect event, so its submissions would otherwise wait for up to an hour.
+   */
+  sendDisconnectedSubmissions(): void {
+    for (const localId of this.disconnectedLocalIds) {
+      this.scheduler.scheduleAttempt(localId);
+    }
+    this.disconnectedLocalIds.clear();
   }
 
   /** Sends the matching submissions now. A failed one starts the retry schedule again. */
@@ -221,9 +235,17 @@ export class Outbox extends SubmissionIndex {
       return;
     }
     const sending = this.markSending(submission);
+    this.disconnectedLocalIds.delete(localId);
     const outcome = await postSubmission(this.context, submission);
     if (outcome.type === 'rateLimited') {
       this.scheduler.pauseAttempts(outcome.delayMs);
+    } else if (outcome.type === 'delivered') {
+      this.sendDisconnectedSubmissions();
+    } else if (
+      outcome.type === 'transientError' &&
+      isConnectionError(outcome.error)
+    ) {
+      this.disconnectedLocalIds.add(localId);
     }
     // The owner may have deleted the submission, or signed out, during the request.
     if (this.getSubmission(localId) === sending && !this.scheduler.isStopped) {

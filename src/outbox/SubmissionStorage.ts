@@ -4,8 +4,10 @@ import { logError, runInBackground } from '../utils/logging';
 import type { Submission } from './submission';
 import { SUBMISSION_FORMAT } from './submissionFormat';
 
+export const SENT_RETENTION_DAYS = 7;
+
 const KEY_PREFIX = 'outbox/';
-const SENT_RETENTION_MS = 7 * 24 * 3_600_000;
+const SENT_RETENTION_MS = SENT_RETENTION_DAYS * 24 * 3_600_000;
 
 export interface StoredSubmissions {
   /** Oldest first. */

@@ -38,6 +38,8 @@ export async function startOutboxServices(
       }),
     );
   }
+  // Each stored form is a server reply, and a kiosk fetches its form every few minutes.
+  onDispose(formCache.onFormStored(() => outbox.sendDisconnectedSubmissions()));
   onDispose(() => outbox.stopSending());
   outbox.sendQueuedSubmissions();
   return { outbox };

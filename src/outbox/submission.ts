@@ -14,13 +14,19 @@ export const PERMANENT_ERROR_CODES = [
   'request_too_large',
 ] as const;
 
+/** The failures in which no reply came from the server. */
+const CONNECTION_ERROR_CODES = [
+  'invalid_response',
+  'network_error',
+  'timeout',
+] as const;
+
 export const DELIVERY_ERROR_CODES = [
   ...PERMANENT_ERROR_CODES,
+  ...CONNECTION_ERROR_CODES,
   'scope_missing',
   'provider_unavailable',
   'server_unavailable',
-  'invalid_response',
-  'network_error',
 ] as const;
 
 export type DeliveryErrorCode = (typeof DELIVERY_ERROR_CODES)[number];
@@ -76,6 +82,10 @@ const CORRECTABLE_ERROR_CODES: readonly DeliveryErrorCode[] = [
   'invalid_request',
   'request_too_large',
 ];
+
+export function isConnectionError({ code }: DeliveryError): boolean {
+  return CONNECTION_ERROR_CODES.some(connectionCode => connectionCode === code);
+}
 
 export function hasFailedWith(
   { state, lastError }: UnsentSubmission,

@@ -66,6 +66,10 @@ const FAILURE_TEXTS: Record<DeliveryErrorCode, FailureText> = {
     explanation: ATTEMPTS_EXHAUSTED,
   },
   network_error: { summary: 'Can’t connect', explanation: ATTEMPTS_EXHAUSTED },
+  timeout: {
+    summary: 'Sending took too long',
+    explanation: ATTEMPTS_EXHAUSTED,
+  },
 };
 
 export function getFormTitle({ formTitle }: Submission): string {
@@ -109,6 +113,17 @@ export function formatFillTime(
   return isSameDay(createdAtMs, nowMs)
     ? formatClockTime(createdAtMs)
     : formatDayAndTime(createdAtMs, nowMs);
+}
+
+/** Formats "filled at 18:41" for today, and "filled Monday, 18:41" before that. */
+export function describeFillTime(
+  submission: Submission,
+  nowMs: number,
+): string {
+  const prefix = isSameDay(submission.createdAtMs, nowMs)
+    ? 'filled at'
+    : 'filled';
+  return `${prefix} ${formatFillTime(submission, nowMs)}`;
 }
 
 function describeProblem(

@@ -1,14 +1,13 @@
 import Download from 'lucide-react-native/icons/download';
 import Inbox from 'lucide-react-native/icons/inbox';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import type { SubmissionLinks } from '../components/outbox/FailedSubmissionActions';
+import { OutboxBanner } from '../components/outbox/OutboxBanner';
 import { OutboxList } from '../components/outbox/OutboxList';
 import { SubmissionSheet } from '../components/outbox/SubmissionSheet';
 import {
   AppBar,
-  Banner,
   Button,
   ConfirmSheet,
   IconButton,
@@ -46,7 +45,9 @@ export function OutboxScreen({ onBack, ...links }: Props): ReactNode {
   );
   const deleteSelection = useOutboxAction('Couldn’t delete it.', async () => {
     closeSheet();
-    await (selection && outbox.deleteSubmission(selection.localId));
+    if (selection) {
+      await outbox.deleteSubmission(selection.localId);
+    }
   });
   const deleteUnreadable = useOutboxAction('Couldn’t delete it.', () => {
     closeSheet();
@@ -74,16 +75,7 @@ export function OutboxScreen({ onBack, ...links }: Props): ReactNode {
           />
         )}
       </AppBar>
-      {!isOnline && (
-        <Banner
-          icon={WifiOff}
-          message={
-            counts.queued > 0
-              ? 'You’re offline. These send when you reconnect.'
-              : 'You’re offline.'
-          }
-        />
-      )}
+      <OutboxBanner counts={counts} />
       {countUnsent(counts) + counts.sent > 0 ? (
         <OutboxList
           {...links}

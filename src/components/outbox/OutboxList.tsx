@@ -7,7 +7,7 @@ import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
 import {
   describeFailure,
-  formatFillTime,
+  describeFillTime,
   getFormTitle,
 } from '../../outbox/submissionText';
 import { contentColumn, spacing } from '../../theme';
@@ -60,7 +60,7 @@ export function OutboxList({
         return (
           <FailureCard
             title={getFormTitle(submission)}
-            detail={`${summary} · filled ${formatFillTime(submission, nowMs)}`}
+            detail={`${summary} · ${describeFillTime(submission, nowMs)}`}
             explanation={explanation}
             onOpen={() => onOpenSubmission(submission.localId)}
             onDelete={() => onDeleteSubmission(submission.localId)}
@@ -80,7 +80,8 @@ export function OutboxList({
               submission={row.submission}
               isOnline={isOnline}
               nowMs={nowMs}
-              onOpen={onOpenSubmission}
+              onOpenSubmission={onOpenSubmission}
+              onOpenResponses={links.onOpenResponses}
             />
           </ListGroupRow>
         );

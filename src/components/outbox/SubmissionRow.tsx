@@ -21,7 +21,8 @@ interface Props {
   submission: Submission;
   isOnline: boolean;
   nowMs: number;
-  onOpen: (localId: string) => void;
+  onOpenSubmission: (localId: string) => void;
+  onOpenResponses: (formId: string) => void;
 }
 
 /** A waiting or sent submission. A failed one has a FailureCard instead. */
@@ -29,7 +30,8 @@ export function SubmissionRow({
   submission,
   isOnline,
   nowMs,
-  onOpen,
+  onOpenSubmission,
+  onOpenResponses,
 }: Props): ReactNode {
   if (submission.state === 'failed') {
     return null;
@@ -46,7 +48,11 @@ export function SubmissionRow({
       title={getFormTitle(submission)}
       detail={detailLines.filter(Boolean).join('\n')}
       accessory={<Badge label={label} tone={tone} />}
-      onPress={isUnsent ? () => onOpen(submission.localId) : undefined}
+      onPress={() =>
+        isUnsent
+          ? onOpenSubmission(submission.localId)
+          : onOpenResponses(submission.formId)
+      }
     />
   );
 }

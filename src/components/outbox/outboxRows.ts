@@ -1,4 +1,5 @@
 import type { Submission, UnsentSubmission } from '../../outbox/submission';
+import { SENT_RETENTION_DAYS } from '../../outbox/SubmissionStorage';
 
 export type OutboxRow = { key: string } & (
   | { type: 'label'; text: string }
@@ -37,7 +38,10 @@ export function buildOutboxRows(
   return [
     ...prependLabel('Needs your attention', failedRows),
     ...prependLabel('Waiting', buildGroupedRows(waiting)),
-    ...prependLabel('Sent', buildGroupedRows(sent)),
+    ...prependLabel(
+      `Sent · last ${SENT_RETENTION_DAYS} days`,
+      buildGroupedRows(sent),
+    ),
   ];
 }
 
