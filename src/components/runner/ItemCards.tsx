@@ -5,7 +5,7 @@ import type { Item } from '../../forms/types';
 import { useStoreSelector } from '../../hooks/useStore';
 import type { InputField } from '../../runner/InputField';
 import { getImageKey } from '../../runner/FormImageCache';
-import { spacing, useTheme } from '../../theme';
+import { MIN_TOUCH_TARGET, spacing, typography, useTheme } from '../../theme';
 import { AppText, Card, FieldError, TextButton } from '../ui';
 import { AnswerInput } from './AnswerInput';
 import { FormImage } from './FormImage';
@@ -110,8 +110,8 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'flex-start' },
   title: { flex: 1 },
   clearButton: {
-    minWidth: 44,
-    marginVertical: -11,
+    minWidth: MIN_TOUCH_TARGET,
+    marginVertical: (typography.headline.lineHeight - MIN_TOUCH_TARGET) / 2,
     marginRight: -spacing.xs,
   },
   input: { paddingTop: spacing.xs },

@@ -2,57 +2,39 @@ import Heart from 'lucide-react-native/icons/heart';
 import Star from 'lucide-react-native/icons/star';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_TARGET, useTheme } from '../../theme';
-import { Touchable } from '../ui';
+import { useTheme } from '../../theme';
 import type { ValueInputProps } from './inputProps';
-import { useInputWidth } from './useInputWidth';
+import { listSteps, StepGrid } from './StepGrid';
 
 const RATING_ICONS = { star: Star, heart: Heart, thumbUp: ThumbsUp };
+const ICON_SIZES = { large: 40, small: 34 };
+const MAX_LARGE_ICON_COUNT = 5;
 
 export function RatingInput({
   question,
-  label,
-  value,
-  onChange,
+  ...valueProps
 }: ValueInputProps<'rating'>): ReactNode {
   const { colors } = useTheme();
   const { ratingMax, ratingIcon } = question;
   const RatingIcon = RATING_ICONS[ratingIcon];
-  const maxColumnCount = Math.max(
-    Math.floor(useInputWidth() / MIN_TOUCH_TARGET),
-    1,
-  );
-  const rowCount = Math.ceil(ratingMax / maxColumnCount);
-  const widthPercentage = Math.floor(100 / Math.ceil(ratingMax / rowCount));
-  const ratings = Array.from({ length: ratingMax }, (_, index) => index + 1);
+  const size =
+    ratingMax > MAX_LARGE_ICON_COUNT ? ICON_SIZES.small : ICON_SIZES.large;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.ratings}>
-      {ratings.map(rating => {
-        const isFilled = rating <= Number(value);
+    <StepGrid
+      {...valueProps}
+      steps={listSteps(1, ratingMax)}
+      getAccessibleName={step => `${step} of ${ratingMax}`}
+      renderStep={step => {
+        const isFilled = Number(step) <= Number(valueProps.value);
         return (
-          <Touchable
-            key={rating}
-            role="radio"
-            aria-label={`${rating} of ${ratingMax}`}
-            aria-checked={rating === Number(value)}
-            onPress={() => onChange(String(rating))}
-            style={[styles.rating, { width: `${widthPercentage}%` }]}
-          >
-            <RatingIcon
-              size={40}
-              strokeWidth={1.75}
-              color={isFilled ? colors.primaryText : colors.mutedForeground}
-              fill={isFilled ? colors.primary : colors.transparent}
-            />
-          </Touchable>
+          <RatingIcon
+            size={size}
+            strokeWidth={1.75}
+            color={isFilled ? colors.primaryText : colors.mutedForeground}
+            fill={isFilled ? colors.primary : colors.transparent}
+          />
         );
-      })}
-    </View>
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  ratings: { flexDirection: 'row', flexWrap: 'wrap' },
-  rating: { height: 52, alignItems: 'center', justifyContent: 'center' },
-});
