@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { EXPIRED_ENTITLEMENT } from '../support/entitlement';
 import {
   buildChoiceQuestion,
@@ -16,6 +17,7 @@ import {
 } from '../support/renderRunner';
 
 beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.restoreAllMocks());
 
 async function startKiosk(options = {}) {
   const result = await renderKiosk(await createRunnerPlatform(options));
@@ -200,6 +202,25 @@ describe('privacy', () => {
       importantForAutofill: 'no',
       autoCorrect: false,
     });
+  });
+
+  test('asks Android for a password keyboard in an email field', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+
+    await startKiosk({ items: [], formFields: { emailCollection: 'typed' } });
+
+    expect(screen.getByLabelText('Email')).toHaveProp(
+      'keyboardType',
+      'visible-password',
+    );
+  });
+
+  test("keeps Android's standard keyboard for a name, which can be in any script", async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+
+    await startKiosk();
+
+    expect(getNameInput()).not.toHaveProp('keyboardType');
   });
 
   test("hides the paste menu of a dropdown's search field", async () => {

@@ -10,7 +10,7 @@ import { TextField } from '../ui';
 import { FormImage } from './FormImage';
 import { OptionButton } from './OptionButton';
 import { OptionPicker } from './OptionPicker';
-import { usePrivateInputProps } from './RunnerContext';
+import { usePrivateInputProps } from './usePrivateInputProps';
 
 interface Props {
   field: InputField;

@@ -4,7 +4,7 @@ import { normalizeDigits } from '../../runner/numberAnswers';
 import { spacing } from '../../theme';
 import { AppText, TextField } from '../ui';
 import type { ValueInputProps } from './inputProps';
-import { usePrivateInputProps } from './RunnerContext';
+import { usePrivateInputProps } from './usePrivateInputProps';
 
 const UNIT_LABELS = ['Hours', 'Minutes', 'Seconds'];
 

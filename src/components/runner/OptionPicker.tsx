@@ -13,7 +13,8 @@ import { normalizeSearchText } from '../../utils/text';
 import { AppText, Button, SearchField, Sheet } from '../ui';
 import { OptionButton } from './OptionButton';
 import { PickerButton } from './PickerButton';
-import { useModalState, usePrivateInputProps } from './RunnerContext';
+import { useModalState } from './RunnerContext';
+import { usePrivateInputProps } from './usePrivateInputProps';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 10;
 

@@ -4,7 +4,7 @@ import { getTextFormat, type TextFormat } from '../../runner/answerValidation';
 import type { ValidationRule } from '../../runner/responderRules';
 import { TextField } from '../ui';
 import type { ValueInputProps } from './inputProps';
-import { usePrivateInputProps } from './RunnerContext';
+import { usePrivateInputProps } from './usePrivateInputProps';
 
 const PARAGRAPH_LINE_COUNT = 3;
 
@@ -34,10 +34,12 @@ export function TextAnswerInput({
   onChange,
 }: Props): ReactNode {
   const isParagraph = question.type === 'paragraph';
+  const format = getTextFormat(rules);
+  const privateInputProps = usePrivateInputProps(format);
   return (
     <TextField
-      {...KEYBOARD_PROPS[getTextFormat(rules)]}
-      {...usePrivateInputProps()}
+      {...KEYBOARD_PROPS[format]}
+      {...privateInputProps}
       label={label}
       placeholder="Your answer"
       value={value}
