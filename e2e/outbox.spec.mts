@@ -2,14 +2,18 @@ import { readFile } from 'node:fs/promises';
 import type { FakeGoogleControl } from '../dev/scripts/FakeGoogleControl.mts';
 import type { PreviewApp } from '../dev/scripts/PreviewApp.mts';
 import { expect, test } from './support/fixtures.mts';
+import {
+  getTextbox,
+  importNewForm,
+  listRecordedValues,
+  openOfflineFill,
+} from './support/runnerActions.mts';
+import { buildQuestionItem } from './support/runnerForms.mts';
 
 test.use({ plan: 'pro' });
 
 function buildTextItem(title: string, questionId: string) {
-  return {
-    title,
-    questionItem: { question: { questionId, textQuestion: {} } },
-  };
+  return buildQuestionItem(title, { questionId, textQuestion: {} });
 }
 
 const NAME_ITEM = buildTextItem('Guest name', '0000000a');
@@ -17,31 +21,19 @@ const DIET_ITEM = buildTextItem('Diet', '0000000b');
 
 /** Fills in one response in airplane mode, and leaves the app on the Outbox. */
 async function queueResponse(app: PreviewApp, google: FakeGoogleControl) {
-  const { formId } = await google.addForm(app.email, {
-    info: { title: 'Gala RSVP' },
-    items: [NAME_ITEM, DIET_ITEM],
-  });
-  await app.launchSignedIn();
-  await app.importForm(formId);
-  await app.pressButton('Collect');
-  await app.pressButton(/^Offline fill/);
-  await app.page.getByRole('textbox', { name: 'Guest name' }).fill('Amara');
-  await app.page.getByRole('textbox', { name: 'Diet' }).fill('Vegan, no nuts');
+  const formId = await importNewForm(
+    { app, google },
+    { info: { title: 'Gala RSVP' }, items: [NAME_ITEM, DIET_ITEM] },
+  );
+  await openOfflineFill(app);
+  await getTextbox(app, 'Guest name').fill('Amara');
+  await getTextbox(app, 'Diet').fill('Vegan, no nuts');
   await app.updateDeviceSettings({ isAirplaneMode: true });
   await app.pressButton('Submit');
   await app.page.getByText('Response saved').waitFor();
   await app.launchApp();
   await app.pressButton('Outbox, 1 unsent');
   return formId;
-}
-
-async function listRecordedValues(google: FakeGoogleControl, formId: string) {
-  const { responses } = await google.getForm(formId);
-  return responses.map(({ answers }) =>
-    Object.values(answers).flatMap(({ textAnswers }) =>
-      textAnswers.answers.map(({ value }) => value),
-    ),
-  );
 }
 
 test('Reopen and send delivers a response to a form that was closed', async ({

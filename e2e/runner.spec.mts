@@ -1,8 +1,10 @@
 import { expect, test } from './support/fixtures.mts';
 import {
   EVERY_TYPE_PAGE_FILLERS,
+  exitKiosk,
   getTextbox,
   importNewForm,
+  listRecordedValues,
   openOfflineFill,
   selectOption,
   startKiosk,
@@ -13,22 +15,10 @@ import {
   EVERY_TYPE_FORM,
   FLOOR_PLAN_ITEM,
   SIGNUP_FORM,
+  WIDEST_INPUTS_FORM,
 } from './support/runnerForms.mts';
 
-const EXIT_PRESS = { delay: 2_500 };
-
 test.use({ plan: 'pro' });
-
-/** The sorted values of each response that Google has recorded. */
-async function listRecordedValues(google, formId) {
-  const { responses } = await google.getForm(formId);
-  return responses.map(({ answers }) =>
-    Object.values(answers)
-      .flatMap(({ textAnswers }) => textAnswers.answers)
-      .map(({ value }) => value)
-      .sort(),
-  );
-}
 
 test('acceptance check 8: the kiosk is blank after a submission, which reaches Google', async ({
   app,
@@ -112,7 +102,7 @@ test('the kiosk survives a restart and exits on a long press with an unlock', as
   await app.launchApp();
   await expect(getTextbox(app, 'Name')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Exit kiosk' }).click(EXIT_PRESS);
+  await exitKiosk(app);
   await expect(
     page.getByRole('heading', { name: 'Forms', exact: true }),
   ).toBeVisible();
@@ -202,6 +192,26 @@ test('a menu form that loops records the answers of each visited page', async ({
   await expect
     .poll(() => listRecordedValues(google, formId))
     .toEqual([['Ada', 'Finish']]);
+});
+
+test('scale steps, ratings and grid cells are 44-point targets on a small phone', async ({
+  app,
+  google,
+  page,
+}) => {
+  // The list is virtualized, so a tall screen renders every question at once.
+  await page.setViewportSize({ width: 320, height: 1800 });
+  await importNewForm({ app, google }, WIDEST_INPUTS_FORM);
+  await startKiosk(app);
+  await page.getByRole('radio', { name: 'Coffee: 5' }).waitFor();
+
+  const sizes = await page
+    .getByRole('radio')
+    .evaluateAll(targets =>
+      targets.flatMap(target => [target.offsetWidth, target.offsetHeight]),
+    );
+
+  expect(Math.min(...sizes)).toBeGreaterThanOrEqual(44);
 });
 
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {

@@ -27,6 +27,7 @@ async function renderItems(...items) {
   return { user, submitAnswers, pressControl };
 }
 
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
 test('an untouched scale has no value', async () => {

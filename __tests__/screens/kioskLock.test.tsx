@@ -35,6 +35,7 @@ function expectKioskToBeCollecting() {
   expect(screen.getByRole('button', { name: 'Submit' })).toBeOnTheScreen();
 }
 
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
 describe('exiting', () => {
@@ -45,6 +46,20 @@ describe('exiting', () => {
 
     expect(
       await screen.findByRole('heading', { name: 'Forms' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('reports the responses that are still unsent', async () => {
+    const { user } = await startKiosk(
+      await createRunnerPlatform({ isOnline: false }),
+    );
+    await user.type(screen.getByPlaceholderText('Your answer'), 'Ada');
+    await user.press(screen.getByRole('button', { name: 'Submit' }));
+
+    await holdExitCorner();
+
+    expect(
+      await screen.findByText('1 response is waiting in the Outbox.'),
     ).toBeOnTheScreen();
   });
 

@@ -1,7 +1,7 @@
 import type { PreviewApp } from '../../dev/scripts/PreviewApp.mts';
 import { storeOutboxRecords } from '../../dev/scripts/outboxRecords.mts';
 import { captureScreen } from '../support/captureScreen.mts';
-import { test } from '../support/fixtures.mts';
+import { expect, test } from '../support/fixtures.mts';
 
 const SUBMISSIONS_URL = '**/submissions';
 const LONG_TITLE =
@@ -56,6 +56,19 @@ test('empty Outbox', async ({ app, page }) => {
   await captureScreen(page, 'outbox-empty');
 });
 
+test('Outbox while it drains', async ({ app, page }) => {
+  await openOutbox(app, [SENT_VISIT, ...Array(4).fill(KIOSK_VISIT)]);
+  await expect(page.getByText(/Next try at/)).toHaveCount(4);
+  await page.route(SUBMISSIONS_URL, () => {});
+  await app.pressButton('Retry all');
+  await captureScreen(page, 'outbox-sending');
+});
+
+test('Outbox with everything sent', async ({ app, page }) => {
+  await openOutbox(app, Array(6).fill(SENT_VISIT));
+  await captureScreen(page, 'outbox-all-sent');
+});
+
 test('Outbox and its sheets', async ({ app, page }) => {
   await openOutbox(app, [
     SENT_VISIT,
@@ -91,6 +104,9 @@ test('Outbox failures', async ({ app, page }) => {
     null,
   ]);
   await captureScreen(page, 'outbox-failures');
+  await page.getByRole('button', { name: 'Delete' }).last().click();
+  await page.getByText('Delete unreadable data?').waitFor();
+  await captureScreen(page, 'outbox-delete-unreadable');
 });
 
 test('Outbox with long text', async ({ app, page }) => {

@@ -2,8 +2,10 @@ import { captureScreen } from '../support/captureScreen.mts';
 import { expect, test } from '../support/fixtures.mts';
 import {
   EVERY_TYPE_PAGE_FILLERS,
+  exitKiosk,
   getTextbox,
   importNewForm,
+  openKioskSheet,
   openOfflineFill,
   selectOption,
   startKiosk,
@@ -14,6 +16,7 @@ import {
   EVERY_TYPE_FORM,
   FLOOR_PLAN_ITEM,
   SIGNUP_FORM,
+  WIDEST_INPUTS_FORM,
 } from '../support/runnerForms.mts';
 
 const CLOSED_SETTINGS = {
@@ -45,6 +48,25 @@ const CAFE_FORM = {
     FLOOR_PLAN_ITEM,
   ],
 };
+
+// A clock can only be paused in its future, and the earliest toast timeout is 4 seconds away.
+const CLOCK_PAUSE_DELAY_MS = 2_000;
+
+async function pauseClock(page) {
+  const nowMs = await page.evaluate(() => Date.now());
+  await page.clock.pauseAt(nowMs + CLOCK_PAUSE_DELAY_MS);
+}
+
+/** Makes every later write to the preview's storage fail. */
+function failStorageWrites(page) {
+  return page.evaluate(() => {
+    for (const method of ['put', 'delete']) {
+      IDBObjectStore.prototype[method] = () => {
+        throw new Error('scripted storage error');
+      };
+    }
+  });
+}
 
 test('collect sheet without Pro', async ({ app, google, page }) => {
   await importNewForm({ app, google }, CAFE_FORM);
@@ -81,7 +103,7 @@ test.describe(() => {
     await captureScreen(page, 'kiosk-idle');
     await app.pressButton('I’m still here');
 
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5_000);
+    await pauseClock(page);
     await app.pressButton('Submit');
     await captureScreen(page, 'kiosk-thank-you');
     await page.clock.resume();
@@ -90,6 +112,55 @@ test.describe(() => {
     await app.launchApp();
     await expect(page.getByText('Not taking answers right now')).toBeVisible();
     await captureScreen(page, 'kiosk-paused');
+    await exitKiosk(app);
+    await page.getByText(/collected and sent today/).waitFor();
+    await pauseClock(page);
+    await captureScreen(page, 'kiosk-exited');
+  });
+
+  test('kiosk with the widest inputs', async ({ app, google, page }) => {
+    await importNewForm({ app, google }, WIDEST_INPUTS_FORM);
+    await startKiosk(app);
+    await selectOption(app, '8');
+    await selectOption(app, '7 of 10');
+    await captureScreen(page, 'kiosk-scale');
+    await app.pressButton('Where did you sit?: Choose');
+    await selectOption(app, 'B');
+    await captureScreen(page, 'kiosk-grid-picker');
+  });
+
+  test('kiosk with full storage', async ({ app, google, page }) => {
+    await importNewForm({ app, google }, SIGNUP_FORM);
+    await startKiosk(app);
+    await getTextbox(app, 'Name').fill('Amara Okafor');
+    await failStorageWrites(page);
+    await app.pressButton('Submit');
+    await exitKiosk(app);
+    await page.getByText(/Couldn’t exit the kiosk/).waitFor();
+    await captureScreen(page, 'kiosk-storage-full');
+  });
+
+  test('content that cannot be shown', async ({ app, google, page }) => {
+    const items = [
+      {
+        title: 'Floor plan',
+        imageItem: { image: { contentUri: 'data:image/png;base64,AAAA' } },
+      },
+      {
+        title: 'Welcome video',
+        videoItem: {
+          video: { youtubeUri: 'https://www.youtube.com/watch?v=example' },
+        },
+      },
+      ...SIGNUP_FORM.items,
+    ];
+    await importNewForm({ app, google }, { ...SIGNUP_FORM, items });
+    await openOfflineFill(app);
+    await page
+      .getByText('This image couldn’t be loaded.')
+      .filter({ visible: true })
+      .waitFor();
+    await captureScreen(page, 'fill-missing-content');
   });
 
   test('kiosk with long text', async ({ app, google, page }) => {
@@ -118,9 +189,6 @@ test.describe(() => {
   test('offline fill', async ({ app, google, page }) => {
     await importNewForm({ app, google }, EVERY_TYPE_FORM);
     await openOfflineFill(app);
-    await getTextbox(app, 'Email').fill('zoe@example');
-    await app.pressButton('Next');
-    await captureScreen(page, 'fill-errors');
     for (const [index, fillPage] of EVERY_TYPE_PAGE_FILLERS.entries()) {
       await captureScreen(page, `fill-page-${index + 1}-blank`);
       await fillPage(app);
@@ -130,10 +198,15 @@ test.describe(() => {
     await captureScreen(page, 'fill-saved');
 
     await app.pressButton('Fill another');
+    await getTextbox(app, 'Email').fill('zoe@example');
+    await app.pressButton('Next');
+    await captureScreen(page, 'fill-errors');
     await EVERY_TYPE_PAGE_FILLERS[0](app);
     await app.pressButton('Next');
     await app.pressButton('Table: Choose');
     await captureScreen(page, 'fill-dropdown');
+    await page.getByLabel('Search options').fill('Terrace');
+    await captureScreen(page, 'fill-dropdown-no-match');
     await app.updateDeviceSettings({ isAirplaneMode: true });
     await app.launchApp();
     await app.pressButton(/^More actions for/);
@@ -151,14 +224,17 @@ test.describe(() => {
     await openOfflineFill(app);
     await expect(page.getByText('This form is closed')).toBeVisible();
     await captureScreen(page, 'fill-closed');
-    await app.pressButton('Reopen form');
-    await expect(page.getByText(/isn’t ready to collect/)).toBeVisible();
-    await captureScreen(page, 'fill-blocked');
     await app.pressButton('Back');
-    await app.pressButton('Collect');
-    await app.pressButton(/^Kiosk/);
-    await expect(page.getByText(/isn’t ready to collect/)).toBeVisible();
+    await openKioskSheet(app);
+    await expect(page.getByText('This form is closed')).toBeVisible();
+    await captureScreen(page, 'kiosk-closed');
+    await app.pressButton('Reopen form');
+    await expect(page.getByText('Not ready to collect')).toBeVisible();
     await captureScreen(page, 'kiosk-blocked');
+    await page.keyboard.press('Escape');
+    await openOfflineFill(app);
+    await expect(page.getByText('Not ready to collect')).toBeVisible();
+    await captureScreen(page, 'fill-blocked');
   });
 
   test('loading and error', async ({ app, google, page }) => {
@@ -172,6 +248,15 @@ test.describe(() => {
     await page.route(/responderRules$/, () => {});
     await app.pressButton('Try again');
     await captureScreen(page, 'fill-loading');
+    await app.pressButton('Back');
+    await openKioskSheet(app);
+    await captureScreen(page, 'kiosk-checking');
+    await app.updateDeviceSettings({ isAirplaneMode: true });
+    await app.launchApp();
+    await app.pressButton(/^More actions for/);
+    await openKioskSheet(app);
+    await page.getByText('Reconnect to load this.').waitFor();
+    await captureScreen(page, 'kiosk-offline-uncached');
   });
 
   test('correction', async ({ app, google, page }) => {
@@ -192,8 +277,35 @@ test.describe(() => {
     await app.pressButton('Edit answers');
     await getTextbox(app, 'First name').fill('Amara');
     await captureScreen(page, 'fill-correction');
+    await app.pressButton('Back');
+    await page.getByText('Discard your changes?').waitFor();
+    await captureScreen(page, 'fill-correction-discard');
+    await page.keyboard.press('Escape');
+    await page.getByText('Discard your changes?').waitFor({ state: 'hidden' });
     await getTextbox(app, 'Surname').fill('Okafor');
     await app.pressButton('Submit');
     await captureScreen(page, 'fill-correction-confirm');
+    await app.pressButton('Submit anyway');
+    await page.getByText('Answers updated').waitFor();
+    await captureScreen(page, 'fill-correction-saved');
+  });
+
+  test('offline fill after Pro ends', async ({ app, google, page }) => {
+    await importNewForm({ app, google }, SIGNUP_FORM);
+    await app.updateDeviceSettings({ isAirplaneMode: true });
+    await openOfflineFill(app);
+    await page.route('**/entitlement', route =>
+      route.fulfill({
+        json: {
+          isPro: false,
+          status: 'expired',
+          grantedBy: null,
+          expiresAt: null,
+        },
+      }),
+    );
+    await app.updateDeviceSettings({ isAirplaneMode: false });
+    await page.getByText('Offline fill needs Pro').waitFor();
+    await captureScreen(page, 'fill-needs-pro');
   });
 });

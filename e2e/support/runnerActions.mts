@@ -1,5 +1,7 @@
 import type { PreviewApp } from '../../dev/scripts/PreviewApp.mts';
 
+const EXIT_PRESS_DURATION_MS = 2_500;
+
 /** Signs in and imports the form, which leaves the app in its Editor. Returns its id. */
 export async function importNewForm({ app, google }, form, webSettings = {}) {
   const { formId } = await google.addForm(app.email, form, { webSettings });
@@ -15,11 +17,32 @@ export async function openOfflineFill(app: PreviewApp) {
   await app.pressButton(/^Offline fill/);
 }
 
-export async function startKiosk(app: PreviewApp) {
+export async function openKioskSheet(app: PreviewApp) {
   await app.pressButton('Collect');
   await app.pressButton(/^Kiosk/);
+}
+
+export async function startKiosk(app: PreviewApp) {
+  await openKioskSheet(app);
   await app.pressButton('Start kiosk');
   await app.page.getByRole('button', { name: 'Exit kiosk' }).waitFor();
+}
+
+export function exitKiosk({ page }: PreviewApp) {
+  return page
+    .getByRole('button', { name: 'Exit kiosk' })
+    .click({ delay: EXIT_PRESS_DURATION_MS });
+}
+
+/** The sorted values of each response that Google has recorded. */
+export async function listRecordedValues(google, formId: string) {
+  const { responses } = await google.getForm(formId);
+  return responses.map(({ answers }) =>
+    Object.values(answers)
+      .flatMap(({ textAnswers }) => textAnswers.answers)
+      .map(({ value }) => value)
+      .sort(),
+  );
 }
 
 export function getTextbox({ page }: PreviewApp, name: string) {

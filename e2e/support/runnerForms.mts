@@ -49,6 +49,30 @@ export const SIGNUP_FORM = {
   ],
 };
 
+export const WIDEST_INPUTS_FORM = {
+  info: { title: 'Rate your visit' },
+  items: [
+    buildQuestionItem('Would you recommend us?', {
+      scaleQuestion: {
+        high: 10,
+        lowLabel: 'Not at all',
+        highLabel: 'Definitely',
+      },
+      required: true,
+    }),
+    buildQuestionItem('How was the food?', {
+      ratingQuestion: { ratingScaleLevel: 10, iconType: 'STAR' },
+    }),
+    buildGridItem('Drinks', 'RADIO', ['Coffee'], [...'12345']),
+    buildGridItem(
+      'Tables',
+      'CHECKBOX',
+      ['Where did you sit?'],
+      [...'ABCDEFGH'],
+    ),
+  ],
+};
+
 export const EVERY_TYPE_FORM = {
   info: { title: 'Workshop registration' },
   settings: { emailCollectionType: 'RESPONDER_INPUT' },

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { describeKioskDelivery } from '../runner/kioskSummary';
 import { logError } from '../utils/logging';
 import { useServices } from './useServices';
 
@@ -7,9 +8,22 @@ interface KioskExit {
   hasExitFailed: boolean;
 }
 
-export function useKioskExit(): KioskExit {
-  const { kioskLock, platform } = useServices();
+export function useKioskExit(formId: string): KioskExit {
+  const { kioskLock, outbox, platform, session, toasts } = useServices();
   const { deviceUnlock } = platform;
+
+  function showDeliverySummary(): void {
+    const message = describeKioskDelivery(
+      outbox.listSubmissions(),
+      formId,
+      Date.now(),
+    );
+    // An expired session exits to Sign-in, where the toast would wait for the next account.
+    if (message && session.getState()?.tokens) {
+      toasts.showToast({ message });
+    }
+  }
+
   const { mutate, isError } = useMutation({
     mutationFn: async () => {
       // A kiosk starts only with a screen lock, and removing that lock takes the device PIN.
@@ -18,6 +32,8 @@ export function useKioskExit(): KioskExit {
         (await deviceUnlock.requestUnlock('Unlock to exit the kiosk'));
       if (isOwner) {
         await kioskLock.releaseLock();
+        showDeliverySummary();
+        outbox.sendQueuedSubmissions();
       }
     },
     onError: error => logError('exitKiosk', error),

@@ -26,7 +26,7 @@ export function KioskScreen({ formId }: { formId: string }): ReactNode {
   const readiness = useReadiness(formId);
   const [cycle] = useState(() => new KioskCycle());
   const { phase, resetCount } = useStore(cycle);
-  const { requestExit, hasExitFailed } = useKioskExit();
+  const { requestExit, hasExitFailed } = useKioskExit(formId);
 
   useEffect(() => {
     setKeepAwake(true);

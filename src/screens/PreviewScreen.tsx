@@ -1,8 +1,9 @@
+import Info from 'lucide-react-native/icons/info';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorView } from '../components/ErrorView';
-import { AppBar, IconButton, Screen, Skeleton } from '../components/ui';
+import { AppBar, Banner, IconButton, Screen, Skeleton } from '../components/ui';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useServices } from '../hooks/useServices';
 import { useStore } from '../hooks/useStore';
@@ -51,6 +52,11 @@ function ResponderPage({ formId, onRetry }: PageProps): ReactNode {
   }
   return (
     <View style={styles.page}>
+      <Banner
+        icon={Info}
+        tone="neutral"
+        message="Answers you submit here are recorded."
+      />
       {/* Google's page shows an edit only once it is saved. */}
       {form && pendingEdits.length === 0 && (
         <platform.components.WebView

@@ -1,27 +1,33 @@
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
 import { IDLE_WARNING_DURATION_MS } from '../../runner/KioskCycle';
-import { contentColumn, spacing, useTheme } from '../../theme';
+import { cornerRadius, spacing, useTheme } from '../../theme';
 import { formatCount } from '../../utils/text';
-import { Button, Card, ListItem } from '../ui';
+import { Button, Card, StatusView } from '../ui';
 
 const SECOND_MS = 1_000;
+const MAX_DIALOG_WIDTH = 360;
 
-/** Covers the page with a countdown, which sits at the top so that no keyboard hides it. */
+/** Covers the page with a countdown to the idle reset. A touch anywhere cancels it. */
 export function IdleWarning({
   onContinue,
 }: {
   onContinue: () => void;
 }): ReactNode {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const [secondCount, setSecondCount] = useState(
     IDLE_WARNING_DURATION_MS / SECOND_MS,
   );
 
   useEffect(() => {
+    // The keyboard would cover the dialog.
+    Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(
       'Still there? The form is about to start over.',
     );
@@ -38,26 +44,35 @@ export function IdleWarning({
       onPress={onContinue}
       style={[
         StyleSheet.absoluteFill,
-        { paddingTop: insets.top, backgroundColor: colors.scrim },
+        styles.scrim,
+        { backgroundColor: colors.scrim },
       ]}
     >
-      <View style={styles.container}>
-        <Card style={[styles.card, { borderColor: colors.warningText }]}>
-          <ListItem
-            layout="flush"
-            icon={Timer}
-            iconTone="warning"
-            title="Still there?"
-            detail={`The form starts over in ${formatCount(secondCount, 'second')}.`}
-          />
-          <Button label="I’m still here" onPress={onContinue} />
-        </Card>
-      </View>
+      <Card style={[styles.dialog, { borderColor: colors.separator }]}>
+        <StatusView
+          icon={Timer}
+          tone="warning"
+          title="Still there?"
+          message={`The form starts over in ${formatCount(secondCount, 'second')}.`}
+        >
+          <Button label="I’m still here" isFlexible onPress={onContinue} />
+        </StatusView>
+      </Card>
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { ...contentColumn, paddingTop: 3 * spacing.xxl },
-  card: { borderWidth: 1 },
+  scrim: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xxl,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: MAX_DIALOG_WIDTH,
+    padding: 0,
+    borderWidth: 1,
+    borderRadius: cornerRadius.sheet,
+  },
 });

@@ -7,7 +7,7 @@ import { useSubmitResponse } from '../../hooks/useSubmitResponse';
 import { FormSession } from '../../runner/FormSession';
 import type { KioskCycle, KioskPhase } from '../../runner/KioskCycle';
 import type { RunnableForm } from '../../runner/readiness';
-import { ScrollColumn, Skeleton, StatusView } from '../ui';
+import { AppText, ScrollColumn, Skeleton, StatusView } from '../ui';
 import { FormRunner } from './FormRunner';
 
 interface Props {
@@ -43,12 +43,17 @@ export function KioskForm({ readiness, cycle, phase }: Props): ReactNode {
     );
   }
   return (
-    <StatusView
-      icon={CirclePause}
-      tone="neutral"
-      title="Not taking answers right now"
-      message={`Please tell the organiser that ${describePauseReason(isPro, readiness)}.`}
-    />
+    <ScrollColumn>
+      <StatusView
+        icon={CirclePause}
+        tone="neutral"
+        title="Not taking answers right now"
+        message={`Please tell the organiser that ${describePauseReason(isPro, readiness)}.`}
+      />
+      <AppText variant="caption" color="mutedForeground" isCentered>
+        Organiser: hold the top right corner to exit.
+      </AppText>
+    </ScrollColumn>
   );
 }
 

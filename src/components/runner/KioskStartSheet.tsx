@@ -49,7 +49,7 @@ export function KioskStartSheet({ formId, ...sheetProps }: Props): ReactNode {
           icon={LockKeyhole}
           tone="warning"
           title="Set up a screen lock first"
-          message="This device has no PIN, fingerprint or face unlock that Formfern can use, so anyone could leave the kiosk and read your forms. Add one in Settings."
+          message="Without one, anyone could leave the kiosk and read your forms. Add a PIN, fingerprint or face unlock in this device’s settings."
         >
           <Button
             label="Check again"

@@ -87,7 +87,7 @@ export function NotReadyView({
         <StatusView
           icon={CircleAlert}
           tone="warning"
-          title="This form isn’t ready to collect"
+          title="Not ready to collect"
           message="Google wouldn’t accept answers collected on this device."
         />
       </View>
@@ -101,14 +101,16 @@ export function NotReadyView({
           />
         ))}
       </ListGroup>
-      <Button label="Check again" isBusy={isChecking} onPress={checkAgain} />
-      <Button
-        label="Open in Google Forms"
-        variant="secondary"
-        icon={ExternalLink}
-        onPress={() => openWebEditor(form.editorUri)}
-      />
-      <FieldError message={error && getErrorMessage(error)} />
+      <View style={styles.actions}>
+        <Button label="Check again" isBusy={isChecking} onPress={checkAgain} />
+        <Button
+          label="Open in Google Forms"
+          variant="secondary"
+          icon={ExternalLink}
+          onPress={() => openWebEditor(form.editorUri)}
+        />
+        <FieldError message={error && getErrorMessage(error)} />
+      </View>
     </View>
   );
 }
@@ -143,5 +145,6 @@ function ClosedFormView({ form }: { form: Form }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  container: { flexGrow: 1, justifyContent: 'center' },
+  actions: { gap: spacing.sm, paddingTop: spacing.lg },
 });
