@@ -1,6 +1,7 @@
 import '@shopify/flash-list/jestSetup';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -25,6 +26,9 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   }
   return { __esModule: true, default: Modal };
 });
+
+// React Native's own mock has no native tag, which Reanimated's useScrollOffset subscribes to.
+ScrollView.prototype.getScrollableNode = () => 1;
 
 configure({ asyncUtilTimeout: 15_000 });
 
