@@ -56,6 +56,18 @@ describe('manifest', () => {
     });
   });
 
+  test('excludes internal storage from a transfer to another device', () => {
+    const rules = readXml(`${RESOURCES}/xml/data_extraction_rules.xml`);
+    const { exclude } = rules['data-extraction-rules']['device-transfer'];
+
+    expect(exclude.map(({ domain }) => domain)).toEqual([
+      'root',
+      'file',
+      'database',
+      'sharedpref',
+    ]);
+  });
+
   test('keeps the layout left to right in every device language', () => {
     expect(application.supportsRtl).toBe('false');
   });
@@ -81,6 +93,13 @@ describe('manifest', () => {
       action: { name: 'android.intent.action.SEND' },
       category: { name: 'android.intent.category.DEFAULT' },
       data: { mimeType: 'text/plain' },
+    });
+  });
+
+  test('requests the backported photo picker', () => {
+    expect(application.service).toMatchObject({
+      name: 'com.google.android.gms.metadata.ModuleDependencies',
+      'meta-data': { name: 'photopicker_activity:0:required' },
     });
   });
 

@@ -2,7 +2,7 @@ import { XcodeProject } from '@bacons/xcode';
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { version } from '../../package.json';
-import { readPropertyList } from './projectFiles';
+import { readPropertyList, readXml } from './projectFiles';
 
 const { targets } = XcodeProject.open(
   path.resolve('ios/Formfern.xcodeproj/project.pbxproj'),
@@ -109,4 +109,41 @@ test('only the Debug configuration bundles the development entry', () => {
     'dev/index.tsx',
   );
   expect(getBuildSettings('Formfern', 'Release').ENTRY_FILE).toBeUndefined();
+});
+
+describe('Info.plist of the app', () => {
+  function readInfoPlist(configurationName) {
+    const { INFOPLIST_FILE } = getBuildSettings('Formfern', configurationName);
+    return readPropertyList(`ios/${INFOPLIST_FILE}`);
+  }
+
+  test('forbids cleartext traffic in Release', () => {
+    expect(readInfoPlist('Release').NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+    });
+  });
+
+  test('permits cleartext traffic only to loopback in Debug', () => {
+    const exception = { NSExceptionAllowsInsecureHTTPLoads: true };
+
+    expect(readInfoPlist('Debug').NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSExceptionDomains: { '127.0.0.1': exception, localhost: exception },
+    });
+  });
+
+  test('differs between Debug and Release only in transport security', () => {
+    expect(readInfoPlist('Debug')).toEqual({
+      ...readInfoPlist('Release'),
+      NSAppTransportSecurity: expect.anything(),
+    });
+  });
+});
+
+test('the scheme archives the Release configuration', () => {
+  const { Scheme } = readXml(
+    'ios/Formfern.xcodeproj/xcshareddata/xcschemes/Formfern.xcscheme',
+  );
+
+  expect(Scheme.ArchiveAction.buildConfiguration).toBe('Release');
 });

@@ -1,2 +1,2 @@
-/** Registered in android/app/build.gradle and ios/Formfern/Info.plist. */
+/** Registered in android/app/build.gradle and both Info.plist files under ios/Formfern/. */
 export const URL_SCHEME = 'app.formfern';
