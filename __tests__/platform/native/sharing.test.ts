@@ -1,6 +1,7 @@
 import FileSystem from 'react-native-fs';
 import Share from 'react-native-share';
 import { sharing } from '../../../src/platform/native/sharing';
+import { buildNativeError } from './nativeError';
 
 jest.mock('react-native-fs', () => require('./fileSystemMock').fileSystemMock);
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
@@ -36,6 +37,21 @@ test('resolves when the share sheet of a file is dismissed', async () => {
   const file = await sharing.createCsvFile('Quiz.csv');
 
   await expect(file.openShareSheet()).resolves.toBeUndefined();
+});
+
+test('rejects when the system cannot open the share sheet', async () => {
+  const error = buildNativeError('EUNSPECIFIED', 'not_available');
+  Share.open.mockRejectedValue(error);
+
+  await expect(sharing.shareLink(LINK)).rejects.toBe(error);
+});
+
+test('rejects an append when the disk is full', async () => {
+  const error = buildNativeError('EUNSPECIFIED', 'write failed: ENOSPC');
+  FileSystem.appendFile.mockRejectedValue(error);
+  const file = await sharing.createCsvFile('Quiz.csv');
+
+  await expect(file.appendText('Timestamp')).rejects.toBe(error);
 });
 
 test('deletes earlier exports', async () => {
