@@ -45,6 +45,17 @@ test('destroying a scope leaves other accounts intact', async () => {
   expect(await device.getAllKeys()).toEqual(['account/12/note']);
 });
 
+test('destroying a scope deletes a record whose write is pending', async () => {
+  const { device, first } = createStorages();
+
+  await Promise.all([
+    first.writeRecord('note', FORMAT, 'a'),
+    first.destroyScope(),
+  ]);
+
+  expect(await device.getAllKeys()).toEqual([]);
+});
+
 test('a destroyed scope refuses a late write', async () => {
   const { first } = createStorages();
   await first.destroyScope();

@@ -1,20 +1,19 @@
+import { SerialQueue } from './SerialQueue';
+
 /**
- * Returns a function that resolves after a run of `runTask` that started after its call. Runs never
+ * Returns a function that resolves after a run of `task` that started after its call. Runs never
  * overlap, and the callers that wait during one run share the next.
  */
 export function coalesceCalls<Result>(
-  runTask: () => Promise<Result>,
+  task: () => Promise<Result>,
 ): () => Promise<Result> {
-  let lastRun: Promise<unknown> = Promise.resolve();
+  const queue = new SerialQueue();
   let queuedRun: Promise<Result> | null = null;
   return () => {
-    if (!queuedRun) {
-      queuedRun = lastRun.then(() => {
-        queuedRun = null;
-        return runTask();
-      });
-      lastRun = Promise.allSettled([queuedRun]);
-    }
+    queuedRun ??= queue.runTask(() => {
+      queuedRun = null;
+      return task();
+    });
     return queuedRun;
   };
 }

@@ -1,5 +1,6 @@
 import type { PushService } from '../../platform/PushService';
 import { runInBackground } from '../../utils/logging';
+import { SerialQueue } from '../../utils/SerialQueue';
 import { Store, type ReadableStore } from '../../utils/Store';
 import { hasErrorCode } from '../api/ApiError';
 import type { EntitlementStore } from '../entitlement/EntitlementStore';
@@ -34,7 +35,8 @@ export interface WatchDependencies extends Pick<
 
 /** The forms whose notifications are on for this device. */
 export class WatchStore extends Store<WatchState> {
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  // One operation at a time, so that a renewal cannot undo a switch that was turned off meanwhile.
+  private readonly queue = new SerialQueue();
 
   constructor(
     private readonly dependencies: WatchDependencies,
@@ -61,7 +63,7 @@ export class WatchStore extends Store<WatchState> {
       pendingChanges: [change, ...this.getState().pendingChanges],
     });
     try {
-      await this.enqueueOperation(() => this.applyChange(change));
+      await this.queue.runTask(() => this.applyChange(change));
     } finally {
       const { pendingChanges } = this.getState();
       this.updateState({
@@ -72,11 +74,14 @@ export class WatchStore extends Store<WatchState> {
 
   /** Renews expiring watches, and registers again those that ended with an expired session. */
   synchronizeWatches(): Promise<void> {
-    return this.enqueueOperation(async () => {
-      const onServer = await this.dependencies.api.sendRequest(client =>
-        client.GET('/watches'),
+    return this.queue.runTask(async () => {
+      const serverRegistrations = await this.dependencies.api.sendRequest(
+        client => client.GET('/watches'),
       );
-      this.storeRegistrations([...this.listRegistrations(), ...onServer]);
+      this.storeRegistrations([
+        ...this.listRegistrations(),
+        ...serverRegistrations,
+      ]);
       const registrations = this.listRegistrations();
       // Checking the permission can show a system prompt, which needs a reason.
       if (registrations.length === 0 && !this.getState().isPermissionDenied) {
@@ -84,14 +89,14 @@ export class WatchStore extends Store<WatchState> {
       }
       await this.checkPermission();
       const currentFormIds = new Set(
-        onServer
+        serverRegistrations
           .filter(entry => !isRenewalDue(entry))
           .map(entry => entry.formId),
       );
       for (const { formId } of registrations) {
         runInBackground(
           'reconcileWatch',
-          this.enqueueOperation(() =>
+          this.queue.runTask(() =>
             this.reconcileWatch(formId, currentFormIds.has(formId)),
           ),
         );
@@ -167,13 +172,6 @@ export class WatchStore extends Store<WatchState> {
       }
     }
     this.removeRegistration(formId);
-  }
-
-  // One at a time, so that a renewal cannot undo a switch that was turned off meanwhile.
-  private enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    const result = this.lastOperation.then(operation);
-    this.lastOperation = Promise.allSettled([result]);
-    return result;
   }
 
   private listRegistrations(): WatchRegistration[] {

@@ -12,7 +12,7 @@ import {
   type RecordFormat,
 } from '../storage/recordFormat';
 
-export interface Session {
+interface Session {
   account: Account;
   /** Null once the server refuses a refresh. The account stays, so its kiosk keeps collecting. */
   tokens: { accessToken: string; refreshToken: string } | null;

@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '../../platform/PlatformServices';
 import { logError } from '../../utils/logging';
+import { SerialQueue } from '../../utils/SerialQueue';
 import { decodeRecord, encodeRecord, type RecordFormat } from './recordFormat';
 
 export interface RecordBatch<Value> {
@@ -8,9 +9,11 @@ export interface RecordBatch<Value> {
   unreadableKeys: string[];
 }
 
-interface WriteQueue {
+/** What a scope shares with its child scopes. */
+interface SharedState {
   isDestroyed: boolean;
-  lastWrite: Promise<unknown>;
+  /** Native storage runs concurrent calls in any order, so writes are serialized. */
+  writeQueue: SerialQueue;
 }
 
 /** Versioned, validated records under one key prefix. */
@@ -18,9 +21,9 @@ export class RecordStorage {
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly scopePrefix: string,
-    private readonly queue: WriteQueue = {
+    private readonly shared: SharedState = {
       isDestroyed: false,
-      lastWrite: Promise.resolve(),
+      writeQueue: new SerialQueue(),
     },
   ) {}
 
@@ -29,7 +32,7 @@ export class RecordStorage {
     return new RecordStorage(
       this.storage,
       this.getScopedKey(keyPrefix),
-      this.queue,
+      this.shared,
     );
   }
 
@@ -84,36 +87,30 @@ export class RecordStorage {
 
   /** Writes the results of `encodeRecord` in one transaction. */
   async writeEncodedRecords(textsByKey: Record<string, string>): Promise<void> {
-    if (this.queue.isDestroyed) {
+    if (this.shared.isDestroyed) {
       throw new Error(`storage scope ${this.scopePrefix} is destroyed`);
     }
     const entries = Object.entries(textsByKey).map(([key, text]) => [
       this.getScopedKey(key),
       text,
     ]);
-    await this.enqueueWrite(() =>
+    await this.shared.writeQueue.runTask(() =>
       this.storage.setMany(Object.fromEntries(entries)),
     );
   }
 
   deleteRecords(keys: string[]): Promise<void> {
-    return this.enqueueWrite(() =>
+    return this.shared.writeQueue.runTask(() =>
       this.storage.removeMany(keys.map(this.getScopedKey)),
     );
   }
 
   /** Deletes every record and refuses later writes, so that a late reply cannot restore one. */
   async destroyScope(): Promise<void> {
-    this.queue.isDestroyed = true;
-    await this.queue.lastWrite;
-    await this.deleteRecords(await this.listKeys(''));
-  }
-
-  // Native storage runs concurrent calls in any order, so writes are serialized here.
-  private enqueueWrite(write: () => Promise<void>): Promise<void> {
-    const result = this.queue.lastWrite.then(write);
-    this.queue.lastWrite = Promise.allSettled([result]);
-    return result;
+    this.shared.isDestroyed = true;
+    // Queued, so that the keys of pending writes are listed too.
+    const keys = await this.shared.writeQueue.runTask(() => this.listKeys(''));
+    await this.deleteRecords(keys);
   }
 
   private getScopedKey = (key: string): string => this.scopePrefix + key;
