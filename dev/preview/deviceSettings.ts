@@ -29,15 +29,3 @@ export function writeDeviceSettings(changes: Partial<DeviceSettings>): void {
     JSON.stringify({ ...readDeviceSettings(), ...changes }),
   );
 }
-
-const shareSheetChannel = new BroadcastChannel('shareSheet');
-
-export function reportShareSheet(description: string): void {
-  shareSheetChannel.postMessage(description);
-}
-
-export function onShareSheetOpened(
-  handler: (description: string) => void,
-): void {
-  shareSheetChannel.addEventListener('message', event => handler(event.data));
-}

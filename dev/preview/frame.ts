@@ -1,9 +1,9 @@
 import {
-  onShareSheetOpened,
   readDeviceSettings,
   writeDeviceSettings,
   type DeviceSettings,
 } from './deviceSettings';
+import { onShareSheetOpened } from './shareSheetChannel';
 
 const form = document.querySelector('form')!;
 const appWindow = document.querySelector('iframe')!.contentWindow!;

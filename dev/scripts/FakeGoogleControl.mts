@@ -6,7 +6,7 @@ export interface StoredFormLinks {
   shortCode: string;
 }
 
-export interface LoggedRequest {
+interface LoggedRequest {
   method: string;
   path: string;
   query: Record<string, string>;

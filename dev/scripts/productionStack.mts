@@ -21,7 +21,7 @@ const CELERY_WORKER_ARGUMENTS = [
   '--loglevel=error',
 ];
 
-export interface ProductionStack extends TemporaryStack {
+interface ProductionStack extends TemporaryStack {
   /** Starts one more server process on a port of its own, and returns its URL. */
   addServer(): Promise<string>;
   stopRedis(): Promise<void>;

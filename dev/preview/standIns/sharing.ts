@@ -1,5 +1,5 @@
 import type { Sharing } from '../../../src/platform/PlatformServices';
-import { reportShareSheet } from '../deviceSettings';
+import { reportShareSheet } from '../shareSheetChannel';
 
 /** Appends each shared link to `sharedLinks`, and downloads each shared file. */
 export function createSharing(sharedLinks: string[]): Sharing {
