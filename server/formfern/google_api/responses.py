@@ -112,11 +112,7 @@ def fetch_version_page(
     params = {"fields": "nextPageToken,responses(responseId,lastSubmittedTime,totalScore)"}
     page = _fetch_page(client, form_id, Page[_ResponseVersion], params, page_token)
     versions = [
-        ResponseVersion(
-            response_id=row.response_id,
-            submitted_at=format_sortable_time(row.last_submitted_time),
-            total_score=row.total_score,
-        )
+        ResponseVersion(row.response_id, row.last_submitted_time, row.total_score)
         for row in page.responses
     ]
     return Page(versions, page.next_page_token)

@@ -3,6 +3,7 @@
 import hashlib
 import logging
 from collections.abc import Iterable
+from datetime import datetime
 
 import msgspec
 from django.core import signing
@@ -11,7 +12,7 @@ from formfern.core.cache import build_user_key
 from formfern.responses.types import ResponseVersion
 
 DIGEST_BYTES = 8
-DIGEST_MODULUS = 256**DIGEST_BYTES
+DIGEST_MODULUS: int = 256**DIGEST_BYTES
 
 logger = logging.getLogger(__name__)
 
@@ -47,12 +48,12 @@ class Cursor(msgspec.Struct, frozen=True, array_like=True):
 
 def extend_digest(digest: int, versions: Iterable[ResponseVersion], cutoff: str) -> int:
     """Add the `versions` submitted up to `cutoff`. A sum does not depend on their order."""
+    cutoff_time = datetime.fromisoformat(cutoff)
     for version in versions:
-        if version.submitted_at <= cutoff:
-            text = f"{version.response_id} {version.submitted_at} {version.total_score}"
-            row_hash = hashlib.blake2b(text.encode(), digest_size=DIGEST_BYTES)
-            digest = (digest + int.from_bytes(row_hash.digest())) % DIGEST_MODULUS
-    return digest
+        if version.submitted_at <= cutoff_time:
+            row_hash = hashlib.blake2b(msgspec.msgpack.encode(version), digest_size=DIGEST_BYTES)
+            digest += int.from_bytes(row_hash.digest())
+    return digest % DIGEST_MODULUS
 
 
 def encode_cursor(cursor: Cursor, *, user_id: int, form_id: str) -> str:

@@ -103,7 +103,8 @@ def _download_page(
     next_download = None
     if page.next_page_token:
         next_download = Download(_choose_page_size(page.responses), page.next_page_token)
-    digest = extend_digest(cursor.digest, page.responses, cursor.cutoff)
+    versions = (response.get_version() for response in page.responses)
+    digest = extend_digest(cursor.digest, versions, cursor.cutoff)
     return page.responses, replace(cursor, digest=digest, download=next_download)
 
 

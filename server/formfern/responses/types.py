@@ -10,18 +10,25 @@ class Grade(msgspec.Struct, gc=False, rename="camel"):
     is_correct: bool
 
 
-class ResponseVersion(msgspec.Struct, gc=False, rename="camel", omit_defaults=True, kw_only=True):
+class ResponseVersion(msgspec.Struct, gc=False, array_like=True):
     """The fields that change when a response is edited or regraded."""
 
     response_id: str
+    submitted_at: datetime
+    total_score: float | None
+
+
+class FormResponse(msgspec.Struct, gc=False, rename="camel", omit_defaults=True, kw_only=True):
+    response_id: str
     submitted_at: str
     total_score: float | None = None
-
-
-class FormResponse(ResponseVersion, kw_only=True):
     answers: dict[str, list[str]]
     email: str | None = None
     grades: dict[str, Grade] | None = None
+
+    def get_version(self) -> ResponseVersion:
+        submitted_at = datetime.fromisoformat(self.submitted_at)
+        return ResponseVersion(self.response_id, submitted_at, self.total_score)
 
 
 class ResponseBatch(msgspec.Struct, rename="camel"):
