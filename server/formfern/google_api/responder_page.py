@@ -4,6 +4,7 @@ import hashlib
 import json
 import re
 from dataclasses import dataclass, field
+from functools import lru_cache
 from typing import Any, Literal
 from urllib.parse import urlsplit
 
@@ -22,6 +23,7 @@ Refusal = Literal["closed", "signInRequired", "deleted"]
 PageArray = list[Any]
 
 DATA_START_PATTERN = re.compile(r"<script[^>]*>\s*var FB_PUBLIC_LOAD_DATA_\s*=\s*")
+CACHED_PAGE_COUNT = 128
 PAGE_BREAK_ITEM_TYPE = 8
 ALWAYS_SEND_COPY = 3
 NEXT_PAGE_TARGET = -2
@@ -76,9 +78,9 @@ def fetch_responder_page(form: Form) -> ResponderPage:
     data_start = DATA_START_PATTERN.search(response.text)
     if response.status_code != 200 or data_start is None:
         raise build_unexpected_reply_error(response)
+    script, _, _ = response.text[data_start.end() :].partition("</script>")
     try:
-        data, _ = json.JSONDecoder().raw_decode(response.text, data_start.end())
-        return decode_page_data(data)
+        return _decode_script(script)
     except (ValueError, TypeError, LookupError) as error:
         raise build_unexpected_reply_error(response) from error
 
@@ -98,6 +100,13 @@ def build_unexpected_reply_error(response: httpx.Response) -> ApiError:
     return ProviderUnavailableError(
         f"unexpected reply from the responder page: status={response.status_code}"
     )
+
+
+# A kiosk or an Outbox submits to the same unchanged page many times.
+@lru_cache(maxsize=CACHED_PAGE_COUNT)
+def _decode_script(script: str) -> ResponderPage:
+    data, _ = json.JSONDecoder().raw_decode(script)
+    return decode_page_data(data)
 
 
 def decode_page_data(data: PageArray) -> ResponderPage:
