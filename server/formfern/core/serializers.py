@@ -47,15 +47,20 @@ def build_union_field(
         )
     )
     class UnionField(serializers.Field[Any, Any, Any, Any]):
+        def __init__(self, **kwargs: Any) -> None:  # noqa: ANN401
+            super().__init__(**kwargs)
+            # Each serializer copies its fields on first use, so a list's elements share these.
+            self._serializers = {tag: member() for tag, member in members.items()}
+
         def to_internal_value(self, data: object) -> object:
             tag = data.get(discriminator) if isinstance(data, dict) else None
             if not isinstance(tag, str) or tag not in members:
                 raise serializers.ValidationError(
                     f"{discriminator} must be one of {sorted(members)}"
                 )
-            return members[tag].parse_input(data)
+            return self._serializers[tag].run_validation(data)
 
         def to_representation(self, value: Mapping[str, Any]) -> object:
-            return members[value[discriminator]]().to_representation(value)
+            return self._serializers[value[discriminator]].to_representation(value)
 
     return UnionField
