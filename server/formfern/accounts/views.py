@@ -4,7 +4,6 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.views import APIView
 
 from formfern.accounts import sign_in
 from formfern.accounts.deletion import delete_account
@@ -20,13 +19,13 @@ from formfern.accounts.serializers import (
 )
 from formfern.accounts.sessions import refresh_session
 from formfern.core.rate_limits import RateLimit
-from formfern.core.views import AuthenticatedView, PublicView
+from formfern.core.views import AuthenticatedView, BaseView, PublicView
 
 # A whole school can share one address.
 SIGN_IN_LIMIT = RateLimit("sign_ins", max_count=600)
 
 
-class SignInStartView(APIView):
+class SignInStartView(BaseView):
     permission_classes = [AllowAny]
 
     @extend_schema(operation_id="startSignIn", request=None, responses=SignInStartSerializer)

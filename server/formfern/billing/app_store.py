@@ -20,7 +20,7 @@ from requests import RequestException
 from formfern.billing.errors import PurchaseInvalidError, StoreUnavailableError
 from formfern.billing.models import EntitlementSource, EntitlementStatus
 from formfern.billing.subscription import Subscription
-from formfern.google_api.transport import release_database_connection
+from formfern.core.database import release_database_connection
 
 
 def verify_signed_transaction(signed_transaction: str) -> Subscription:

@@ -6,8 +6,8 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from formfern.accounts.models import DeviceSession, User
+from formfern.core.database import release_database_connection
 from formfern.core.rate_limits import RateLimit
-from formfern.google_api.transport import release_database_connection
 
 USER_REQUEST_LIMIT = RateLimit("requests", max_count=3_000)
 

@@ -7,9 +7,9 @@ from datetime import timedelta
 
 from django.utils import timezone
 
+from formfern.core.database import release_database_connection
 from formfern.forms.errors import CreationInProgressError
 from formfern.forms.models import FormCreation
-from formfern.google_api.transport import release_database_connection
 
 # Longer than the timeouts of all the Google calls in one creation together.
 LEASE_DURATION = timedelta(minutes=2)

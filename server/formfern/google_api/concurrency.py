@@ -2,7 +2,7 @@ from collections.abc import Callable
 from concurrent.futures import Future, ThreadPoolExecutor
 from typing import ParamSpec, TypeVar
 
-from formfern.google_api.transport import release_database_connection
+from formfern.core.database import release_database_connection
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")

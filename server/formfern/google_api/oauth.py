@@ -12,8 +12,9 @@ from django.urls import reverse
 from django.utils import timezone
 from requests import RequestException
 
+from formfern.core.database import release_database_connection
 from formfern.google_api.errors import GrantRevokedError, ProviderUnavailableError
-from formfern.google_api.transport import decode_body, release_database_connection, send_request
+from formfern.google_api.transport import decode_body, send_request
 
 IDENTITY_SCOPES = frozenset({"openid", "email", "profile"})
 REQUIRED_SCOPES = frozenset(

@@ -8,8 +8,8 @@ from typing import TypeVar
 
 import httpx
 import msgspec
-from django.db import connection
 
+from formfern.core.database import release_database_connection
 from formfern.google_api.errors import ProviderUnavailableError
 
 # Below the app's 15 s timeout, so that the app receives the server's error.
@@ -56,12 +56,6 @@ def decode_body(response: httpx.Response, body_type: type[Body]) -> Body:
         raise ProviderUnavailableError(
             f"unreadable reply from path={response.url.path!r}, status={response.status_code}"
         ) from error
-
-
-def release_database_connection() -> None:
-    """Return this thread's connection to the pool, so that a slow call cannot exhaust it."""
-    if not connection.in_atomic_block:
-        connection.close()
 
 
 @contextmanager

@@ -2,8 +2,8 @@ from django.conf import settings
 from django.core.files.uploadedfile import UploadedFile
 from django.urls import reverse
 
+from formfern.core.database import release_database_connection
 from formfern.core.rate_limits import RateLimit
-from formfern.google_api.transport import release_database_connection
 from formfern.images.errors import ImageTooLargeError
 from formfern.images.processing import process_image
 from formfern.images.storage import store_image
