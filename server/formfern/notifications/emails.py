@@ -32,7 +32,8 @@ def claim_email_interval(watch: Watch) -> bool:
 
 def send_response_email(watch: Watch) -> None:
     token = signing.dumps(watch.pk, salt=UNSUBSCRIBE_SALT)
-    unsubscribe_url = settings.PUBLIC_URL + reverse("unsubscribe", args=[token])
+    # Django logs the path of a failed request, but not its query.
+    unsubscribe_url = settings.PUBLIC_URL + reverse("unsubscribe", query={"token": token})
     form_name = _fetch_form_name(watch)
     context = {"form_name": form_name, "unsubscribe_url": unsubscribe_url}
     EmailMessage(

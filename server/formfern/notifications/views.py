@@ -61,9 +61,9 @@ class PubSubWebhookView(PublicView):
 # The signed token authorizes the POST, which mail clients send without a cookie (RFC 8058).
 @csrf_exempt
 @require_http_methods(["GET", "HEAD", "POST"])
-def handle_unsubscribe_request(request: HttpRequest, token: str) -> HttpResponse:
+def handle_unsubscribe_request(request: HttpRequest) -> HttpResponse:
     """A GET only asks for confirmation, because mail scanners open every link."""
-    watch_id = emails.decode_unsubscribe_token(token)
+    watch_id = emails.decode_unsubscribe_token(request.GET.get("token", ""))
     if watch_id is None:
         return render(request, "notifications/unsubscribe.html", {"step": "invalid"}, status=404)
     if request.method != "POST":

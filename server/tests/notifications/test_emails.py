@@ -1,5 +1,4 @@
 from datetime import timedelta
-from urllib.parse import urlsplit
 
 import pytest
 from django.test import Client
@@ -13,11 +12,11 @@ from tests.support.google_json import build_short_item
 
 
 @pytest.fixture
-def unsubscribe_path(watch, mailoutbox, user):
+def unsubscribe_url(watch, mailoutbox, user):
     """The link of an email that was sent more than an hour ago."""
     post_message(build_message(watch))
     user.watches.update(last_emailed_at=timezone.now() - timedelta(hours=2))
-    return urlsplit(mailoutbox.pop().extra_headers["List-Unsubscribe"].strip("<>")).path
+    return mailoutbox.pop().extra_headers["List-Unsubscribe"].strip("<>")
 
 
 def test_owner_is_emailed_when_no_device_is_connected(watch, mailoutbox):
@@ -115,28 +114,34 @@ def test_signed_out_account_gets_no_email(api_client, watch, mailoutbox):
     assert mailoutbox == []
 
 
-def test_unsubscribing_needs_no_session_or_cookie(watch, unsubscribe_path, mailoutbox):
-    response = Client(enforce_csrf_checks=True).post(unsubscribe_path)
+def test_unsubscribing_needs_no_session_or_cookie(watch, unsubscribe_url, mailoutbox):
+    response = Client(enforce_csrf_checks=True).post(unsubscribe_url)
     post_message(build_message(watch))
 
     assert "Emails stopped" in response.text
     assert mailoutbox == []
 
 
-def test_opening_the_link_does_not_unsubscribe(client, watch, unsubscribe_path, mailoutbox):
-    response = client.get(unsubscribe_path)
+def test_opening_the_link_does_not_unsubscribe(client, watch, unsubscribe_url, mailoutbox):
+    response = client.get(unsubscribe_url)
     post_message(build_message(watch))
 
     assert "Stop emails about this form?" in response.text
     assert len(mailoutbox) == 1
 
 
-def test_altered_link_is_refused(client, unsubscribe_path):
-    assert client.post(unsubscribe_path[:-4]).status_code == 404
+def test_altered_link_is_refused(client, unsubscribe_url):
+    assert client.post(unsubscribe_url[:-4]).status_code == 404
 
 
-def test_renewal_keeps_emails_off(api_client, client, watch, unsubscribe_path, mailoutbox):
-    client.post(unsubscribe_path)
+def test_refused_request_logs_no_unsubscribe_token(client, unsubscribe_url, caplog):
+    client.put(unsubscribe_url)
+
+    assert caplog.messages == ["Method Not Allowed (PUT): /unsubscribe"]
+
+
+def test_renewal_keeps_emails_off(api_client, client, watch, unsubscribe_url, mailoutbox):
+    client.post(unsubscribe_url)
 
     post_watch(api_client, watch.form_id)
     post_message(build_message(watch))
@@ -145,9 +150,9 @@ def test_renewal_keeps_emails_off(api_client, client, watch, unsubscribe_path, m
 
 
 def test_switching_off_and_on_resumes_emails(
-    api_client, client, user, registration, unsubscribe_path, mailoutbox
+    api_client, client, user, registration, unsubscribe_url, mailoutbox
 ):
-    client.post(unsubscribe_path)
+    client.post(unsubscribe_url)
 
     api_client.delete(f"/watches/{registration['id']}")
     post_watch(api_client, registration["formId"])
