@@ -60,6 +60,12 @@ test('warns about a quiz question without a correct answer', async () => {
   ).toBeOnTheScreen();
 });
 
+test('says that an attached asterisk was read as a mark', async () => {
+  await openDraft('1. Which is a pointer?\na) char\nb) int*');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/The \* in “int\*”/);
+});
+
 test('keeps the draft when discarding is declined', async () => {
   const { pressButton } = await openDraft();
 

@@ -2,7 +2,7 @@ import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { FormDraft } from '../forms/types';
+import type { ParsedQuestions } from '../forms/pasting/parsePastedQuestions';
 
 export type RouteParams = {
   Home: undefined;
@@ -10,8 +10,7 @@ export type RouteParams = {
   Template: { templateId: string };
   Describe: undefined;
   PasteQuestions: undefined;
-  /** `unplacedLines` holds pasted lines that the parser could not assign to a question. */
-  Draft: { draft: FormDraft; unplacedLines: string[] };
+  Draft: ParsedQuestions;
   Import: { sharedText: string } | undefined;
   Editor: { formId: string };
   Preview: { formId: string };

@@ -1,8 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AsteriskBanner } from '../components/creation/AsteriskBanner';
 import { CreateFooter } from '../components/creation/CreateFooter';
-import { UnplacedLinesCard } from '../components/creation/UnplacedLinesCard';
+import { UnparsedLinesCard } from '../components/creation/UnparsedLinesCard';
 import { DiscardGuard } from '../components/DiscardGuard';
 import { DraftEditor } from '../components/editor/DraftEditor';
 import { OfflineBanner } from '../components/OfflineBanner';
@@ -18,25 +19,27 @@ import { formatCount } from '../utils/text';
 
 interface Props {
   initialDraft: FormDraft;
-  initialUnplacedLines: readonly string[];
+  initialUnparsedLines: readonly string[];
+  ambiguousOptions: readonly string[];
   onBack: () => void;
   onCreated: (formId: string) => void;
 }
 
 export function DraftScreen({
   initialDraft,
-  initialUnplacedLines,
+  initialUnparsedLines,
+  ambiguousOptions,
   onBack,
   onCreated,
 }: Props): ReactNode {
   const { toasts } = useServices();
   const [draft, setDraft] = useState(initialDraft);
-  const [unplacedLines, setUnplacedLines] = useState(initialUnplacedLines);
+  const [unparsedLines, setUnparsedLines] = useState(initialUnparsedLines);
   const creation = useFormCreation(onCreated);
   const missingKeyCount = countMissingAnswerKeys(draft);
 
   function dismissLine(lineIndex: number): void {
-    setUnplacedLines(unplacedLines.filter((_, index) => index !== lineIndex));
+    setUnparsedLines(unparsedLines.filter((_, index) => index !== lineIndex));
   }
 
   function addLine(line: string, lineIndex: number): void {
@@ -58,9 +61,10 @@ export function DraftScreen({
           message={`${formatCount(missingKeyCount, 'question has', 'questions have')} no correct answer yet`}
         />
       )}
-      {unplacedLines.length > 0 && (
-        <UnplacedLinesCard
-          lines={unplacedLines}
+      <AsteriskBanner options={ambiguousOptions} />
+      {unparsedLines.length > 0 && (
+        <UnparsedLinesCard
+          lines={unparsedLines}
           onAddLine={addLine}
           onDismissLine={dismissLine}
         />

@@ -148,7 +148,7 @@ test('starts a section at each heading but the first', () => {
 });
 
 test('shows worksheet fields, page numbers and stray text for review', () => {
-  const { unplacedLines } = parseLines(
+  const { unparsedLines } = parseLines(
     'Name: ________ Date: ______',
     '1. Which?',
     'a) Tea',
@@ -157,7 +157,7 @@ test('shows worksheet fields, page numbers and stray text for review', () => {
     'Turn over.',
   );
 
-  expect(unplacedLines).toEqual(['Date: _____', 'Page 1 of 2', 'Turn over.']);
+  expect(unparsedLines).toEqual(['Date: _____', 'Page 1 of 2', 'Turn over.']);
 });
 
 test('keeps the options on both sides of a page header together', () => {

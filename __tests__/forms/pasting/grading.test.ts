@@ -45,6 +45,45 @@ test('reads an asterisk before every option as a bullet', () => {
 });
 
 test.each([
+  ['an answer line', 'a) int*\nb) char\nAnswer: B', ['char']],
+  ['an answer line that names it', 'a) int*\nb) char\nAnswer: A', ['int*']],
+  ['a key at the end', 'a) int*\nb) char\nAnswer key\n1. B', ['char']],
+  ['a tick', 'a) int*\nb) char ✓', ['char']],
+  ['a mark before a label', 'a) int*\n*b) char', ['char']],
+  ['a detached asterisk', 'a) int* *\nb) char', ['int*']],
+])('keeps the asterisk of "int*" beside %s', (_, text, correctAnswers) => {
+  expect(parseQuestions('1. Which type?', text)).toMatchObject([
+    { options: ['int*', 'char'], correctAnswers },
+  ]);
+});
+
+test.each([
+  ['int', 'int*'],
+  ['int*', 'int**'],
+  ['p', '*p'],
+])('keeps the asterisks that distinguish %j from %j', (first, second) => {
+  expect(
+    parseQuestions('1. Which?', `a) ${first}`, `b) ${second}`),
+  ).toMatchObject([{ options: [first, second], correctAnswers: [] }]);
+});
+
+test('matches an answer that omits the asterisk of its option', () => {
+  expect(parseCorrectAnswers(`${CAPITAL}*`, 'Answer: Oslo')).toEqual([
+    ['Oslo*'],
+  ]);
+});
+
+test.each([
+  [['int*'], 'a) int*\nb) char'],
+  [[], 'a) int *\nb) char'],
+  [[], 'a) int*\nb) char\nAnswer: A'],
+])('reports %j as ambiguous in %j', (expectedOptions, text) => {
+  expect(parseLines('1. Which type?', text).ambiguousOptions).toEqual(
+    expectedOptions,
+  );
+});
+
+test.each([
   'Answer: B',
   'ANSWER: b',
   'Ans. (b)',
@@ -170,7 +209,7 @@ test.each([
   ['has no question', [CAPITAL, 'Answer key', '1. B', '7. C'], '7. C'],
   ['fits two questions', [CAPITAL, CAPITAL, 'Answer key', '1. B'], '1. B'],
 ])('shows an answer that %s for review', (_, lines, expectedLine) => {
-  expect(parseLines(...lines).unplacedLines).toEqual([expectedLine]);
+  expect(parseLines(...lines).unparsedLines).toEqual([expectedLine]);
 });
 
 test.each([

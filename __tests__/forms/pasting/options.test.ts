@@ -180,7 +180,7 @@ test('makes checkboxes of "select all that apply"', () => {
 
 test('shows a repeated option for review', () => {
   expect(
-    parseLines('1. Which?', 'a) Tea', 'b) Milk', 'c) Tea').unplacedLines,
+    parseLines('1. Which?', 'a) Tea', 'b) Milk', 'c) Tea').unparsedLines,
   ).toEqual(['c) Tea']);
 });
 
@@ -190,7 +190,7 @@ test('shows options past the 200th for review', () => {
     (_, index) => `- Seat ${index + 1}`,
   );
 
-  expect(parseLines('Which seat?', ...options).unplacedLines).toEqual([
+  expect(parseLines('Which seat?', ...options).unparsedLines).toEqual([
     '- Seat 201',
   ]);
 });
@@ -198,7 +198,7 @@ test('shows options past the 200th for review', () => {
 test('shows options without a question for review', () => {
   expect(
     parseLines('1. Which?', 'a) Tea', 'b) Milk', 'a) Red', 'b) Blue')
-      .unplacedLines,
+      .unparsedLines,
   ).toEqual(['a) Red', 'b) Blue']);
 });
 

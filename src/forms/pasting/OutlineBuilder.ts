@@ -29,7 +29,7 @@ export class OutlineBuilder {
   private readonly outline: Outline = {
     header: createHeadingBlock(''),
     blocks: [],
-    unplacedTokens: [],
+    unparsedTokens: [],
   };
   /** The question that can still receive lines. */
   private question: QuestionBlock | null = null;
@@ -115,10 +115,10 @@ export class OutlineBuilder {
 
   /** Text below a heading describes it. Anything else is left for review. */
   private addLooseToken(token: Token): void {
-    const { header, blocks, unplacedTokens } = this.outline;
+    const { header, blocks, unparsedTokens } = this.outline;
     const lastBlock = blocks.at(-1) ?? header;
     if (lastBlock.kind === 'question' || !isProse(token)) {
-      unplacedTokens.push(token);
+      unparsedTokens.push(token);
       // The lines after an option without a question do not belong to the previous one.
       if (isFirstOption(token)) {
         this.question = null;

@@ -67,16 +67,11 @@ export function findPointsPerQuestion(text: string): number | null {
   return match && Number(match.groups.join(''));
 }
 
-export function extractCorrectMark(text: string): {
-  value: string;
-  isMarked: boolean;
-} {
+export function removeCorrectMark(text: string): string {
   const head = extractMatch(text, TRAILING_MARK)?.remainder ?? text;
   const value = extractMatch(head, LEADING_MARK)?.remainder ?? head;
   // An option that consists of a mark, such as the operator "*", is not marked.
-  return value === ''
-    ? { value: text, isMarked: false }
-    : { value, isMarked: value !== text };
+  return value || text;
 }
 
 /** Returns the two options that a text such as "True or false", "(T/F)" or "Yes / No" asks for. */

@@ -23,14 +23,14 @@ interface Separation {
   bodyTokens: Token[];
   /** Answer tokens, each with the number of its question as `ordinal`. */
   keyEntries: Token[];
-  unplacedTokens: Token[];
+  unparsedTokens: Token[];
 }
 
 /** Separates the answer keys, at the end of the text or of a section, from the questions. */
 export function separateAnswerKey(tokens: readonly Token[]): Separation {
   const bodyTokens: Token[] = [];
   const keyEntries: Token[] = [];
-  const unplacedTokens: Token[] = [];
+  const unparsedTokens: Token[] = [];
   const untitledKeyIndex = findUntitledKeyIndex(tokens);
   let hasQuestions = false;
   let isInKey = false;
@@ -41,7 +41,7 @@ export function separateAnswerKey(tokens: readonly Token[]): Separation {
       isInKey = true;
       heading.entries.forEach(entry => keyEntries.push(entry));
       if (heading.hasOtherText) {
-        unplacedTokens.push(token);
+        unparsedTokens.push(token);
       }
       return;
     }
@@ -49,7 +49,7 @@ export function separateAnswerKey(tokens: readonly Token[]): Separation {
     if (isInKey && isKeyLine(tokens, index)) {
       parseKeyLine(token).forEach(entry => keyEntries.push(entry));
     } else if (isInKey && !resumesQuestions(tokens, index)) {
-      unplacedTokens.push(token);
+      unparsedTokens.push(token);
     } else {
       isInKey = false;
       hasQuestions ||= token.kind !== 'text' || isPrompt(token.text);
@@ -63,7 +63,7 @@ export function separateAnswerKey(tokens: readonly Token[]): Separation {
       ...entry,
       ordinal: entry.ordinal ?? index + 1,
     })),
-    unplacedTokens,
+    unparsedTokens,
   };
 }
 

@@ -1,5 +1,6 @@
 import { normalizeSearchText } from '../../utils/text';
 import { isTrueFalseWord } from './annotations';
+import type { Choice } from './choices';
 import { extractMatch, foldToAscii } from './matching';
 import { getLabelOrdinal, LABEL, type Token } from './tokens';
 
@@ -13,12 +14,7 @@ const LEADING_ANSWER = new RegExp(
   'i',
 );
 
-export interface Choice {
-  value: string;
-  ordinal: number;
-}
-
-export interface ResolvedAnswer {
+interface ResolvedAnswer {
   values: string[];
   /** The text after the answer, as in "B - it has no nucleus". */
   comment: string;
@@ -119,5 +115,5 @@ function addUniqueValue<Key>(
 }
 
 function normalizeAnswer(text: string): string {
-  return normalizeSearchText(text).replace(/^["(]|[")]?\.?$/g, '');
+  return normalizeSearchText(text).replace(/^["(*]|[")*]?\.?$/g, '');
 }

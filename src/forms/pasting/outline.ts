@@ -27,7 +27,7 @@ type Block = QuestionBlock | HeadingBlock;
 export interface Outline {
   header: HeadingBlock;
   blocks: Block[];
-  unplacedTokens: Token[];
+  unparsedTokens: Token[];
 }
 
 export function createQuestionBlock(stem: Token): QuestionBlock {
@@ -92,7 +92,7 @@ export function assignKeyEntries(
         // With unequal counts, an entry could belong to more than one question.
         const question =
           candidates.length === entries.length ? candidates[index] : undefined;
-        (question?.answers ?? outline.unplacedTokens).push(entry);
+        (question?.answers ?? outline.unparsedTokens).push(entry);
       });
     },
   );

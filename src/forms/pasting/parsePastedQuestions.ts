@@ -8,7 +8,7 @@ import {
   splitInlineBoxes,
   splitInlineOptions,
 } from './inlineParts';
-import { splitLines, type Line } from './lines';
+import { splitLines } from './lines';
 import {
   addMissingDelimiters,
   removeEmphasis,
@@ -17,7 +17,11 @@ import {
 import { assignKeyEntries, type HeadingBlock, type Outline } from './outline';
 import { OutlineBuilder } from './OutlineBuilder';
 import { separatePrintOnlyLines } from './printOnlyLines';
-import { buildQuestionItem, type QuestionDefaults } from './questionItems';
+import {
+  buildQuestionItem,
+  type QuestionDefaults,
+  type ReviewReporter,
+} from './questionItems';
 import { fitTitle } from './titles';
 import { disambiguateTokens, tokenizeLine } from './tokens';
 import { joinWrappedLines } from './wrapping';
@@ -25,7 +29,9 @@ import { joinWrappedLines } from './wrapping';
 export interface ParsedQuestions {
   draft: FormDraft;
   /** The lines that belong to no item, in the order that they were pasted. */
-  unplacedLines: string[];
+  unparsedLines: string[];
+  /** The options, such as "int*", that only an attached asterisk marks as correct. */
+  ambiguousOptions: string[];
 }
 
 /** Turns the text of a quiz or a questionnaire into a draft, in time linear in its length. */
@@ -43,29 +49,34 @@ export function parsePastedQuestions(pastedText: string): ParsedQuestions {
   const outline = new OutlineBuilder(disambiguateTokens(tokens)).buildOutline();
   assignKeyEntries(outline, key.keyEntries);
 
-  const unplacedLines = [
+  const unparsedLines = [
     ...printOnlyLines,
-    ...key.unplacedTokens,
-    ...outline.unplacedTokens,
+    ...key.unparsedTokens,
+    ...outline.unparsedTokens,
   ];
-  const items = buildItems(outline, line => unplacedLines.push(line));
+  const ambiguousOptions: string[] = [];
+  const items = buildItems(outline, {
+    reportUnparsed: line => unparsedLines.push(line),
+    reportAmbiguousOption: text => ambiguousOptions.push(text),
+  });
   return {
     draft: buildDraft(outline, [...nameItems, ...items]),
-    unplacedLines: unplacedLines
+    unparsedLines: unparsedLines
       .sort((left, right) => left.sourceIndex - right.sourceIndex)
       .map(line => line.text),
+    ambiguousOptions,
   };
 }
 
 function buildItems(
   { header, blocks }: Outline,
-  reportUnplaced: (line: Line) => void,
+  reporter: ReviewReporter,
 ): Item[] {
   const formDefaults = readDefaults(header);
   let defaults = formDefaults;
   return blocks.map((block, index) => {
     if (block.kind === 'question') {
-      return buildQuestionItem(block, defaults, reportUnplaced);
+      return buildQuestionItem(block, defaults, reporter);
     }
     defaults = readDefaults(block);
     defaults.points ??= formDefaults.points;

@@ -4,18 +4,18 @@ import {
   createQuestion,
   createQuestionItem,
 } from '../itemDefaults';
-import { MAX_OPTION_COUNT } from '../limits';
 import type { Item, Question } from '../types';
+import { extractPoints } from './annotations';
+import { AnswerResolver } from './answers';
 import {
-  extractCorrectMark,
-  extractPoints,
-  findTrueFalseOptions,
-} from './annotations';
-import { AnswerResolver, type Choice } from './answers';
+  inferTrueFalseChoices,
+  listAmbiguousOptions,
+  readChoices,
+  type Choice,
+} from './choices';
 import type { QuestionBlock } from './outline';
 import { fitTitle } from './titles';
 import type { Token } from './tokens';
-import { TRUE_FALSE_PAIRS } from './vocabulary';
 import { joinTexts } from './wrapping';
 
 const DEFAULT_POINTS = 1;
@@ -30,26 +30,29 @@ export interface QuestionDefaults {
   trueFalseOptions: readonly string[] | null;
 }
 
-type ReportUnplaced = (token: Token) => void;
+type ReportUnparsed = (token: Token) => void;
 
-interface MarkedChoice extends Choice {
-  isMarked: boolean;
+/** Receives what the user reviews before the form is created. */
+export interface ReviewReporter {
+  reportUnparsed: ReportUnparsed;
+  reportAmbiguousOption: (text: string) => void;
 }
 
 export function buildQuestionItem(
   block: QuestionBlock,
   defaults: QuestionDefaults,
-  reportUnplaced: ReportUnplaced,
+  { reportUnparsed, reportAmbiguousOption }: ReviewReporter,
 ): Item {
   const { title, options, answers, points } = separatePoints(block);
+  listAmbiguousOptions({ options, answers }).forEach(reportAmbiguousOption);
   const choices =
     options.length > 0
-      ? readChoices(options, reportUnplaced)
-      : inferTrueFalseChoices(title, answers, defaults);
+      ? readChoices({ options, answers }, reportUnparsed)
+      : inferTrueFalseChoices(title, answers, defaults.trueFalseOptions);
   const { correctAnswers, comments } = readCorrectAnswers(
     { options, answers },
     choices,
-    reportUnplaced,
+    reportUnparsed,
   );
   const question = buildQuestion({
     values: [...new Set(choices.map(choice => choice.value))],
@@ -99,58 +102,11 @@ function separatePoints(
   return { title, options, answers, points };
 }
 
-/** A repeated option is reported, and stays in the result so that its label still resolves. */
-function readChoices(
-  options: readonly Token[],
-  reportUnplaced: ReportUnplaced,
-): MarkedChoice[] {
-  const hasAsteriskBullets = options.every(({ text }) => text.startsWith('*'));
-  const choices: MarkedChoice[] = [];
-  const values = new Set<string>();
-  options.forEach((option, index) => {
-    const { value, isMarked } = extractCorrectMark(option.content);
-    if (value === '' || values.size === MAX_OPTION_COUNT) {
-      reportUnplaced(option);
-      return;
-    }
-    if (values.has(value)) {
-      reportUnplaced(option);
-    }
-    values.add(value);
-    choices.push({
-      value,
-      ordinal: option.ordinal ?? index + 1,
-      isMarked: isMarked || (option.hasLeadingMark && !hasAsteriskBullets),
-    });
-  });
-  return choices.sort((left, right) => left.ordinal - right.ordinal);
-}
-
-function inferTrueFalseChoices(
-  title: string,
-  answers: readonly Token[],
-  defaults: QuestionDefaults,
-): MarkedChoice[] {
-  const answer = answers[0]?.content.toLowerCase().replace(/\.$/, '');
-  const values =
-    findTrueFalseOptions(title) ??
-    defaults.trueFalseOptions ??
-    TRUE_FALSE_PAIRS.find(pair =>
-      pair.some(word => word.toLowerCase() === answer),
-    ) ??
-    [];
-  return values.map((value, index) => ({
-    value,
-    ordinal: index + 1,
-    isMarked: false,
-  }));
-}
-
 /** An answer line that names no option, or contradicts an earlier mark or answer, is reported. */
 function readCorrectAnswers(
   { options, answers }: Pick<QuestionBlock, 'options' | 'answers'>,
-  choices: readonly MarkedChoice[],
-  reportUnplaced: ReportUnplaced,
+  choices: readonly Choice[],
+  reportUnparsed: ReportUnparsed,
 ): { correctAnswers: string[]; comments: string[] } {
   if (choices.length === 0) {
     const texts = new Set(answers.map(answer => answer.content));
@@ -171,7 +127,7 @@ function readCorrectAnswers(
       correctValues = values;
       comments.push(resolved.comment);
     } else {
-      reportUnplaced(answer);
+      reportUnparsed(answer);
     }
   }
   return { correctAnswers: [...correctValues], comments };

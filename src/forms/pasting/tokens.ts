@@ -1,8 +1,8 @@
 import {
   CORRECT_MARK,
-  extractCorrectMark,
   extractPoints,
   isTrueFalseWord,
+  removeCorrectMark,
 } from './annotations';
 import type { Line } from './lines';
 import { extractMatch, hasMatch } from './matching';
@@ -174,7 +174,7 @@ function parseListMarker(text: string): TokenFields | null {
       hasLeadingMark: mark !== '' || bullet === '*',
     };
   }
-  return isTrueFalseWord(extractCorrectMark(text).value)
+  return isTrueFalseWord(removeCorrectMark(text))
     ? { kind: 'bulleted', content: text }
     : null;
 }

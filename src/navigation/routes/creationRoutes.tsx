@@ -55,7 +55,11 @@ function DescribeRoute({ navigation }: RouteProps<'Describe'>): ReactNode {
     <DescribeScreen
       onBack={navigation.goBack}
       onDrafted={draft =>
-        navigation.navigate('Draft', { draft, unplacedLines: [] })
+        navigation.navigate('Draft', {
+          draft,
+          unparsedLines: [],
+          ambiguousOptions: [],
+        })
       }
     />
   );
@@ -76,7 +80,8 @@ function DraftRoute({ navigation, route }: RouteProps<'Draft'>): ReactNode {
   return (
     <DraftScreen
       initialDraft={route.params.draft}
-      initialUnplacedLines={route.params.unplacedLines}
+      initialUnparsedLines={route.params.unparsedLines}
+      ambiguousOptions={route.params.ambiguousOptions}
       onBack={navigation.goBack}
       onCreated={formId => openCreatedForm(navigation, formId)}
     />

@@ -16,7 +16,7 @@ interface Props {
   onDismissLine: (index: number) => void;
 }
 
-export function UnplacedLinesCard({
+export function UnparsedLinesCard({
   lines,
   onAddLine,
   onDismissLine,
