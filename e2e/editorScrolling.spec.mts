@@ -20,6 +20,22 @@ test('scrolls while a card is dragged at the bottom edge', async ({
     .toBeGreaterThan(12);
 });
 
+test('drags a card past the ones that were mounted when the drag began', async ({
+  editor,
+  page,
+}) => {
+  await editor.openForm(buildGoogleForm(...listTitles(70)));
+  await editor.getCard('Q50').waitFor();
+
+  await editor.startDrag('Q1', 760);
+  await expect(editor.getCard('Q70')).toBeInViewport({ timeout: 90_000 });
+  await page.mouse.up();
+
+  await expect
+    .poll(async () => (await editor.readSavedTitles()).indexOf('Q1'))
+    .toBeGreaterThan(66);
+});
+
 test('mounts the last cards of a long form on scrolling', async ({
   editor,
   page,

@@ -22,7 +22,8 @@ test('mounts one batch in the first render', () => {
 test.each([
   [54, { isNearEnd: false }],
   [300, { isNearEnd: true }],
-  [6, { isNearEnd: true, isDragging: true }],
+  [6, { isNearEnd: false, isDragging: true }],
+  [300, { isNearEnd: true, isDragging: true }],
 ])('stops at %i of 300 rows with %j', (expectedCount, listState) => {
   const { result } = renderMountedCount(300, listState);
 

@@ -10,7 +10,7 @@ const BATCH_GROWTH_RATIO = 1 / 8;
 const BATCH_INTERVAL_MS = 50;
 
 interface ListState {
-  /** The rows must not change during a drag. */
+  /** During a drag, only the rows that it approaches are mounted. */
   isDragging: boolean;
   /** The last mounted row is on screen or close to it. */
   isNearEnd: boolean;
@@ -28,7 +28,7 @@ export function useMountedCount(
     setMaxCount(totalCount + MIN_BATCH_SIZE);
   }
   const isGrowing =
-    !isComplete && !isDragging && (isNearEnd || maxCount < EAGER_ROW_COUNT);
+    !isComplete && (isNearEnd || (!isDragging && maxCount < EAGER_ROW_COUNT));
 
   useEffect(() => {
     if (!isGrowing) {

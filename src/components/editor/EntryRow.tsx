@@ -5,7 +5,7 @@ import type { EntryAction, ListEntry } from '../../editor/listEntries';
 import { splitLines } from '../../editor/typedText';
 import { MIN_TOUCH_TARGET, spacing } from '../../theme';
 import { IconButton, SelectionMark, TextField, Touchable } from '../ui';
-import { DragHandle } from './SortableList';
+import { DragHandle } from './DragHandle';
 
 export type MarkRole = 'radio' | 'checkbox';
 

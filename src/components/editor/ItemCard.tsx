@@ -7,9 +7,9 @@ import { isGradedGrid } from '../../editor/restrictions';
 import { isAnswerableItem, type Item } from '../../forms/types';
 import { cornerRadius, MIN_TOUCH_TARGET, spacing, useTheme } from '../../theme';
 import { AppText, Spinner, Switch, Touchable } from '../ui';
+import { DragHandle } from './DragHandle';
 import { FailureNotice } from './FailureNotice';
 import { ItemSummary, ItemTypeLine } from './ItemSummary';
-import { DragHandle } from './SortableList';
 
 /** The callbacks must keep their identity, so that an edit re-renders only its own card. */
 interface Props {

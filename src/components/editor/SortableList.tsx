@@ -1,6 +1,10 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import {
   useAnimatedReaction,
@@ -13,9 +17,9 @@ import {
 import Sortable from 'react-native-sortables';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useMountedCount } from '../../hooks/useMountedCount';
-import { usePlatform } from '../../hooks/useServices';
-import { MIN_TOUCH_TARGET, spacing } from '../../theme';
-import { Icon, Skeleton, useMotionDurationMs } from '../ui';
+import { contentColumn, MIN_TOUCH_TARGET, spacing } from '../../theme';
+import { Skeleton, useMotionDurationMs } from '../ui';
+import { useRowDrag } from './useRowDrag';
 
 // How far ahead of the scroll offset rows are mounted, in window heights.
 const LOOKAHEAD_WINDOW_COUNT = 4;
@@ -44,30 +48,34 @@ export function SortableList<Row>({
   onMove,
   scrollRef,
 }: Props<Row>): ReactNode {
-  const { playHaptic } = usePlatform();
   const durationMs = useMotionDurationMs();
-  const [isDragging, setIsDragging] = useState(false);
+  const windowWidth = useWindowDimensions().width;
+  const [width, setWidth] = useState(() => estimateListWidth(windowWidth));
+  const { isDragging, ...dragCallbacks } = useRowDrag(rows, (row, toIndex) =>
+    onMove(getKey(row), toIndex),
+  );
   const listHeight = useSharedValue(0);
   const isNearEnd = useIsNearEnd(scrollRef, listHeight);
   const mountedCount = useMountedCount(rows.length, { isDragging, isNearEnd });
-  const mountedRows = useMemo(
-    () => rows.slice(0, mountedCount),
-    [rows, mountedCount],
-  );
   if (rows.length === 0) {
     return null;
   }
 
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A list on a hidden screen has no size.
+    if (layout.width > 0) {
+      setWidth(layout.width);
+      listHeight.set(layout.height);
+    }
+  }
+
   return (
-    <View
-      onLayout={({ nativeEvent }) => listHeight.set(nativeEvent.layout.height)}
-      style={styles.list}
-    >
-      <Sortable.Grid
-        data={mountedRows}
-        keyExtractor={getKey}
-        renderItem={({ item, index }) => renderRow(item, index)}
-        rowGap={spacing.sm}
+    <View onLayout={handleLayout} style={styles.list}>
+      {/* Sortable.Grid restyles every mounted row for each new one, which takes quadratic time. */}
+      <Sortable.Flex
+        flexDirection="column"
+        flexWrap="nowrap"
+        gap={spacing.sm}
         scrollableRef={scrollRef}
         customHandle
         dragActivationDelay={0}
@@ -82,18 +90,23 @@ export function SortableList<Row>({
         itemEntering={null}
         itemExiting={null}
         itemsLayoutTransitionMode="reorder"
-        onDragStart={() => {
-          setIsDragging(true);
-          playHaptic();
-        }}
-        onDragEnd={({ key, toIndex }) => {
-          setIsDragging(false);
-          onMove(key, toIndex);
-        }}
-      />
+        {...dragCallbacks}
+      >
+        {rows.slice(0, mountedCount).map((row, index) => (
+          <View key={getKey(row)} style={{ width }}>
+            {renderRow(row, index)}
+          </View>
+        ))}
+      </Sortable.Flex>
       {mountedCount < rows.length && <Skeleton cardCount={1} />}
     </View>
   );
+}
+
+/** The width of a ScrollColumn's content, which serves until the list is measured. */
+function estimateListWidth(windowWidth: number): number {
+  const { maxWidth, paddingHorizontal } = contentColumn;
+  return Math.min(windowWidth, maxWidth) - 2 * paddingHorizontal;
 }
 
 function useIsNearEnd(
@@ -114,53 +127,4 @@ function useIsNearEnd(
   return isNearEnd;
 }
 
-const MOVE_ACTIONS = [
-  { name: 'moveUp', label: 'Move up' },
-  { name: 'moveDown', label: 'Move down' },
-];
-
-interface HandleProps {
-  /** The name of the row. */
-  label: string;
-  /** Serves the screen reader's actions, with -1 or 1. */
-  onMoveBy: (offset: number) => void;
-  isDisabled?: boolean;
-}
-
-export function DragHandle({
-  label,
-  onMoveBy,
-  isDisabled,
-}: HandleProps): ReactNode {
-  return (
-    <Sortable.Handle mode={isDisabled ? 'non-draggable' : 'draggable'}>
-      <View
-        accessible
-        role="button"
-        aria-label={`Reorder ${label}`}
-        aria-disabled={isDisabled}
-        accessibilityActions={isDisabled ? [] : MOVE_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onMoveBy(nativeEvent.actionName === 'moveUp' ? -1 : 1)
-        }
-        style={styles.handle}
-      >
-        <Icon
-          icon={GripVertical}
-          size={18}
-          color={isDisabled ? 'switchTrack' : 'mutedForeground'}
-        />
-      </View>
-    </Sortable.Handle>
-  );
-}
-
-const styles = StyleSheet.create({
-  list: { gap: spacing.sm },
-  handle: {
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
+const styles = StyleSheet.create({ list: { gap: spacing.sm } });
