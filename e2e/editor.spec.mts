@@ -172,7 +172,7 @@ test('opens a closed form from the Share sheet, and shares its link', async ({
   const sheet = page.getByRole('dialog', { name: 'Share form' });
   await expect(sheet.getByRole('img', { name: /QR code/ })).toBeVisible();
 
-  await app.pressButton('Open form');
+  await app.pressButton('Turn on');
   await expect(sheet).toContainText('Can answer, can’t edit');
   await sheet.getByRole('button', { name: 'Share' }).click();
 

@@ -1,7 +1,7 @@
 import {
-  countMissingAnswerKeys,
   formatDraftSummary,
   getDraftError,
+  listItemsWithoutAnswerKey,
 } from '../../src/forms/drafts';
 import { getTemplate, TEMPLATES } from '../../src/forms/templates';
 
@@ -13,7 +13,9 @@ test.each(TEMPLATES)(
 );
 
 test('every choice question of the quiz template has a key', () => {
-  expect(countMissingAnswerKeys(getTemplate('quiz').createDraft())).toBe(0);
+  expect(listItemsWithoutAnswerKey(getTemplate('quiz').createDraft())).toEqual(
+    [],
+  );
 });
 
 test.each([

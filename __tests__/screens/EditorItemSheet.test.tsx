@@ -128,6 +128,26 @@ test('says that no answer is correct before saving without the only correct opti
   expect(server.listBatches()).toEqual([]);
 });
 
+test.each([
+  ['1', 0],
+  ['5', 5],
+])(
+  'shows %s as the points of a %i-point question after its first correct answer',
+  async (expectedText, points) => {
+    const { user, pressButtons } = await renderEditor({
+      isQuiz: true,
+      items: [buildChoiceQuestion({ points })],
+    });
+    await pressButtons('Edit Drink');
+
+    await user.press(
+      await screen.findByRole('radio', { name: 'Tea is correct' }),
+    );
+
+    expect(screen.getByLabelText('Points')).toHaveDisplayValue(expectedText);
+  },
+);
+
 test('asks before a question that has answers becomes a grid', async () => {
   const { server, pressButtons } = await renderEditor({
     items: [buildChoiceQuestion()],

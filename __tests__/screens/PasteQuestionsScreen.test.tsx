@@ -60,6 +60,16 @@ test('warns about a quiz question without a correct answer', async () => {
   ).toBeOnTheScreen();
 });
 
+test('opens the question without a correct answer from its warning', async () => {
+  const { pressButton } = await openDraft(
+    `${QUIZ}\n2. Largest planet?\na) Mars\nb) Jupiter`,
+  );
+
+  await pressButton('Fix');
+
+  expect(await screen.findByDisplayValue('Largest planet?')).toBeOnTheScreen();
+});
+
 test('says that an attached asterisk was read as a mark', async () => {
   await openDraft('1. Which is a pointer?\na) char\nb) int*');
 

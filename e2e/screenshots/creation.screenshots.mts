@@ -36,6 +36,14 @@ test('new form', async ({ app, page }) => {
   await captureScreen(page, 'new-form-blank-error');
 });
 
+test('new form offline', async ({ app, page }) => {
+  await app.updateDeviceSettings({ isAirplaneMode: true });
+  await captureScreen(page, 'new-form-offline');
+
+  await app.pressButton(/^RSVP/);
+  await captureScreen(page, 'template-offline');
+});
+
 test('template', async ({ app, page }) => {
   await app.pressButton(/^Feedback/);
   await captureScreen(page, 'template');
@@ -72,12 +80,33 @@ test('paste questions', async ({ app, page }) => {
   await captureScreen(page, 'draft-discard');
 });
 
+test('draft with an ambiguous asterisk', async ({ app, page }) => {
+  await app.pressButton(/^Paste questions/);
+  await page
+    .getByRole('textbox')
+    .fill(
+      'C basics\n1. Which is a pointer?\na) char\nb) int*\n2. How many bits are in a byte?\nAnswer: 8',
+    );
+  await app.pressButton('Continue');
+  await captureScreen(page, 'draft-asterisk');
+
+  const rejectCreation = await holdRequest(page, '**/forms');
+  await app.pressButton('Create');
+  await rejectCreation(502, 'provider_unavailable');
+  await page.getByText('Google isn’t responding').waitFor();
+  await captureScreen(page, 'draft-error');
+});
+
 test.describe('with Pro', () => {
   test.use({ plan: 'pro' });
 
   test('describe', async ({ app, page }) => {
     await app.pressButton(/^Describe/);
     await captureScreen(page, 'describe');
+
+    await app.updateDeviceSettings({ isAirplaneMode: true });
+    await captureScreen(page, 'describe-offline');
+    await app.updateDeviceSettings({ isAirplaneMode: false });
 
     await app.pressButton(/^A quiz/);
     const rejectDraft = await holdRequest(page, '**/ai/draft');

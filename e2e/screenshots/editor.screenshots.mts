@@ -16,16 +16,23 @@ test('editor', async ({ app, editor, google, page }) => {
 
   await app.pressButton('Edit Which organelle makes ATP?');
   await captureScreen(page, 'editor-question');
+  await app.pressButton('Question type: Multiple choice');
+  await captureScreen(page, 'editor-question-type');
+  await app.pressButton('Multiple choice');
   await app.pressButton('Remove Mitochondrion');
   await captureScreen(page, 'editor-question-no-answer');
   await app.pressButton('Save');
   await captureScreen(page, 'editor-confirm-save');
   await app.pressButton('Keep editing');
   await app.pressButton('Cancel');
+  await captureScreen(page, 'editor-confirm-discard');
   await editor.pressSheetButton('Discard');
 
   await app.pressButton('Form settings');
   await captureScreen(page, 'editor-settings');
+  await page.getByRole('switch', { name: 'Quiz' }).click();
+  await captureScreen(page, 'editor-confirm-quiz-off');
+  await app.pressButton('Keep quiz');
   await editor.pressSheetButton('Done');
 
   await editor.addWriteFault({ status: 503 });
@@ -85,6 +92,7 @@ test('editor: item types', async ({ app, editor, page }) => {
   for (const [name, title] of Object.entries({
     text: 'Before you start',
     jumps: 'How will you join?',
+    section: 'Your visit',
     date: 'Arrival date',
     'option-images': 'T-shirt size',
     grid: 'Which meals will you join?',
@@ -96,6 +104,24 @@ test('editor: item types', async ({ app, editor, page }) => {
     await captureScreen(page, `editor-${name}`);
     await editor.pressSheetButton('Cancel');
   }
+});
+
+test('editor: branching and deleting', async ({ app, editor, page }) => {
+  await editor.openForm(readSeedForm('every-item'));
+  await app.pressButton('Edit How will you join?');
+  await app.pressButton(/^In person/);
+  await captureScreen(page, 'editor-jump-target');
+  await page.getByRole('radio', { name: 'Section 2: Your visit' }).click();
+  await editor.pressSheetButton('Cancel');
+
+  await app.pressButton('Edit Last year’s highlights');
+  await app.pressButton('Delete');
+  await captureScreen(page, 'editor-confirm-delete');
+  await editor.pressSheetButton('Delete anyway');
+
+  await app.pressButton('Edit How experienced are you?');
+  await editor.pressSheetButton('Delete');
+  await captureScreen(page, 'editor-undo');
 });
 
 test('editor: long text', async ({ app, editor, page }) => {
@@ -127,7 +153,7 @@ test('editor: sharing and preview', async ({ app, editor, page }) => {
   });
   await app.pressButton('Share');
   await captureScreen(page, 'share-closed');
-  await app.pressButton('Open form');
+  await app.pressButton('Turn on');
   await page.getByText('Can answer, can’t edit').waitFor();
   await captureScreen(page, 'share');
   await page.keyboard.press('Escape');
@@ -169,6 +195,14 @@ test('editor: nothing cached', async ({ app, editor, google, page }) => {
     status: 503,
   });
   await app.launchApp();
+  await app.pressButton(/^More actions/);
+  await app.pressButton(/^Share/);
+  await page.getByRole('heading', { name: 'Share form' }).waitFor();
+  await captureScreen(page, 'share-loading');
+  await page.getByText('Couldn’t load the link').waitFor();
+  await captureScreen(page, 'share-error');
+  await page.keyboard.press('Escape');
+
   await app.pressButton(/^How was your visit/);
   await captureScreen(page, 'editor-loading');
   await page.getByText('Couldn’t open this form').waitFor();

@@ -52,6 +52,11 @@ test('import', async ({ app, google, page }) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'import-refused');
 
+  await routeDriveForms(page, []);
+  await page.getByRole('searchbox').fill('chess');
+  await page.getByText('No matching forms').waitFor();
+  await captureScreen(page, 'import-no-match');
+
   const rejectListing = await holdRequest(page, '**/drive/forms*');
   await app.launchApp(`forms.gle/${shortCode}`);
   await linkField.waitFor();

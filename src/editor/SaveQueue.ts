@@ -15,7 +15,7 @@ import { reuseItems } from './formContent';
 import type { ReadResult, RemoteForm } from './RemoteForm';
 import { isOutcomeUnknown } from './writeOutcome';
 
-export interface SaveQueueState {
+interface SaveQueueState {
   /** The confirmed form with the pending edits applied. */
   form: Form | null;
   /** The first one is being sent. */
@@ -25,7 +25,7 @@ export interface SaveQueueState {
   readError: unknown;
 }
 
-export interface SaveQueueListener {
+interface SaveQueueListener {
   onFailure(failure: Failure): void;
   /** The form was reloaded. `hasDroppedEdits` is true when unsaved edits were discarded. */
   onChangedElsewhere(hasDroppedEdits: boolean): void;

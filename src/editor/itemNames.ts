@@ -1,6 +1,6 @@
 import type { Item } from '../forms/types';
 
-const MAX_QUOTED_TITLE_LENGTH = 20;
+const MAX_QUOTED_TITLE_LENGTH = 28;
 
 const KIND_NAMES: Record<Item['kind'], string> = {
   question: 'Question',

@@ -1,4 +1,5 @@
 import { createQuestion } from '../forms/itemDefaults';
+import { DEFAULT_POINTS } from '../forms/points';
 import {
   isChoiceQuestion,
   type Option,
@@ -6,7 +7,12 @@ import {
   type QuestionOfType,
   type QuestionType,
 } from '../forms/types';
-import { createEntry, createSavedEntry, type ListEntry } from './listEntries';
+import {
+  cleanEntries,
+  createEntry,
+  createSavedEntry,
+  type ListEntry,
+} from './listEntries';
 
 /** A question in its sheet. It has the fields of every type, so trying another type loses nothing. */
 export interface QuestionDraft {
@@ -70,6 +76,29 @@ export function createQuestionDraft(question: Question): QuestionDraft {
     feedbackRight: fields.feedbackRight || fields.feedbackGeneral,
     feedbackWrong: fields.feedbackWrong || fields.feedbackGeneral,
   };
+}
+
+/** Applies `changes`. The first correct answer gives a question without points the default. */
+export function updateQuestionDraft(
+  draft: QuestionDraft,
+  changes: Partial<QuestionDraft>,
+): QuestionDraft {
+  const updatedDraft = { ...draft, ...changes };
+  const isFirstAnswer =
+    !hasCorrectAnswer(draft) && hasCorrectAnswer(updatedDraft);
+  return isFirstAnswer && updatedDraft.points === 0
+    ? { ...updatedDraft, points: DEFAULT_POINTS }
+    : updatedDraft;
+}
+
+function hasCorrectAnswer({
+  options,
+  acceptedAnswers,
+}: QuestionDraft): boolean {
+  return (
+    options.some(entry => entry.isCorrect) ||
+    cleanEntries(acceptedAnswers).length > 0
+  );
 }
 
 /** An empty list starts with a blank entry to type into. */

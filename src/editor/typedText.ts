@@ -11,7 +11,7 @@ export function convertToSingleLine(text: string): string {
 }
 
 /** Splits pasted text into lines. The bullets of a list are removed when every line has one. */
-export function splitLines(text: string): string[] {
+export function splitListText(text: string): string[] {
   const lines = text.split(LINE_BREAKS);
   const filledLines = lines.filter(line => line.trim() !== '');
   const isBulletList =

@@ -49,9 +49,12 @@ export function formatDraftSummary({ items, isQuiz }: FormDraft): string {
   return parts.join(' · ');
 }
 
-/** Counts the choice questions of a quiz that Google could not grade. */
-export function countMissingAnswerKeys({ items, isQuiz }: FormDraft): number {
-  return isQuiz ? items.filter(lacksAnswerKey).length : 0;
+/** Returns the choice questions of a quiz that Google could not grade. */
+export function listItemsWithoutAnswerKey({
+  items,
+  isQuiz,
+}: FormDraft): Item[] {
+  return isQuiz ? items.filter(lacksAnswerKey) : [];
 }
 
 function lacksAnswerKey(item: Item): boolean {

@@ -1,5 +1,8 @@
 import type { Item } from './types';
 
+/** What a question with a correct answer is worth until the user says otherwise. */
+export const DEFAULT_POINTS = 1;
+
 export function getItemPoints(item: Item): number {
   switch (item.kind) {
     case 'question':

@@ -1,19 +1,10 @@
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useMutation,
-} from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { getErrorMessage } from '../services/api/errorMessages';
 import type { Schemas } from '../services/api/types';
-import {
-  requestDriveListingScope,
-  type ConsentOutcome,
-} from '../services/session/signIn';
-import { runInBackground } from '../utils/logging';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useServices } from './useServices';
 
+export const DRIVE_FORMS_QUERY_KEY = 'driveForms';
 const SEARCH_DEBOUNCE_MS = 300;
 
 export type DriveForm = Schemas['DriveForm'];
@@ -33,7 +24,7 @@ export function useDriveForms(searchText: string): DriveForms {
   const { api } = useServices();
   const q = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const query = useInfiniteQuery({
-    queryKey: ['driveForms', q],
+    queryKey: [DRIVE_FORMS_QUERY_KEY, q],
     queryFn: ({ pageParam, signal }) =>
       api.sendRequest(
         client =>
@@ -66,46 +57,5 @@ export function useDriveForms(searchText: string): DriveForms {
     },
     retryRequest: () =>
       query.isFetchNextPageError ? query.fetchNextPage() : query.refetch(),
-  };
-}
-
-const REFUSAL_MESSAGE =
-  'Access wasn’t allowed. You can still paste a form’s edit link.';
-
-const CONSENT_MESSAGES: Partial<Record<ConsentOutcome, string>> = {
-  refused: REFUSAL_MESSAGE,
-  partial: REFUSAL_MESSAGE,
-  otherAccount: 'Choose the Google account that you’re signed in with.',
-};
-
-interface DriveListingConsent {
-  requestConsent: (onGranted?: () => void) => void;
-  isRequesting: boolean;
-  failureMessage: string | undefined;
-}
-
-/** Asks for the scope that lists every form in Drive, and reloads the listing once it is granted. */
-export function useDriveListingConsent(): DriveListingConsent {
-  const services = useServices();
-  const { mutate, isPending, data, error } = useMutation({
-    mutationFn: () => requestDriveListingScope(services),
-    onSuccess: outcome => {
-      if (outcome === 'granted') {
-        runInBackground(
-          'resetDriveForms',
-          services.queryClient.resetQueries({ queryKey: ['driveForms'] }),
-        );
-      }
-    },
-  });
-  return {
-    requestConsent: onGranted =>
-      mutate(undefined, {
-        onSuccess: outcome => outcome === 'granted' && onGranted?.(),
-      }),
-    isRequesting: isPending,
-    failureMessage: error
-      ? getErrorMessage(error)
-      : data && CONSENT_MESSAGES[data],
   };
 }

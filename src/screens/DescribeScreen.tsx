@@ -1,15 +1,16 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import {
+  isExamplePrompt,
+  PromptExamples,
+} from '../components/creation/PromptExamples';
 import { DiscardGuard } from '../components/DiscardGuard';
 import { OfflineBanner } from '../components/OfflineBanner';
 import {
   AppBar,
   AppText,
   Button,
-  GroupLabel,
-  ListGroup,
-  ListItem,
   Screen,
   ScreenFooter,
   ScrollColumn,
@@ -24,24 +25,6 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { useProGate } from '../hooks/useProGate';
 import { spacing } from '../theme';
 
-const EXAMPLES = [
-  {
-    name: 'A quiz',
-    prompt:
-      'A 10-question quiz on photosynthesis for 12-year-olds, mostly multiple choice',
-  },
-  {
-    name: 'Customer feedback',
-    prompt:
-      'A one-minute survey for my bakery about our bread, prices and opening hours',
-  },
-  {
-    name: 'An event signup',
-    prompt:
-      'Volunteer signup for a school fair, with shifts, T-shirt size and an emergency contact',
-  },
-];
-
 interface Props {
   onBack: () => void;
   onDrafted: (draft: FormDraft) => void;
@@ -54,9 +37,7 @@ export function DescribeScreen({ onBack, onDrafted }: Props): ReactNode {
   const [promptError, setPromptError] = useState<string | null>(null);
   const { startDrafting, cancelDrafting, isDrafting, errorMessage } =
     useDrafting(onDrafted);
-  const hasOwnText =
-    prompt.trim() !== '' &&
-    EXAMPLES.every(example => example.prompt !== prompt);
+  const hasTypedText = prompt.trim() !== '' && !isExamplePrompt(prompt);
 
   function changePrompt(text: string): void {
     setPrompt(text);
@@ -81,7 +62,7 @@ export function DescribeScreen({ onBack, onDrafted }: Props): ReactNode {
         <AppText role="heading" variant="title">
           What do you need?
         </AppText>
-        <AppText color="mutedForeground">
+        <AppText color="mutedForeground" style={styles.introduction}>
           AI drafts the questions. You check them before anything is created.
         </AppText>
         <TextField
@@ -110,21 +91,8 @@ export function DescribeScreen({ onBack, onDrafted }: Props): ReactNode {
             <Skeleton cardCount={3} />
           </>
         )}
-        {!isDrafting && !hasOwnText && (
-          <>
-            <GroupLabel>Try an example</GroupLabel>
-            <ListGroup>
-              {EXAMPLES.map(example => (
-                <ListItem
-                  key={example.name}
-                  title={example.name}
-                  detail={example.prompt}
-                  accessory={null}
-                  onPress={() => changePrompt(example.prompt)}
-                />
-              ))}
-            </ListGroup>
-          </>
+        {!isDrafting && !hasTypedText && (
+          <PromptExamples onSelect={changePrompt} />
         )}
       </ScrollColumn>
       <ScreenFooter>
@@ -140,7 +108,7 @@ export function DescribeScreen({ onBack, onDrafted }: Props): ReactNode {
         )}
       </ScreenFooter>
       <DiscardGuard
-        isDirty={hasOwnText}
+        isDirty={hasTypedText}
         title="Discard this description?"
         message="What you typed here will be lost."
       />
@@ -149,6 +117,7 @@ export function DescribeScreen({ onBack, onDrafted }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  introduction: { marginBottom: spacing.sm },
   progress: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,21 +1,20 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AnswerKeyBanner } from '../components/creation/AnswerKeyBanner';
 import { AsteriskBanner } from '../components/creation/AsteriskBanner';
 import { CreateFooter } from '../components/creation/CreateFooter';
 import { UnparsedLinesCard } from '../components/creation/UnparsedLinesCard';
 import { DiscardGuard } from '../components/DiscardGuard';
 import { DraftEditor } from '../components/editor/DraftEditor';
 import { OfflineBanner } from '../components/OfflineBanner';
-import { AppBar, AppText, Banner, Screen } from '../components/ui';
-import { countMissingAnswerKeys, formatDraftSummary } from '../forms/drafts';
+import { AppBar, AppText, Screen } from '../components/ui';
+import { formatDraftSummary } from '../forms/drafts';
 import { createQuestion, createQuestionItem } from '../forms/itemDefaults';
 import { fitTitle } from '../forms/pasting/titles';
-import type { FormDraft } from '../forms/types';
+import type { FormDraft, Item } from '../forms/types';
 import { useFormCreation } from '../hooks/useFormCreation';
 import { useServices } from '../hooks/useServices';
 import { spacing } from '../theme';
-import { formatCount } from '../utils/text';
 
 interface Props {
   initialDraft: FormDraft;
@@ -36,7 +35,6 @@ export function DraftScreen({
   const [draft, setDraft] = useState(initialDraft);
   const [unparsedLines, setUnparsedLines] = useState(initialUnparsedLines);
   const creation = useFormCreation(onCreated);
-  const missingKeyCount = countMissingAnswerKeys(draft);
 
   function dismissLine(lineIndex: number): void {
     setUnparsedLines(unparsedLines.filter((_, index) => index !== lineIndex));
@@ -49,18 +47,12 @@ export function DraftScreen({
     toasts.showToast({ message: 'Added as the last question' });
   }
 
-  const header = (
+  const renderHeader = (openItem: (item: Item) => void): ReactNode => (
     <View style={styles.header}>
-      <AppText variant="caption" color="mutedForeground">
+      <AppText variant="groupLabel" color="mutedForeground">
         {formatDraftSummary(draft)}
       </AppText>
-      {missingKeyCount > 0 && (
-        <Banner
-          isInset
-          icon={TriangleAlert}
-          message={`${formatCount(missingKeyCount, 'question has', 'questions have')} no correct answer yet`}
-        />
-      )}
+      <AnswerKeyBanner draft={draft} onOpenItem={openItem} />
       <AsteriskBanner options={ambiguousOptions} />
       {unparsedLines.length > 0 && (
         <UnparsedLinesCard
@@ -78,7 +70,11 @@ export function DraftScreen({
       <OfflineBanner message="Reconnect to create this form" />
       {/* An edit made during the request would be missing from the created form. */}
       <View style={[styles.editor, creation.isCreating && styles.locked]}>
-        <DraftEditor draft={draft} onChange={setDraft} header={header} />
+        <DraftEditor
+          draft={draft}
+          onChange={setDraft}
+          renderHeader={renderHeader}
+        />
       </View>
       <CreateFooter draft={draft} creation={creation} />
       <DiscardGuard

@@ -8,33 +8,20 @@ import { ShowAllFormsCard } from '../components/import/ShowAllFormsCard';
 import { OfflineBanner } from '../components/OfflineBanner';
 import {
   AppBar,
+  BottomInset,
   Button,
   GroupLabel,
   ListGroupRow,
   Screen,
   SearchField,
 } from '../components/ui';
+import { getImportErrorMessage } from '../forms/importErrors';
 import { useDriveForms } from '../hooks/useDriveForms';
 import { useFormImport } from '../hooks/useFormImport';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useServices } from '../hooks/useServices';
 import { hasErrorCode } from '../services/api/ApiError';
-import {
-  getErrorMessage,
-  type ErrorMessages,
-} from '../services/api/errorMessages';
 import { contentColumn, spacing } from '../theme';
-
-const NOT_EDITABLE_MESSAGE = 'You can only import forms you can edit.';
-
-const IMPORT_ERROR_MESSAGES: ErrorMessages = {
-  form_not_importable: NOT_EDITABLE_MESSAGE,
-  form_not_found: NOT_EDITABLE_MESSAGE,
-  link_not_recognized: `${NOT_EDITABLE_MESSAGE} This isn’t a Google Forms link.`,
-  invalid_request: 'That text is too long. Paste only the link.',
-  import_search_incomplete:
-    'Not found yet, and your Drive has more forms. Tap Import to keep looking.',
-};
 
 interface Props {
   initialText: string;
@@ -69,7 +56,7 @@ export function ImportScreen({
       onSuccess: () => onImported(formId),
       onError: error =>
         toasts.showToast({
-          message: getErrorMessage(error, IMPORT_ERROR_MESSAGES),
+          message: getImportErrorMessage(error),
           isError: true,
         }),
     });
@@ -82,7 +69,7 @@ export function ImportScreen({
         value={linkText}
         error={
           linkImport.error && !needsDriveScope
-            ? getErrorMessage(linkImport.error, IMPORT_ERROR_MESSAGES)
+            ? getImportErrorMessage(linkImport.error)
             : null
         }
         onChangeText={text => {
@@ -99,7 +86,8 @@ export function ImportScreen({
       />
       {needsDriveScope && (
         <ShowAllFormsCard
-          message="This is the link for answering. To find the form behind it, Formfern needs to see the list of forms in your Drive."
+          title="This is the link for answering"
+          message="To find the form behind it, Formfern needs to see the list of forms in your Drive."
           onGranted={importLink}
         />
       )}
@@ -120,16 +108,20 @@ export function ImportScreen({
   );
 
   const footer = (
-    <View style={styles.footer}>
-      <DriveListStatus drive={drive} isSearching={searchText !== ''} />
-      {!drive.canListAllForms && (searchText !== '' || !needsDriveScope) && (
-        <ShowAllFormsCard message="Only forms made with Formfern are listed. Google will ask you before it shows the rest." />
-      )}
-    </View>
+    <>
+      <View style={styles.footer}>
+        <DriveListStatus
+          drive={drive}
+          isSearching={searchText !== ''}
+          canOfferAllForms={searchText !== '' || !needsDriveScope}
+        />
+      </View>
+      <BottomInset />
+    </>
   );
 
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <AppBar title="Import" onBack={onBack} />
       <OfflineBanner message="Reconnect to import" />
       <FlashList

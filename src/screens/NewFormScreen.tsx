@@ -51,7 +51,7 @@ export function NewFormScreen({
   const requirePro = useProGate();
   const [isBlankSheetOpen, setIsBlankSheetOpen] = useState(false);
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <AppBar title="New form" onBack={onBack} />
       <OfflineBanner message="Reconnect to create a form" />
       <ScrollColumn>

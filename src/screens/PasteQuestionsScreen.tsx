@@ -109,7 +109,7 @@ export function PasteQuestionsScreen({ onBack, onParsed }: Props): ReactNode {
           <Button
             label="Paste"
             icon={ClipboardPaste}
-            variant="secondary"
+            variant={hasText ? 'secondary' : 'primary'}
             isFlexible
             onPress={pasteText}
           />

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { CreateFooter } from '../components/creation/CreateFooter';
 import { ItemPreviewList } from '../components/editor/ItemPreviewList';
+import { TitleCard } from '../components/editor/TitleCard';
 import { OfflineBanner } from '../components/OfflineBanner';
 import {
   AppBar,
   AppText,
-  Card,
   GroupLabel,
   Screen,
   ScrollColumn,
@@ -33,12 +33,12 @@ export function TemplateScreen({
       <AppBar title={`${template.name} template`} onBack={onBack} />
       <OfflineBanner message="Reconnect to create a form" />
       <ScrollColumn>
-        <Card>
+        <TitleCard>
           <AppText role="heading" variant="title">
             {draft.title}
           </AppText>
           <AppText color="mutedForeground">{draft.description}</AppText>
-        </Card>
+        </TitleCard>
         <GroupLabel>{formatDraftSummary(draft)}</GroupLabel>
         <ItemPreviewList items={draft.items} />
         <AppText variant="caption" color="mutedForeground" isCentered>

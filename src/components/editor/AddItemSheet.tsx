@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getItemTitle } from '../../editor/itemNames';
 import type { Item, QuestionType } from '../../forms/types';
-import { spacing } from '../../theme';
+import { MIN_TOUCH_TARGET, spacing } from '../../theme';
 import { AppText, GroupLabel, Sheet, TextButton } from '../ui';
 import { QUESTION_TYPES, type LayoutType } from './itemLabels';
 import { SelectSheet, type Choice } from './SelectSheet';
@@ -100,7 +100,7 @@ function listPositionChoices(items: readonly Item[]): Choice<number>[] {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 44,
+    minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { applyEdit } from '../../editor/applyEdit';
 import { describeDeletion } from '../../editor/editorMessages';
 import { findItem, getTargetId, type Edit } from '../../editor/edits';
 import { invertEdit } from '../../editor/invertEdit';
-import type { FormDraft } from '../../forms/types';
+import type { FormDraft, Item } from '../../forms/types';
 import { useServices } from '../../hooks/useServices';
 import { Button, ButtonRow } from '../ui';
 import { EditableForm } from './EditableForm';
@@ -15,12 +15,16 @@ import { useItemSheets } from './useItemSheets';
 interface Props {
   draft: FormDraft;
   onChange: (draft: FormDraft) => void;
-  /** Scrolls with the cards, above them. */
-  header?: ReactNode;
+  /** The header scrolls with the cards, above them. */
+  renderHeader: (openItem: (item: Item) => void) => ReactNode;
 }
 
 /** The Editor's cards and sheets for a form that is not created yet. */
-export function DraftEditor({ draft, onChange, header }: Props): ReactNode {
+export function DraftEditor({
+  draft,
+  onChange,
+  renderHeader,
+}: Props): ReactNode {
   const { toasts } = useServices();
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
   // One action can make several edits before the next render.
@@ -58,7 +62,7 @@ export function DraftEditor({ draft, onChange, header }: Props): ReactNode {
         form={draft}
         onEdit={handleEdit}
         onOpenItem={openItem}
-        header={header}
+        header={renderHeader(openItem)}
         footer={
           <ButtonRow>
             <Button

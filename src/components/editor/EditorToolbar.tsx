@@ -12,7 +12,13 @@ import {
   spacing,
   useTheme,
 } from '../../theme';
-import { AppText, Icon, Touchable, type IconComponent } from '../ui';
+import {
+  AppText,
+  Icon,
+  ScreenFooter,
+  Touchable,
+  type IconComponent,
+} from '../ui';
 import { AcceptingSwitchRow } from './AcceptingSwitchRow';
 
 const BUTTON_HEIGHT = 52;
@@ -38,7 +44,7 @@ export function EditorToolbar({
 }: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <View style={[styles.toolbar, { borderTopColor: colors.separator }]}>
+    <ScreenFooter contentStyle={styles.toolbar}>
       <AcceptingSwitchRow formId={formId} isDisabled={isReadOnly} />
       <View style={styles.buttons}>
         <ToolbarButton icon={Eye} label="Preview" onPress={onPreview} />
@@ -64,7 +70,7 @@ export function EditorToolbar({
           onPress={onOpenResponses}
         />
       </View>
-    </View>
+    </ScreenFooter>
   );
 }
 
@@ -98,7 +104,7 @@ function ToolbarButton({ icon, label, onPress }: ButtonProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { borderTopWidth: StyleSheet.hairlineWidth },
+  toolbar: { gap: 0, paddingHorizontal: 0, paddingVertical: 0 },
   buttons: {
     ...contentColumn,
     flexDirection: 'row',

@@ -8,6 +8,7 @@ import {
   type ListEntry,
 } from '../../editor/listEntries';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
+import { spacing } from '../../theme';
 import { FieldError, GroupLabel, TextButton } from '../ui';
 import { EntryRow, type MarkRole } from './EntryRow';
 import { SortableList, type ScrollRef } from './SortableList';
@@ -105,6 +106,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    marginVertical: -4,
+    marginVertical: -spacing.xs,
   },
 });

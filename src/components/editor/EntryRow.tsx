@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EntryAction, ListEntry } from '../../editor/listEntries';
-import { splitLines } from '../../editor/typedText';
+import { splitListText } from '../../editor/typedText';
 import { MIN_TOUCH_TARGET, spacing } from '../../theme';
 import { IconButton, SelectionMark, TextField, Touchable } from '../ui';
 import { DragHandle } from './DragHandle';
@@ -33,7 +33,7 @@ function EntryRowView({
   const [text, setText] = useState(entry.text);
 
   function handleChangeText(typedText: string): void {
-    const [firstLine = '', ...otherLines] = splitLines(typedText);
+    const [firstLine = '', ...otherLines] = splitListText(typedText);
     setText(firstLine);
     onAction(key, { type: 'setText', text: firstLine, nextTexts: otherLines });
   }

@@ -6,7 +6,7 @@ import type { Failure } from '../../editor/failures';
 import { EditorSessionContext } from '../../hooks/useEditorSession';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { iconSize, MIN_TOUCH_TARGET, spacing } from '../../theme';
-import { AppText, Icon, TextButton, Touchable } from '../ui';
+import { AlertText, Icon, TextButton, Touchable } from '../ui';
 
 interface Props {
   failure: Failure;
@@ -22,14 +22,9 @@ export function FailureNotice({
   return (
     <View style={styles.notice}>
       <Icon icon={CircleAlert} size={iconSize.small} color="errorText" />
-      <AppText
-        role="alert"
-        variant="caption"
-        color="errorText"
-        style={styles.message}
-      >
+      <AlertText variant="caption" color="errorText" style={styles.message}>
         {message}
-      </AppText>
+      </AlertText>
       <TextButton
         label="Retry"
         variant="captionStrong"

@@ -9,11 +9,12 @@ import { getTotalPoints } from '../../forms/points';
 import type { FormDraft } from '../../forms/types';
 import { getDescriptionError, getTitleError } from '../../forms/validation';
 import { EditorSessionContext } from '../../hooks/useEditorSession';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
-import { Badge, Card, Spinner } from '../ui';
+import { Badge, Spinner } from '../ui';
 import { FailureNotice } from './FailureNotice';
 import { InlineTextInput } from './InlineTextInput';
+import { TitleCard } from './TitleCard';
 
 interface Props {
   form: FormDraft;
@@ -30,11 +31,10 @@ export function FormHeaderCard({
   failure,
   onEdit,
 }: Props): ReactNode {
-  const { colors } = useTheme();
   const isDraft = useContext(EditorSessionContext) === null;
   const isCollectingEmails = form.emailCollection !== 'off';
   return (
-    <Card style={[styles.card, { borderTopColor: colors.primary }]}>
+    <TitleCard style={styles.card}>
       <View style={styles.fields}>
         <InlineTextInput
           label="Form title"
@@ -56,7 +56,7 @@ export function FormHeaderCard({
         />
         <InlineTextInput
           label="Form description"
-          placeholder="Add a description"
+          placeholder={isReadOnly ? 'No description' : 'Add a description'}
           savedText={form.description}
           variant="body"
           color="mutedForeground"
@@ -89,12 +89,12 @@ export function FormHeaderCard({
           )}
         </View>
       )}
-    </Card>
+    </TitleCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: 2, borderTopWidth: 4 },
+  card: { gap: 0, paddingVertical: 2 },
   title: { paddingTop: spacing.md, paddingBottom: spacing.xs },
   description: { paddingTop: 6, paddingBottom: spacing.md },
   fields: { marginRight: spacing.xxl },

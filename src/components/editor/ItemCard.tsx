@@ -1,15 +1,15 @@
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Edit } from '../../editor/edits';
 import type { Failure } from '../../editor/failures';
 import { getItemTitle } from '../../editor/itemNames';
-import { isGradedGrid } from '../../editor/restrictions';
-import { isAnswerableItem, type Item } from '../../forms/types';
-import { cornerRadius, MIN_TOUCH_TARGET, spacing, useTheme } from '../../theme';
-import { AppText, Spinner, Switch, Touchable } from '../ui';
+import type { Item } from '../../forms/types';
+import { cornerRadius, spacing, useTheme } from '../../theme';
+import { Spinner, Touchable } from '../ui';
 import { DragHandle } from './DragHandle';
 import { FailureNotice } from './FailureNotice';
-import { ItemSummary, ItemTypeLine } from './ItemSummary';
+import { ItemDetailsRow } from './ItemDetailsRow';
+import { ItemSummary } from './ItemSummary';
 
 /** The callbacks must keep their identity, so that an edit re-renders only its own card. */
 interface Props {
@@ -75,40 +75,14 @@ function ItemCardView({
         </View>
         {failure && <FailureNotice failure={failure} />}
         {!isSection && (
-          <View style={styles.details}>
-            {/* Extends the touch target of the title, which screen readers use. */}
-            <Pressable
-              accessible={false}
-              onPress={openItem}
-              style={styles.typeLine}
-            >
-              <ItemTypeLine item={item} />
-            </Pressable>
-            {isAnswerableItem(item) && (
-              <>
-                <AppText
-                  aria-hidden
-                  variant="caption"
-                  color="mutedForeground"
-                  maxFontSizeMultiplier={1.3}
-                >
-                  Required
-                </AppText>
-                <Switch
-                  label="Required"
-                  value={item.required}
-                  isDisabled={isReadOnly || isGradedGrid(item)}
-                  onChange={required =>
-                    onEdit({
-                      type: 'updateItem',
-                      itemId,
-                      changes: { required },
-                    })
-                  }
-                />
-              </>
-            )}
-          </View>
+          <ItemDetailsRow
+            item={item}
+            isReadOnly={isReadOnly}
+            onOpen={openItem}
+            onChangeRequired={required =>
+              onEdit({ type: 'updateItem', itemId, changes: { required } })
+            }
+          />
         )}
       </View>
     </View>
@@ -129,6 +103,4 @@ const styles = StyleSheet.create({
   sectionSummary: { paddingVertical: 11 },
   // Always takes its width, so that the title does not wrap again during a save.
   spinner: { width: 20, paddingTop: spacing.md },
-  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  typeLine: { flex: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
 });

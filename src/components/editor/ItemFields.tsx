@@ -11,6 +11,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { getEditErrorMessage } from '../../editor/editorMessages';
 import type { ItemDraft } from '../../editor/itemDraft';
+import { updateQuestionDraft } from '../../editor/questionDraft';
 import { isGradedGrid } from '../../editor/restrictions';
 import { MAX_TITLE_LENGTH } from '../../forms/limits';
 import type { FormDraft, Item } from '../../forms/types';
@@ -126,7 +127,7 @@ export function ItemFields({
             errors={errors}
             scrollRef={scrollRef}
             onChange={changes =>
-              updateDraft({ question: { ...question, ...changes } })
+              updateDraft({ question: updateQuestionDraft(question, changes) })
             }
           />
           <SwitchRow

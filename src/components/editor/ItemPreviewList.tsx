@@ -4,7 +4,8 @@ import { getSectionNumbers } from '../../editor/itemNames';
 import { isAnswerableItem, type Item } from '../../forms/types';
 import { spacing } from '../../theme';
 import { AppText, Card } from '../ui';
-import { ItemSummary, ItemTypeLine } from './ItemSummary';
+import { ItemSummary } from './ItemSummary';
+import { ItemTypeLine } from './ItemTypeLine';
 
 /** The Editor's cards without their controls. */
 export function ItemPreviewList({
@@ -46,6 +47,7 @@ const styles = StyleSheet.create({
   section: { paddingVertical: spacing.sm },
   details: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },

@@ -1,20 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { listItemBadges } from '../../editor/itemBadges';
 import { getItemTitle } from '../../editor/itemNames';
-import { getItemPoints } from '../../forms/points';
-import {
-  getItemImage,
-  isChoiceQuestion,
-  type ChoiceQuestion,
-  type Item,
-} from '../../forms/types';
-import { cornerRadius, iconSize, spacing, useTheme } from '../../theme';
-import { formatCount } from '../../utils/text';
-import { AppText, Badge, Icon } from '../ui';
-import { getTypeLabel } from './itemLabels';
-
-const MAX_OPTION_BADGE_COUNT = 4;
+import { getItemImage, type Item } from '../../forms/types';
+import { cornerRadius, spacing, useTheme } from '../../theme';
+import { AppText, Badge } from '../ui';
 
 interface Props {
   item: Item;
@@ -22,10 +13,11 @@ interface Props {
   sectionNumber?: number;
 }
 
-/** An item's title, description, image and first options. */
+/** An item's title, description, image and badges. */
 export function ItemSummary({ item, sectionNumber }: Props): ReactNode {
   const { colors } = useTheme();
   const image = getItemImage(item);
+  const badges = listItemBadges(item);
   return (
     <View style={styles.summary}>
       <View style={styles.row}>
@@ -53,51 +45,18 @@ export function ItemSummary({ item, sectionNumber }: Props): ReactNode {
           style={[styles.thumbnail, { backgroundColor: colors.control }]}
         />
       )}
-      {item.kind === 'question' && isChoiceQuestion(item.question) && (
-        <OptionBadges question={item.question} />
+      {badges.length > 0 && (
+        <View style={styles.badges}>
+          {badges.map(({ label, isCorrect }, index) => (
+            <Badge
+              key={index}
+              label={label}
+              tone={isCorrect ? 'primary' : 'neutral'}
+              icon={isCorrect ? Check : undefined}
+            />
+          ))}
+        </View>
       )}
-    </View>
-  );
-}
-
-function OptionBadges({ question }: { question: ChoiceQuestion }): ReactNode {
-  const hiddenCount = question.options.length - MAX_OPTION_BADGE_COUNT;
-  const shownOptions = question.options.slice(0, MAX_OPTION_BADGE_COUNT);
-  return (
-    <View style={styles.badges}>
-      {shownOptions.map((option, index) => {
-        const isCorrect = question.correctAnswers.includes(option.value);
-        return (
-          <Badge
-            key={index}
-            label={option.isOther ? 'Other…' : option.value}
-            tone={isCorrect ? 'primary' : 'neutral'}
-            icon={isCorrect ? Check : undefined}
-          />
-        );
-      })}
-      {hiddenCount > 0 && (
-        <Badge label={`+${hiddenCount} more`} tone="neutral" />
-      )}
-    </View>
-  );
-}
-
-/** "Multiple choice · 5 pts", after the type's icon. */
-export function ItemTypeLine({ item }: { item: Item }): ReactNode {
-  const { label, icon } = getTypeLabel(item);
-  const points = getItemPoints(item);
-  const details = [
-    label,
-    points > 0 && formatCount(points, 'pt'),
-    item.kind === 'unsupported' && 'Read-only',
-  ];
-  return (
-    <View style={[styles.row, styles.text]}>
-      <Icon icon={icon} size={iconSize.small} color="mutedForeground" />
-      <AppText variant="caption" color="mutedForeground" style={styles.text}>
-        {details.filter(Boolean).join(' · ')}
-      </AppText>
     </View>
   );
 }

@@ -35,7 +35,7 @@ export function ShareOptions({ form, onShare }: Props): ReactNode {
     mutationFn: () => publishing.setAcceptingResponses(form.formId, true),
   });
   const openAction = {
-    label: openMutation.isPending ? 'Opening…' : 'Open form',
+    label: openMutation.isPending ? 'Turning on…' : 'Turn on',
     onPress: openMutation.mutate,
   };
 
@@ -60,7 +60,7 @@ export function ShareOptions({ form, onShare }: Props): ReactNode {
       ) : (
         <Banner
           icon={Lock}
-          message="This form is closed. No one can answer."
+          message="This form isn’t accepting responses."
           action={isOnline ? openAction : undefined}
           isInset
         />

@@ -31,12 +31,16 @@ export function StepperRow({
 }: Props): ReactNode {
   const { colors, isDark } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const [text, setText] = useState(String(value));
+  const [typedText, setTypedText] = useState(String(value));
+  // Text such as "" or "05" stays as typed, until `value` changes in another way.
+  const text = Object.is(parseNumber(typedText), value)
+    ? typedText
+    : String(value);
 
   function stepValue(offset: number): void {
     const nextValue = Math.round(value || 0) + offset;
     const clampedValue = Math.min(Math.max(nextValue, range.min), range.max);
-    setText(String(clampedValue));
+    setTypedText(String(clampedValue));
     onChange(clampedValue);
   }
 
@@ -57,10 +61,9 @@ export function StepperRow({
         selectTextOnFocus
         cursorColor={colors.primaryText}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        onChangeText={typedText => {
-          setText(typedText);
-          // NFKC turns full-width digits into ASCII ones.
-          onChange(Number(typedText.normalize('NFKC')));
+        onChangeText={changedText => {
+          setTypedText(changedText);
+          onChange(parseNumber(changedText));
         }}
         style={[
           styles.input,
@@ -84,6 +87,11 @@ export function StepperRow({
       <FieldError message={error} />
     </View>
   );
+}
+
+function parseNumber(text: string): number {
+  // NFKC turns full-width digits into ASCII ones.
+  return Number(text.normalize('NFKC'));
 }
 
 const styles = StyleSheet.create({

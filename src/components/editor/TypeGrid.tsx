@@ -25,8 +25,7 @@ export function TypeGrid<Type extends QuestionType | LayoutType>({
 }: Props<Type>): ReactNode {
   const { colors } = useTheme();
   const { fontScale, width } = useWindowDimensions();
-  const labelVariant =
-    width < NARROW_WINDOW_WIDTH ? 'captionStrong' : 'bodyStrong';
+  const isNarrow = width < NARROW_WINDOW_WIDTH;
   return (
     <View style={styles.grid}>
       {types.map(type => {
@@ -51,9 +50,12 @@ export function TypeGrid<Type extends QuestionType | LayoutType>({
             {isCompact ? (
               <Icon icon={icon} size={18} color="primaryText" />
             ) : (
-              <IconTile icon={icon} size={32} />
+              <IconTile icon={icon} size={isNarrow ? 28 : 32} />
             )}
-            <AppText variant={labelVariant} style={styles.label}>
+            <AppText
+              variant={isNarrow ? 'captionStrong' : 'bodyStrong'}
+              style={styles.label}
+            >
               {label}
             </AppText>
           </Touchable>

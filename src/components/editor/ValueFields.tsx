@@ -1,3 +1,4 @@
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import {
   RATING_MAX_RANGE,
@@ -32,6 +33,7 @@ export function ScaleFields({
       />
       <TextField
         label="Label for the lowest value"
+        icon={Tag}
         value={draft.lowLabel}
         returnKeyType="done"
         onChangeText={lowLabel => onChange({ lowLabel })}
@@ -45,6 +47,7 @@ export function ScaleFields({
       />
       <TextField
         label="Label for the highest value"
+        icon={Tag}
         value={draft.highLabel}
         returnKeyType="done"
         onChangeText={highLabel => onChange({ highLabel })}

@@ -1,29 +1,36 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDriveListingConsent } from '../../hooks/useDriveForms';
+import { useDriveListingConsent } from '../../hooks/useDriveListingConsent';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { spacing } from '../../theme';
-import { AppText, Button, Card, FieldError } from '../ui';
+import { Button, Card, FieldError, ListItem } from '../ui';
 
 interface Props {
+  title: string;
   message: string;
   onGranted?: () => void;
 }
 
-export function ShowAllFormsCard({ message, onGranted }: Props): ReactNode {
+export function ShowAllFormsCard({
+  title,
+  message,
+  onGranted,
+}: Props): ReactNode {
   const isOnline = useIsOnline();
   const { requestConsent, isRequesting, failureMessage } =
     useDriveListingConsent();
   return (
     <Card style={styles.card}>
-      <AppText variant="caption" color="mutedForeground">
-        {message}
-      </AppText>
+      <ListItem
+        layout="flush"
+        icon={FolderOpen}
+        title={title}
+        detail={message}
+      />
       <FieldError message={failureMessage} />
       <Button
         label="Show all my forms"
-        icon={FolderOpen}
         variant="secondary"
         isBusy={isRequesting}
         isDisabled={!isOnline}
@@ -33,4 +40,4 @@ export function ShowAllFormsCard({ message, onGranted }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.md } });
+const styles = StyleSheet.create({ card: { paddingTop: spacing.md } });

@@ -4,6 +4,7 @@ import {
   createQuestion,
   createQuestionItem,
 } from '../itemDefaults';
+import { DEFAULT_POINTS } from '../points';
 import type { Item, Question } from '../types';
 import { extractPoints } from './annotations';
 import { AnswerResolver } from './answers';
@@ -18,7 +19,6 @@ import { fitTitle } from './titles';
 import type { Token } from './tokens';
 import { joinTexts } from './wrapping';
 
-const DEFAULT_POINTS = 1;
 const MULTIPLE_ANSWER_HINT =
   /all that apply|\((?:choose|select|tick|pick) (?:two|three|[2-9])\b/i;
 const REQUIRED_MARK = /(?<=[?:.]) ?\*$/;
