@@ -43,7 +43,9 @@ def build_service_account() -> dict[str, str]:
     }
 
 
-def start_certificate(name: str, issuer_name: str, key: PrivateKey) -> x509.CertificateBuilder:
+def create_certificate_builder(
+    name: str, issuer_name: str, key: PrivateKey
+) -> x509.CertificateBuilder:
     return (
         x509.CertificateBuilder()
         .subject_name(x509.Name.from_rfc4514_string(f"CN={name}"))
@@ -82,7 +84,7 @@ def _issue_certificate(
         decipher_only=False,
     )
     builder = (
-        start_certificate(name, issuer_name, key)
+        create_certificate_builder(name, issuer_name, key)
         .add_extension(x509.BasicConstraints(ca=is_authority, path_length=None), critical=True)
         .add_extension(key_usage, critical=True)
         .add_extension(key_id, critical=False)

@@ -19,7 +19,7 @@ from dev.fake_google.update_masks import apply_update_mask
 from dev.fake_google.wire_format import omit_defaults
 
 
-async def batch_update(call: ApiCall) -> Json:
+async def apply_batch_update(call: ApiCall) -> Json:
     stored = call.get_editable_form()
     # Awaited first, so that no other request runs between the revision check and the write.
     content_uris = await fetch_source_images(call.state, stored.form, call.body.get("requests", []))
@@ -114,4 +114,4 @@ REQUEST_HANDLERS: dict[str, Callable[[Json, Json], Json | None]] = {
     "deleteItem": _delete_item,
 }
 
-routes = [build_api_route("forms.forms.batchUpdate", batch_update)]
+routes = [build_api_route("forms.forms.batchUpdate", apply_batch_update)]

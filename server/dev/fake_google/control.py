@@ -22,10 +22,9 @@ from dev.fake_google.wire_format import omit_defaults
 
 
 async def create_account(request: Request) -> Response:
-    """Body: `{email, name?, isWorkspace?, scopes?}`. Also returns tokens for `scopes`."""
+    """Body: `{email, name?, scopes?}`. Also returns tokens for `scopes`."""
     state, body = get_state(request), await request.json()
     account = oauth.add_account(state, body["email"], body.get("name", "Test Account"))
-    account.is_workspace = body.get("isWorkspace", False)
     account.granted_scopes |= set(body.get("scopes", []))
     tokens = oauth.issue_tokens(
         state, account.email, account.granted_scopes, has_refresh_token=True
@@ -80,7 +79,7 @@ async def add_response(request: Request) -> Response:
     """Body: `{answers: {questionId: [value]}, email?}`. Grades and announces it like a real one."""
     stored, body = _get_stored_form(request), await request.json()
     record_response(stored, body["answers"], email=body.get("email", ""), time=get_current_time())
-    await publish_response_event(request, stored)
+    publish_response_event(stored)
     return build_json_response(stored.responses[-1])
 
 

@@ -98,8 +98,8 @@ async def submit_consent(request: Request) -> Response:
     result = {"error": "access_denied"}
     if form["decision"] == "allow":
         account = state.accounts_by_email[str(form["email"])]
-        unticked_scopes = SCOPE_LABELS.keys() - form.getlist("scope")
-        scopes = set(query["scope"].split()) - unticked_scopes
+        declined_scopes = SCOPE_LABELS.keys() - form.getlist("scope")
+        scopes = set(query["scope"].split()) - declined_scopes
         is_new_consent = "consent" in query.get("prompt", "") or not account.granted_scopes
         account.granted_scopes |= scopes
         result = {"code": f"4/{secrets.token_urlsafe(32)}"}

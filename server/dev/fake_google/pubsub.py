@@ -12,11 +12,12 @@ import jwt
 from cryptography.hazmat.primitives import hashes, serialization
 from starlette.requests import Request
 from starlette.responses import JSONResponse, Response
+from starlette.routing import Route
 
 from dev.environment import DEFAULT_ENVIRONMENT
 from dev.fake_google.oauth import get_signing_key
 from dev.fake_google.state import Json, format_timestamp, get_current_time
-from dev.store_credentials import start_certificate
+from dev.store_credentials import create_certificate_builder
 
 logger = logging.getLogger(__name__)
 
@@ -69,7 +70,7 @@ def publish_message(attributes: dict[str, str], delay: timedelta) -> None:
 
 async def list_certificates(request: Request) -> Response:
     key = get_signing_key()
-    certificate = start_certificate("google", "google", key).sign(key, hashes.SHA256())
+    certificate = create_certificate_builder("google", "google", key).sign(key, hashes.SHA256())
     return JSONResponse({KEY_ID: certificate.public_bytes(serialization.Encoding.PEM).decode()})
 
 
@@ -97,3 +98,9 @@ async def _push_message(body: Json) -> bool:
     form_id = body["message"]["attributes"]["formId"]
     _push_results.append({"formId": form_id, "statusCode": response.status_code})
     return response.status_code in ACKNOWLEDGING_STATUS_CODES
+
+
+routes = [
+    Route("/oauth2/v1/certs", list_certificates),
+    Route("/_control/pushes", list_push_results),
+]

@@ -71,7 +71,7 @@ async def _handle_post(request: Request, stored: StoredForm, form: ResponderForm
     if form.web_settings.get("alwaysSendsCopy"):
         return _render_form(form, page_history, fields)
     record_response(stored, answers, email=email, time=get_current_time())
-    await publish_response_event(request, stored)
+    publish_response_event(stored)
     return render_page("responder_confirmation.html", form=form)
 
 

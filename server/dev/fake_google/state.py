@@ -64,9 +64,6 @@ class StoredForm(msgspec.Struct):
     def is_editable_by(self, email: str) -> bool:
         return email == self.owner_email or email in self.editor_emails
 
-    def is_quiz(self) -> bool:
-        return bool(self.form.get("settings", {}).get("quizSettings", {}).get("isQuiz"))
-
 
 class GoogleState(msgspec.Struct):
     accounts_by_email: dict[str, Account] = {}

@@ -3,9 +3,6 @@
 import uuid
 from datetime import datetime, timedelta
 
-from starlette.requests import Request
-from starlette.routing import Route
-
 from dev.environment import DEFAULT_ENVIRONMENT
 from dev.fake_google import pubsub
 from dev.fake_google.api import ApiCall, build_api_route
@@ -51,7 +48,7 @@ def delete_watch(call: ApiCall) -> Json:
     return {}
 
 
-async def publish_response_event(request: Request, stored: StoredForm) -> None:
+def publish_response_event(stored: StoredForm) -> None:
     """Announce a recorded response. Responses within one interval share a single message."""
     now = get_current_time()
     for entry in _list_unexpired_entries(stored):
@@ -99,6 +96,4 @@ routes = [
     build_api_route("forms.forms.watches.list", list_watches),
     build_api_route("forms.forms.watches.renew", renew_watch),
     build_api_route("forms.forms.watches.delete", delete_watch),
-    Route("/oauth2/v1/certs", pubsub.list_certificates),
-    Route("/_control/pushes", pubsub.list_push_results),
 ]

@@ -6,13 +6,12 @@ MAX_LIST_LENGTH = 5_000
 
 
 class BoundedListField(serializers.ListField):
-    """Checks the length first and stops at the first invalid element, so that it fails quickly."""
+    """Limits the length and stops at the first invalid element, so that it fails quickly."""
 
     def __init__(self, *, max_length: int = MAX_LIST_LENGTH, **kwargs: Any) -> None:  # noqa: ANN401
         super().__init__(max_length=max_length, **kwargs)
 
     def run_child_validation(self, data: list[Any]) -> list[Any]:
-        self.run_validators(data)
         elements = []
         for index, element in enumerate(data):
             try:
