@@ -1,28 +1,24 @@
-import threading
 from urllib.parse import urlsplit
 
 import pytest
-import uvicorn
 from django.core.cache import cache
+from django.utils import timezone
 
 from dev.environment import FAKES_URL
 from dev.fakes import create_app
 from tests.support.api_client import SchemaCheckingClient, create_signed_in_client
+from tests.support.asgi_server import run_asgi_server
 from tests.support.fake_google import OWNER_EMAIL, FakeGoogle
-from tests.support.waiting import wait_until
 
 
 @pytest.fixture(scope="session")
 def fakes_app():
     """The fakes run in this process, so that time_machine moves their clock too."""
     app = create_app(validates_replies=True)
-    server = uvicorn.Server(uvicorn.Config(app, port=urlsplit(FAKES_URL).port, log_config=None))
-    thread = threading.Thread(target=server.run, daemon=True)
-    thread.start()
-    wait_until(lambda: server.started)
-    yield app
-    server.should_exit = server.force_exit = True
-    thread.join()
+    with run_asgi_server(app, urlsplit(FAKES_URL).port) as server:
+        yield app
+        # A request with injected latency can still be pending.
+        server.force_exit = True
 
 
 @pytest.fixture
@@ -35,6 +31,12 @@ def fake_google(fakes_app):
 @pytest.fixture(autouse=True)
 def clear_cache():
     cache.clear()
+
+
+@pytest.fixture
+def frozen_clock(time_machine):
+    time_machine.move_to(timezone.now(), tick=False)
+    return time_machine
 
 
 @pytest.fixture

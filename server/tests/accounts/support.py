@@ -25,7 +25,7 @@ def request_authorization(client, **overrides):
 def submit_consent(
     client, fake_google, email=OWNER_EMAIL, scopes=REQUIRED_SCOPES, decision="allow"
 ):
-    """Play the browser's part, and return the server's redirect to the app."""
+    """Follow the consent flow as a browser does, and return the server's redirect to the app."""
     fake_google.http.post("/_control/accounts", json={"email": email})
     consent_url = request_authorization(client)["Location"]
     fields = {"email": email, "scope": list(scopes), "decision": decision}

@@ -2,6 +2,7 @@ import re
 import uuid
 from datetime import timedelta
 
+import pytest
 from django.utils import timezone
 
 from formfern.accounts.models import DeviceSession, SignInAttempt
@@ -75,3 +76,14 @@ def test_sweep_deletes_only_expired_records(api_client, time_machine):
     delete_expired_sign_in_records()
 
     assert (SignInAttempt.objects.count(), DeviceSession.objects.count()) == (0, 1)
+
+
+@pytest.mark.parametrize(("unused_days", "expected_count"), [(179, 1), (181, 0)])
+def test_sweep_keeps_an_unused_session_for_180_days(
+    api_client, time_machine, unused_days, expected_count
+):
+    time_machine.move_to(timezone.now() + timedelta(days=unused_days))
+
+    delete_expired_sign_in_records()
+
+    assert DeviceSession.objects.count() == expected_count

@@ -4,7 +4,7 @@ import pytest
 
 from dev.fake_store.app_store import sign_payload
 from formfern.billing.entitlements import has_pro
-from tests.billing.purchases import Purchase, post_purchase
+from tests.billing.support import Purchase, post_purchase
 
 
 @pytest.fixture

@@ -6,7 +6,7 @@ from django.utils import timezone
 
 from formfern.accounts.models import User
 from formfern.billing.entitlements import has_pro
-from tests.billing.purchases import Purchase
+from tests.billing.support import Purchase
 from tests.support.api_client import create_signed_in_client
 
 

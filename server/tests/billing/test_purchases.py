@@ -6,8 +6,10 @@ import pytest
 from django.utils import timezone
 
 from formfern.billing.entitlements import has_pro, summarize_entitlements
+from formfern.billing.purchases import VERIFICATION_LIMIT
 from formfern.billing.tasks import refresh_stale_entitlements
-from tests.billing.purchases import STORE_PATH_PATTERN, Purchase, post_purchase
+from tests.billing.support import STORE_PATH_PATTERN, Purchase, post_purchase
+from tests.support.rate_limits import exhaust_user_limit
 
 pytestmark = pytest.mark.parametrize("store", ["googlePlay", "appStore"])
 
@@ -70,6 +72,12 @@ def test_malformed_token_reaches_no_store(api_client, fake_google, store, token)
 
     assert response.json()["code"] == "invalid_request"
     assert fake_google.list_requests(STORE_PATH_PATTERN) == []
+
+
+def test_verification_past_the_rate_limit_is_refused(api_client, user, store, frozen_clock):
+    exhaust_user_limit(VERIFICATION_LIMIT, user)
+
+    assert Purchase(store).verify_as(api_client).json()["code"] == "rate_limited"
 
 
 def test_another_product_is_refused(api_client, store):
@@ -157,7 +165,7 @@ def test_unreachable_store_extends_nothing(api_client, user, fake_google, store,
     assert not summarize_entitlements(user).is_pro
 
 
-def test_server_without_store_credentials_says_so(api_client, settings, store):
+def test_missing_store_credentials_are_reported(api_client, settings, store):
     settings.GOOGLE_PLAY_SERVICE_ACCOUNT = {}
     settings.APP_STORE_PRIVATE_KEY = ""
 

@@ -24,11 +24,6 @@ def deliver_walk_in(client, form_id):
     return build_walk_in(submission)
 
 
-def add_web_response(fake_google, form_id, name):
-    body = {"answers": {NAME_ID: [name]}}
-    fake_google.http.post(f"/_control/forms/{form_id}/responses", json=body).raise_for_status()
-
-
 def list_response_ids(fake_google, form_id):
     return [row["responseId"] for row in fake_google.get_stored_form(form_id).responses]
 
@@ -41,7 +36,7 @@ def fetch_linked_ids(client, form_id, walk_ins=()):
 def test_delivered_walk_in_is_linked_to_its_response(api_client, fake_google, form_id):
     walk_in = deliver_walk_in(api_client, form_id)
     expected = list_response_ids(fake_google, form_id)
-    add_web_response(fake_google, form_id, "Bao")
+    fake_google.add_response(form_id, {NAME_ID: ["Bao"]})
 
     assert fetch_linked_ids(api_client, form_id, [walk_in]) == expected
 
@@ -69,7 +64,7 @@ def test_identical_walk_ins_get_one_response_each(api_client, fake_google, form_
 def test_identical_earlier_rsvp_is_not_linked(
     api_client, fake_google, form_id, time_machine, rsvp_age_seconds
 ):
-    add_web_response(fake_google, form_id, "Amara")
+    fake_google.add_response(form_id, {NAME_ID: ["Amara"]})
     time_machine.shift(rsvp_age_seconds)
 
     linked_ids = fetch_linked_ids(api_client, form_id, [deliver_walk_in(api_client, form_id)])

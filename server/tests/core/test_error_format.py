@@ -23,7 +23,7 @@ def test_validation_error_names_the_field(anonymous_client):
 @pytest.mark.parametrize(
     "body",
     [b"{", b"[]", b'{"a": "\xff"}', b'{"a":' * 100_000],
-    ids=["cut", "array", "bytes", "deep"],
+    ids=["truncated", "array", "invalid UTF-8", "deeply nested"],
 )
 def test_malformed_body_is_an_invalid_request(anonymous_client, body):
     assert post_raw_json(anonymous_client, body).json()["code"] == "invalid_request"

@@ -25,6 +25,14 @@ def test_google_fault_has_a_stable_code(api_client, fake_google, fault, expected
     assert api_client.get(f"/forms/{form_id}").json()["code"] == expected_code
 
 
+def test_exhausted_google_quota_is_a_429_with_a_retry_delay(api_client, fake_google):
+    fake_google.add_fault(status=429)
+
+    response = api_client.get(f"/forms/{fake_google.add_form()}")
+
+    assert (response.status_code, response["Retry-After"]) == (429, "30")
+
+
 def test_missing_reply_times_out(fake_google, settings):
     fake_google.add_fault(latency_ms=1_000)
 

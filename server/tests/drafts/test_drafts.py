@@ -1,7 +1,6 @@
 import json
 
 import pytest
-from django.utils import timezone
 from jsonschema import Draft202012Validator
 
 from dev import fake_model
@@ -10,6 +9,7 @@ from formfern.drafts import model_client
 from formfern.drafts.drafting import DRAFT_RATE_LIMIT
 from formfern.drafts.model_output import build_output_schema
 from tests.support.billing import grant_pro
+from tests.support.rate_limits import exhaust_user_limit
 
 MODEL_PATH = "^/model/"
 
@@ -21,10 +21,8 @@ def pro_client(api_client, user):
 
 
 @pytest.fixture
-def exhausted_client(pro_client, user, time_machine):
-    time_machine.move_to(timezone.now(), tick=False)
-    for _ in range(DRAFT_RATE_LIMIT.max_count):
-        DRAFT_RATE_LIMIT.count_user_call(user.pk)
+def exhausted_client(pro_client, user, frozen_clock):
+    exhaust_user_limit(DRAFT_RATE_LIMIT, user)
     return pro_client
 
 
@@ -102,13 +100,13 @@ def test_late_output_fails_the_draft(pro_client, fake_google, monkeypatch):
 
 
 @pytest.mark.parametrize("status", [401, 429, 503])
-def test_endpoint_failure_is_not_blamed_on_the_wording(pro_client, fake_google, status):
+def test_endpoint_failure_reports_drafting_as_unavailable(pro_client, fake_google, status):
     fake_google.add_fault(path_pattern=MODEL_PATH, status=status)
 
     assert post_draft(pro_client)["code"] == "drafting_unavailable"
 
 
-def test_server_without_a_model_says_so(pro_client, settings):
+def test_missing_model_setting_has_its_own_error_code(pro_client, settings):
     settings.DRAFT_API_URL = ""
 
     assert post_draft(pro_client)["code"] == "drafting_not_configured"

@@ -32,8 +32,14 @@ def test_identical_posts_are_not_deduplicated(fake_google, form_id):
     assert list_recorded_answers(fake_google, form_id) == [expected, expected]
 
 
-def test_unknown_entries_and_unvisited_pages_are_dropped(fake_google, form_id):
-    post_fields(fake_google, form_id, FIELDS | {"pageHistory": "", "entry.7": "Lost"})
+def test_unknown_entry_is_dropped(fake_google, form_id):
+    post_fields(fake_google, form_id, FIELDS | {"entry.7": "Lost"})
+
+    assert list_recorded_answers(fake_google, form_id) == [{NAME_ID: ["Amara"], SECOND_ID: ["Tea"]}]
+
+
+def test_answer_on_an_unvisited_page_is_dropped(fake_google, form_id):
+    post_fields(fake_google, form_id, FIELDS | {"pageHistory": ""})
 
     assert list_recorded_answers(fake_google, form_id) == [{NAME_ID: ["Amara"]}]
 

@@ -8,7 +8,7 @@ def list_titles(client, **query):
     return [form["title"] for form in client.get("/drive/forms", query).json()["forms"]]
 
 
-def test_list_without_the_listing_scope_says_that_it_is_partial(api_client, fake_google):
+def test_list_without_the_listing_scope_is_marked_as_partial(api_client, fake_google):
     fake_google.add_form()
 
     page = api_client.get("/drive/forms").json()

@@ -105,7 +105,7 @@ def test_five_consecutive_edits_arrive_in_order_without_conflict(open_form):
 
 
 def test_edit_after_a_change_elsewhere_is_a_conflict(editor, fake_google):
-    fake_google.http.patch(f"/_control/forms/{editor.form_id}", json={})
+    fake_google.edit_form(editor.form_id)
 
     response = editor.update_item(title="Renamed")
 

@@ -37,6 +37,7 @@ def build_rating_item(level):
         (build_short_item(grading=build_grading(1, " ")), "correctAnswers must not hold a blank"),
         (build_choice_item(options=[{"isOther": True}]), "options must hold at least one"),
         (build_choice_item(options=generate_labels(201)), "options count=201"),
+        (build_choice_item(options=generate_labels(5_001)), "no more than 5000 elements"),
         (build_choice_item(options=["Tea", " Tea "]), "duplicates after trimming"),
         (build_choice_item(options=["Tea", " "]), "options must not hold a blank"),
         (build_choice_item(options=["Tea\nCoffee"]), "options must not hold a line break"),

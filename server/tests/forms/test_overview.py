@@ -14,13 +14,9 @@ def fetch_overview(client, form_id):
     return client.get(f"/forms/{form_id}/overview").json()
 
 
-def add_response(fake_google, form_id):
-    fake_google.http.post(f"/_control/forms/{form_id}/responses", json={"answers": {}})
-
-
 def test_overview_combines_the_form_its_count_and_drive(api_client, fake_google, form_id):
     stored = fake_google.get_stored_form(form_id)
-    add_response(fake_google, form_id)
+    fake_google.add_response(form_id)
     stored.modified_at = datetime(2026, 3, 1, 9, 30, tzinfo=UTC)
 
     assert fetch_overview(api_client, form_id) == {
@@ -37,20 +33,19 @@ def test_overview_combines_the_form_its_count_and_drive(api_client, fake_google,
 
 @pytest.mark.parametrize(("elapsed_seconds", "expected_count"), [(59, 0), (61, 1)])
 def test_count_is_cached_for_a_minute(
-    api_client, fake_google, form_id, time_machine, elapsed_seconds, expected_count
+    api_client, fake_google, form_id, frozen_clock, elapsed_seconds, expected_count
 ):
-    time_machine.move_to(datetime.now(UTC), tick=False)
     fetch_overview(api_client, form_id)
-    add_response(fake_google, form_id)
+    fake_google.add_response(form_id)
 
-    time_machine.shift(elapsed_seconds)
+    frozen_clock.shift(elapsed_seconds)
 
     assert fetch_overview(api_client, form_id)["responseCount"] == expected_count
 
 
 def test_invalidated_count_is_fetched_again(api_client, fake_google, form_id, user):
     fetch_overview(api_client, form_id)
-    add_response(fake_google, form_id)
+    fake_google.add_response(form_id)
 
     invalidate_overview(user.pk, form_id)
 

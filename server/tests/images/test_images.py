@@ -11,9 +11,10 @@ from PIL import ExifTags, Image
 
 from formfern.images.storage import IMAGE_LIFETIME
 from formfern.images.tasks import delete_expired_images
-from formfern.images.uploads import MAX_UPLOAD_BYTES
+from formfern.images.uploads import MAX_UPLOAD_BYTES, UPLOAD_RATE_LIMIT
 from tests.forms.support import FormEditor
 from tests.support.google_json import build_google_form, build_short_item
+from tests.support.rate_limits import exhaust_user_limit
 
 ROTATE_CLOCKWISE_ORIENTATION = 6
 
@@ -134,6 +135,12 @@ def test_image_above_the_pixel_limit_is_refused(api_client):
     content = encode_image((10_000, 5_001), "PNG", mode="1")
 
     assert post_image(api_client, content)["code"] == "image_too_large"
+
+
+def test_upload_past_the_rate_limit_is_refused(api_client, user, frozen_clock):
+    exhaust_user_limit(UPLOAD_RATE_LIMIT, user)
+
+    assert post_image(api_client, encode_image())["code"] == "rate_limited"
 
 
 def test_second_account_gets_another_address_for_the_same_image(api_client, other_api_client):

@@ -1,5 +1,10 @@
-import pytest
+from unittest.mock import patch
 
+import pytest
+from channels.layers import InMemoryChannelLayer
+from redis.exceptions import ConnectionError as RedisConnectionError
+
+from formfern.notifications.models import SocketConnection
 from tests.notifications.support import post_watch
 from tests.support.billing import grant_pro
 
@@ -19,3 +24,16 @@ def registration(api_client, form_id):
 @pytest.fixture
 def watch(user, registration):
     return user.watches.get()
+
+
+@pytest.fixture
+def socket_connection(user):
+    return SocketConnection.objects.create(
+        channel_name="channel", device_session=user.device_sessions.get()
+    )
+
+
+@pytest.fixture
+def failing_group_send():
+    with patch.object(InMemoryChannelLayer, "group_send", side_effect=RedisConnectionError) as send:
+        yield send

@@ -74,7 +74,9 @@ def test_form_sends_one_email_an_hour(
     assert len(mailoutbox) == expected_count
 
 
-def test_each_form_has_its_own_hour(api_client, user, fake_google, registration, mailoutbox):
+def test_each_form_has_its_own_email_interval(
+    api_client, user, fake_google, registration, mailoutbox
+):
     post_watch(api_client, fake_google.add_form())
 
     for watch in user.watches.all():
@@ -96,6 +98,14 @@ def test_only_a_recent_heartbeat_replaces_the_email(
     post_message(build_message(watch))
 
     assert len(mailoutbox) == expected_count
+
+
+def test_failed_socket_delivery_falls_back_to_email(
+    watch, socket_connection, failing_group_send, mailoutbox
+):
+    post_message(build_message(watch))
+
+    assert len(mailoutbox) == 1
 
 
 def test_account_whose_pro_ended_gets_no_email(user, watch, mailoutbox):

@@ -1,14 +1,11 @@
-"""Runs the ASGI application on a free port, with the fake's push subscription aimed at it."""
+"""Runs the ASGI application on a free port, as the endpoint of the fake's push subscription."""
 
 import json
-import socket
-import threading
 from contextlib import ExitStack
 from unittest.mock import patch
 
 import httpx
 import pytest
-import uvicorn
 from channels.layers import InMemoryChannelLayer, channel_layers
 from redis.exceptions import ConnectionError as RedisConnectionError
 from websockets.exceptions import ConnectionClosed, InvalidStatus
@@ -19,7 +16,9 @@ from formfern.notifications import consumers
 from formfern.notifications.models import SocketConnection
 from tests.notifications.support import post_watch
 from tests.support.api_client import create_signed_in_client
+from tests.support.asgi_server import run_asgi_server
 from tests.support.fake_google import OWNER_EMAIL
+from tests.support.rate_limits import exhaust_user_limit
 from tests.support.waiting import wait_until
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -30,19 +29,14 @@ READY = {"type": "ready"}
 
 @pytest.fixture
 def server_address(monkeypatch, settings):
-    listener = socket.create_server(("127.0.0.1", 0))
-    address = f"127.0.0.1:{listener.getsockname()[1]}"
-    monkeypatch.setenv("PUBLIC_URL", f"http://{address}")
-    settings.PUBSUB_AUDIENCE = f"http://{address}/webhooks/pubsub"
     # The in-memory layer's queues belong to one event loop.
     monkeypatch.setattr(channel_layers, "backends", {})
-    server = uvicorn.Server(uvicorn.Config(application, log_config=None))
-    thread = threading.Thread(target=server.run, args=[[listener]], daemon=True)
-    thread.start()
-    wait_until(lambda: server.started)
-    yield address
-    server.should_exit = True
-    thread.join()
+    with run_asgi_server(application) as server:
+        host, port = server.servers[0].sockets[0].getsockname()
+        address = f"{host}:{port}"
+        monkeypatch.setenv("PUBLIC_URL", f"http://{address}")
+        settings.PUBSUB_AUDIENCE = f"http://{address}/webhooks/pubsub"
+        yield address
 
 
 @pytest.fixture
@@ -78,17 +72,13 @@ def receive_close_code(websocket):
     return error.value.rcvd.code
 
 
-def add_response(fake_google, form_id):
-    fake_google.http.post(f"/_control/forms/{form_id}/responses", json={"answers": {}})
-
-
 def test_response_reaches_every_registered_device(api_client, fake_google, form_id, connect_device):
     clients = [api_client, create_signed_in_client(OWNER_EMAIL)]
     for client in clients:
         post_watch(client, form_id)
     websockets = [connect_device(client) for client in clients]
 
-    add_response(fake_google, form_id)
+    fake_google.add_response(form_id)
 
     for websocket in websockets:
         assert receive_message(websocket) == {"type": "newResponse", "formId": form_id}
@@ -100,7 +90,7 @@ def test_device_without_a_registration_receives_nothing(
 ):
     registered_socket = connect_device(api_client)
     other_socket = connect_device(create_signed_in_client(email))
-    add_response(fake_google, watch.form_id)
+    fake_google.add_response(watch.form_id)
     receive_message(registered_socket)
 
     send_message(other_socket, "heartbeat")
@@ -112,7 +102,7 @@ def test_count_is_fresh_when_the_message_arrives(api_client, fake_google, watch,
     websocket = connect_device(api_client)
     api_client.get(f"/forms/{watch.form_id}/overview")
 
-    add_response(fake_google, watch.form_id)
+    fake_google.add_response(watch.form_id)
     receive_message(websocket)
 
     assert api_client.get(f"/forms/{watch.form_id}/overview").json()["responseCount"] == 1
@@ -134,7 +124,7 @@ def test_response_after_the_socket_closed_is_emailed(
     connect_device(api_client).close()
     wait_until(lambda: not SocketConnection.objects.exists())
 
-    add_response(fake_google, watch.form_id)
+    fake_google.add_response(watch.form_id)
     wait_until(lambda: mailoutbox)
 
     assert mailoutbox[0].to == [OWNER_EMAIL]
@@ -199,10 +189,19 @@ def test_malformed_message_closes_the_socket(open_socket, message):
     assert receive_close_code(websocket) == 4400
 
 
-def test_silent_socket_is_closed(open_socket, monkeypatch):
+def test_unauthenticated_socket_times_out(open_socket, monkeypatch):
     monkeypatch.setattr(consumers, "AUTHENTICATION_TIMEOUT_SECONDS", 0.01)
 
     assert receive_close_code(open_socket()) == 4408
+
+
+def test_message_past_the_rate_limit_closes_the_socket(api_client, user, open_socket, frozen_clock):
+    websocket = open_socket()
+    exhaust_user_limit(consumers.MESSAGE_LIMIT, user)
+
+    send_message(websocket, "authenticate", accessToken=api_client.session_tokens.access_token)
+
+    assert receive_close_code(websocket) == 4429
 
 
 def test_unknown_socket_path_is_refused(open_socket):

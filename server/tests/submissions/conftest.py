@@ -1,5 +1,4 @@
 import pytest
-from django.utils import timezone
 
 from tests.submissions.support import add_form
 
@@ -10,6 +9,5 @@ def form_id(fake_google):
 
 
 @pytest.fixture
-def advance_seconds(time_machine):
-    time_machine.move_to(timezone.now(), tick=False)
-    return time_machine.shift
+def advance_seconds(frozen_clock):
+    return frozen_clock.shift

@@ -18,12 +18,8 @@ def add_form(fake_google, *items, **options):
     return fake_google.add_form(build_google_form(items or [build_name_item()]), **options)
 
 
-def edit_form(fake_google, form_id, **fields):
-    fake_google.http.patch(f"/_control/forms/{form_id}", json=fields).raise_for_status()
-
-
 def set_publish_state(fake_google, form_id, **publish_state):
-    edit_form(fake_google, form_id, publishSettings={"publishState": publish_state})
+    fake_google.edit_form(form_id, publishSettings={"publishState": publish_state})
 
 
 def build_submission(answers=None, **fields):

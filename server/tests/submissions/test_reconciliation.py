@@ -46,11 +46,6 @@ def retry_after_delay(api_client, form_id, advance_seconds):
     return retry_submissions
 
 
-def add_web_response(fake_google, form_id, name="Amara"):
-    body = {"answers": {NAME_ID: [name]}}
-    fake_google.http.post(f"/_control/forms/{form_id}/responses", json=body).raise_for_status()
-
-
 @pytest.mark.parametrize("is_recorded", [True, False])
 @pytest.mark.parametrize(
     "fault",
@@ -166,8 +161,9 @@ def test_fast_server_clock_causes_no_second_post(
 def test_answer_that_google_trims_is_recognised(
     post_with_fault, retry_after_delay, fake_google, form_id
 ):
-    retry_after_delay(post_with_fault(is_recorded=True, answers={NAME_ID: [" Amara\r\nOkafor "]}))
+    submission = post_with_fault(is_recorded=True, answers={NAME_ID: [" Amara\r\nOkafor "]})
 
+    assert retry_after_delay(submission) == ["delivered"]
     assert count_responses(fake_google, form_id) == 1
 
 
@@ -175,7 +171,7 @@ def test_different_web_response_does_not_hide_a_lost_submission(
     post_with_fault, retry_after_delay, fake_google, form_id
 ):
     submission = post_with_fault(is_recorded=False)
-    add_web_response(fake_google, form_id, "Bao")
+    fake_google.add_response(form_id, {NAME_ID: ["Bao"]})
 
     retry_after_delay(submission)
 
@@ -197,7 +193,7 @@ def test_only_a_surplus_within_an_hour_of_an_identical_web_response_is_ambiguous
     expected,
 ):
     advance_seconds(-age_seconds)
-    add_web_response(fake_google, form_id)
+    fake_google.add_response(form_id, {NAME_ID: ["Amara"]})
     advance_seconds(age_seconds)
     submission = post_with_fault(is_recorded=is_recorded)
 
@@ -210,7 +206,7 @@ def test_response_recorded_after_its_window_is_not_posted_again(
 ):
     submission = post_with_fault(is_recorded=False)
     advance_seconds(20)
-    add_web_response(fake_google, form_id)
+    fake_google.add_response(form_id, {NAME_ID: ["Amara"]})
 
     assert retry_after_delay(submission) == ["delivery_ambiguous"]
     assert count_responses(fake_google, form_id) == 1

@@ -10,7 +10,6 @@ from tests.submissions.support import (
     build_section_item,
     build_submission,
     count_responses,
-    edit_form,
     post_submission,
     set_publish_state,
 )
@@ -46,7 +45,7 @@ def test_web_edit_of_a_cached_form_names_question_and_reason(
     api_client, fake_google, form_id, items, expected
 ):
     api_client.get(f"/forms/{form_id}/responderRules")
-    edit_form(fake_google, form_id, items=items)
+    fake_google.edit_form(form_id, items=items)
 
     problem = post_submission(api_client, form_id).json()["problem"]
 
@@ -58,7 +57,7 @@ def test_question_removed_between_the_form_read_and_the_page_read_is_rejected(
     api_client, fake_google, form_id, monkeypatch
 ):
     def fetch_page_after_edit(form):
-        edit_form(fake_google, form_id, items=[build_short_item("Age")])
+        fake_google.edit_form(form_id, items=[build_short_item("Age")])
         return fetch_responder_page(form)
 
     monkeypatch.setattr(structure, "fetch_responder_page", fetch_page_after_edit)
@@ -84,7 +83,7 @@ def test_grid_row_removed_between_the_form_read_and_the_page_read_is_rejected(
 
 def test_answer_to_a_question_added_after_caching_is_delivered(api_client, fake_google, form_id):
     post_submission(api_client, form_id)
-    edit_form(fake_google, form_id, items=[build_short_item("Age", questionId=SECOND_ID)])
+    fake_google.edit_form(form_id, items=[build_short_item("Age", questionId=SECOND_ID)])
 
     response = post_submission(api_client, form_id, build_submission({SECOND_ID: ["9"]}))
 
@@ -106,7 +105,7 @@ def test_content_that_google_would_drop_is_rejected(api_client, form_id, fields,
 
 
 def test_missing_email_is_rejected(api_client, fake_google, form_id):
-    edit_form(fake_google, form_id, settings={"emailCollectionType": "RESPONDER_INPUT"})
+    fake_google.edit_form(form_id, settings={"emailCollectionType": "RESPONDER_INPUT"})
 
     assert post_submission(api_client, form_id).json()["problem"]["reason"] == "emailRequired"
 
@@ -153,7 +152,7 @@ def test_only_the_answer_that_breaks_a_rule_is_rejected_with_its_message(
     }
 
 
-def test_too_few_ticked_boxes_name_the_question(api_client, fake_google):
+def test_too_few_selected_options_name_the_question(api_client, fake_google):
     form_id = add_form(
         fake_google,
         build_choice_item(choice_type="CHECKBOX", questionId=NAME_ID),

@@ -32,6 +32,14 @@ class FakeGoogle:
         body = {"ownerEmail": OWNER_EMAIL, "form": form or build_google_form(), **options}
         return self.http.post("/_control/forms", json=body).raise_for_status().json()["formId"]
 
+    def edit_form(self, form_id, **fields):
+        """Replace top-level `fields` and the revision id, as the web editor does."""
+        self.http.patch(f"/_control/forms/{form_id}", json=fields).raise_for_status()
+
+    def add_response(self, form_id, answers=None):
+        body = {"answers": answers or {}}
+        self.http.post(f"/_control/forms/{form_id}/responses", json=body).raise_for_status()
+
     def get_stored_form(self, form_id):
         return self.state.forms_by_id[form_id]
 

@@ -10,8 +10,8 @@ def build_google_form(items=(), title="Club signup", **fields):
     }
 
 
-def build_google_quiz(items=(), **fields):
-    return build_google_form(items, settings={"quizSettings": {"isQuiz": True}}, **fields)
+def build_google_quiz(items):
+    return build_google_form(items, settings={"quizSettings": {"isQuiz": True}})
 
 
 def build_question_item(title, **question):
