@@ -14,8 +14,8 @@ def generate_openapi_document():
     return SchemaGenerator().get_schema(public=True)
 
 
-def find_operation(method, path):
-    for template, operations in generate_openapi_document()["paths"].items():
+def find_operation(document, method, path):
+    for template, operations in document["paths"].items():
         if re.fullmatch(re.sub(r"{\w+}", "[^/]+", template), path):
             return operations.get(method.lower())
     return None
@@ -24,14 +24,19 @@ def find_operation(method, path):
 class SchemaCheckingClient(APIClient):
     """Fails the test when a JSON reply breaks the OpenAPI document."""
 
+    def __init__(self):
+        super().__init__()
+        # Generation is not thread-safe, so it must precede concurrent requests.
+        self.document = generate_openapi_document()
+
     def request(self, **request):
         response = super().request(**request)
-        operation = find_operation(request["REQUEST_METHOD"], request["PATH_INFO"])
+        operation = find_operation(self.document, request["REQUEST_METHOD"], request["PATH_INFO"])
         if operation and response.get("Content-Type") == "application/json":
             responses = operation["responses"]
             declared = responses.get(str(response.status_code), responses["default"])
             schema = declared["content"]["application/json"]["schema"]
-            components = generate_openapi_document()["components"]
+            components = self.document["components"]
             Draft202012Validator({**schema, "components": components}).validate(response.json())
         return response
 
