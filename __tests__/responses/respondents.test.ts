@@ -37,6 +37,25 @@ test.each([
   ).toEqual(expected);
 });
 
+test.each([
+  ['more responses', [0, 1, 2], ['r0', 'r1']],
+  ['fewer responses', [], []],
+  ['another order', [1, 0], ['r1', 'r0']],
+])(
+  'a repeated search of %s finds only their matches',
+  (_name, indexes, expected) => {
+    const respondentIndex = new RespondentIndex();
+    respondentIndex.searchResponses([responses[0]], 'a');
+
+    const matches = respondentIndex.searchResponses(
+      indexes.map(index => responses[index]),
+      'a',
+    );
+
+    expect(listIds(matches)).toEqual(expected);
+  },
+);
+
 test('a large index reports its first responses before it is complete', async () => {
   const manyResponses = Array.from({ length: 5_001 }, (_, index) =>
     buildResponse(index),
@@ -53,6 +72,7 @@ test('a large index reports its first responses before it is complete', async ()
 test.each([
   ['newest', ['r2', 'r1', 'r0']],
   ['oldest', ['r0', 'r1', 'r2']],
+  ['name', ['r1', 'r0', 'r2']],
   ['highest', ['r2', 'r0', 'r1']],
   ['lowest', ['r0', 'r2', 'r1']],
 ])('the order %s gives %j', (order, expected) => {

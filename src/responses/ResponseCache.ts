@@ -2,6 +2,7 @@ import { v4 as generateUuid } from 'uuid';
 import * as v from 'valibot';
 import type { RecordFormat } from '../services/storage/recordFormat';
 import type { RecordStorage } from '../services/storage/RecordStorage';
+import { SerialQueue } from '../utils/SerialQueue';
 import {
   CHUNK_RECORD_FORMAT,
   decodeChunk,
@@ -42,7 +43,8 @@ const MANIFEST_FORMAT: RecordFormat<Manifest> = {
  * last, so an interrupted write leaves the earlier snapshot intact.
  */
 export class ResponseCache {
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  // A concurrent write would delete the chunks that another has not listed yet.
+  private readonly writeQueue = new SerialQueue();
 
   constructor(
     private readonly storage: RecordStorage,
@@ -75,7 +77,7 @@ export class ResponseCache {
     snapshot: ResponseSnapshot,
     previous: ResponseSnapshot | null = null,
   ): Promise<void> {
-    return this.enqueueWrite(async () => {
+    return this.writeQueue.runTask(async () => {
       const { responses, ...metadata } = snapshot;
       const storedManifest = await this.readManifest(formId);
       const chunks =
@@ -96,7 +98,7 @@ export class ResponseCache {
   }
 
   deleteSnapshot(formId: string): Promise<void> {
-    return this.enqueueWrite(async () =>
+    return this.writeQueue.runTask(async () =>
       this.storage.deleteRecords(
         await this.storage.listKeys(getKeyPrefix(formId)),
       ),
@@ -155,13 +157,6 @@ export class ResponseCache {
       }
     }
     await this.storage.deleteRecords([...unusedKeys]);
-  }
-
-  // Writes take turns, or one would delete the chunks that another has not listed yet.
-  private enqueueWrite(write: () => Promise<void>): Promise<void> {
-    const result = this.lastWrite.then(write);
-    this.lastWrite = Promise.allSettled([result]);
-    return result;
   }
 }
 

@@ -90,8 +90,10 @@ export class ResponseStore extends Store<ResponseState> {
     this.interruptedLoad = null;
     try {
       while (load.hasMore) {
+        // The request starts first, so that sorting and charting overlap its latency.
+        const pendingBatch = this.fetchBatch(load.cursor);
         this.publishProgress(load);
-        load.addBatch(await this.fetchBatch(load.cursor));
+        load.addBatch(await pendingBatch);
       }
     } catch (error) {
       // Google rejects an expired page token, so that load cannot be resumed.

@@ -24,6 +24,18 @@ export function getFieldLabel({ title, rowTitle, item }: AnswerField): string {
   return item && rowTitle ? `${rowTitle} · ${getItemTitle(item)}` : title;
 }
 
+/** Returns `title`, or "Name (2)" and so on when it is in `usedTitles`. */
+export function getDistinctTitle(
+  title: string,
+  usedTitles: Pick<ReadonlySet<string>, 'has'>,
+): string {
+  let distinctTitle = title;
+  for (let suffix = 2; usedTitles.has(distinctTitle); suffix += 1) {
+    distinctTitle = `${title} (${suffix})`;
+  }
+  return distinctTitle;
+}
+
 /** Keeps only the first row of each grid, for lists that show a grid on one card. */
 export function listFirstFieldPerItem(
   fields: readonly AnswerField[],

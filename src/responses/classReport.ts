@@ -10,11 +10,11 @@ import type { FormResponse } from './types';
 const SCORE_BIN_COUNT = 5;
 const MOST_MISSED_COUNT = 3;
 
-export interface MissedQuestion extends CorrectnessCounts {
+interface MissedQuestion extends CorrectnessCounts {
   field: AnswerField;
 }
 
-export interface ClassReport {
+interface ClassReport {
   /** Null when no response has a score. */
   average: number | null;
   median: number | null;

@@ -2,7 +2,7 @@ import { formatISO } from 'date-fns/formatISO';
 import Papa from 'papaparse';
 import type { Answers } from '../forms/types';
 import type { ExportFile, Sharing } from '../platform/PlatformServices';
-import type { AnswerField } from './answerFields';
+import { getDistinctTitle, type AnswerField } from './answerFields';
 import { processInBatches } from './batches';
 
 const BYTE_ORDER_MARK = '\ufeff';
@@ -13,6 +13,9 @@ const MAX_SLUG_LENGTH = 55;
 
 // Text that a spreadsheet may evaluate, full-width signs included. A negative number is safe.
 const FORMULA_PATTERN = /^(?!-\d*[.,]?\d+$)(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
+
+export const CSV_WRITE_FAILURE_MESSAGE =
+  'Couldn’t create the file. Free up some space and try again.';
 
 export interface CsvColumn<Row> {
   header: string;
@@ -104,10 +107,7 @@ function listDistinctHeaders<Row>(
     if (!isQuestion) {
       return header;
     }
-    let distinctHeader = header;
-    for (let suffix = 2; usedHeaders.has(distinctHeader); suffix += 1) {
-      distinctHeader = `${header} (${suffix})`;
-    }
+    const distinctHeader = getDistinctTitle(header, usedHeaders);
     usedHeaders.add(distinctHeader);
     return distinctHeader;
   });

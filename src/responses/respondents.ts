@@ -1,9 +1,10 @@
-import { formatNumber } from '../utils/text';
+import { foldCharacters, formatNumber } from '../utils/text';
 import type { AnswerField } from './answerFields';
 import { getScore } from './grades';
 import type { FormResponse } from './types';
 
-export type RespondentOrder = 'newest' | 'oldest' | 'highest' | 'lowest';
+export type RespondentOrder =
+  'newest' | 'oldest' | 'name' | 'highest' | 'lowest';
 
 const NAME_TITLE_PATTERN =
   /\b(?:name|nom|nombre|nome|naam|navn|namn)\b|имя|姓名|名前|이름/i;
@@ -35,44 +36,74 @@ export function listNameFields(fields: readonly AnswerField[]): AnswerField[] {
   return partFields.has(nameField) ? [...partFields] : [nameField];
 }
 
-/** Falls back to the email, and then to the position in `allResponses`. */
+/** Returns the name answers, or else the email. It is empty for an anonymous response. */
+function getNameOrEmail(
+  { answers, email = '' }: FormResponse,
+  nameFields: readonly AnswerField[],
+): string {
+  const name = nameFields
+    .map(({ questionId }) => answers[questionId]?.[0]?.trim())
+    .filter(Boolean)
+    .join(' ');
+  return name || email;
+}
+
+/** Names an anonymous respondent by their index in `allResponses`. */
 export function getRespondentName(
   response: FormResponse,
   nameFields: readonly AnswerField[],
   allResponses: readonly FormResponse[],
 ): string {
-  const name = nameFields
-    .map(({ questionId }) => response.answers[questionId]?.[0]?.trim())
-    .filter(Boolean)
-    .join(' ');
   return (
-    name ||
-    response.email ||
+    getNameOrEmail(response, nameFields) ||
     `Respondent ${formatNumber(allResponses.indexOf(response) + 1)}`
   );
 }
 
-/** `responses` are oldest first. Ungraded responses come last in both score orders. */
+/** `responses` are oldest first. Those without the name or score that `order` needs come last. */
 export function sortRespondents(
   responses: readonly FormResponse[],
   order: RespondentOrder,
   fields: readonly AnswerField[],
 ): readonly FormResponse[] {
-  if (order === 'oldest') {
-    return responses;
+  switch (order) {
+    case 'oldest':
+      return responses;
+    case 'newest':
+      return [...responses].reverse();
+    case 'name': {
+      const nameFields = listNameFields(fields);
+      return sortByKey(
+        responses,
+        'ascending',
+        response =>
+          foldCharacters(getNameOrEmail(response, nameFields)) || null,
+      );
+    }
+    case 'lowest':
+      return sortByKey(responses, 'ascending', row => getScore(row, fields));
+    case 'highest':
+      return sortByKey(responses, 'descending', row => getScore(row, fields));
   }
-  if (order === 'newest') {
-    return [...responses].reverse();
-  }
-  const sign = order === 'lowest' ? 1 : -1;
+}
+
+/** Computes each key once. Equal keys keep their order, and null keys come last. */
+function sortByKey<Key extends string | number>(
+  responses: readonly FormResponse[],
+  direction: 'ascending' | 'descending',
+  getKey: (response: FormResponse) => Key | null,
+): FormResponse[] {
+  const sign = direction === 'ascending' ? 1 : -1;
   return responses
-    .map(response => {
-      const score = getScore(response, fields);
-      return {
-        response,
-        sortKey: score === null ? Number.MAX_VALUE : sign * score,
-      };
+    .map(response => ({ response, key: getKey(response) }))
+    .sort(({ key: left }, { key: right }) => {
+      if (left === right) {
+        return 0;
+      }
+      if (left === null || right === null) {
+        return left === null ? 1 : -1;
+      }
+      return left < right ? -sign : sign;
     })
-    .sort((left, right) => left.sortKey - right.sortKey)
     .map(({ response }) => response);
 }

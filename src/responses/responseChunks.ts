@@ -28,26 +28,28 @@ export function encodeChunk(
   responses: readonly FormResponse[],
   startIndex: number,
 ): EncodedChunk {
-  let endIndex = startIndex;
+  const responseTexts: string[] = [];
   let textLength = 0;
-  while (endIndex < responses.length) {
-    const length = JSON.stringify(responses[endIndex]).length + ','.length;
-    if (endIndex > startIndex && textLength + length > MAX_RECORD_LENGTH) {
+  for (let index = startIndex; index < responses.length; index += 1) {
+    const text = JSON.stringify(responses[index]);
+    const length = text.length + ','.length;
+    if (index > startIndex && textLength + length > MAX_RECORD_LENGTH) {
       break;
     }
+    responseTexts.push(text);
     textLength += length;
-    endIndex += 1;
   }
-  const chunk = responses.slice(startIndex, endIndex);
-  const records =
-    textLength > MAX_RECORD_LENGTH ? splitText(JSON.stringify(chunk)) : [chunk];
-  return {
-    recordTexts: records.map(record =>
-      encodeRecord(CHUNK_RECORD_FORMAT, record),
-    ),
-    responseCount: chunk.length,
-    textLength,
-  };
+  const listText = `[${responseTexts.join(',')}]`;
+  const recordTexts =
+    textLength > MAX_RECORD_LENGTH
+      ? splitText(listText).map(text => encodeRecord(CHUNK_RECORD_FORMAT, text))
+      : [wrapInEnvelope(listText)];
+  return { recordTexts, responseCount: responseTexts.length, textLength };
+}
+
+/** Equals `encodeRecord` of the parsed `listText`, without serializing each response again. */
+function wrapInEnvelope(listText: string): string {
+  return `{"version":${CHUNK_RECORD_FORMAT.version},"value":${listText}}`;
 }
 
 export function decodeChunk(records: ChunkRecord[]): FormResponse[] {

@@ -18,7 +18,7 @@ const LATEST_ANSWER_COUNT = 5;
 const MAX_REMOVED_OPTION_COUNT = 10;
 const SCALE_VALUES = Array.from({ length: 11 }, (_, value) => String(value));
 
-export interface TextSummary {
+interface TextSummary {
   kind: 'text';
   answerCount: number;
   /** Newest first. */
@@ -34,6 +34,8 @@ export interface ChartSummary {
   average?: number;
 }
 
+export type FieldSummary = TextSummary | ChartSummary;
+
 export interface GridRowSummary {
   title: string;
   answerCount: number;
@@ -41,7 +43,7 @@ export interface GridRowSummary {
   bars: Bar[];
 }
 
-export interface GridSummary {
+interface GridSummary {
   answerCount: number;
   rows: GridRowSummary[];
 }
@@ -55,7 +57,7 @@ type Chart = Pick<ChartSummary, 'kind' | 'bars' | 'average'> & {
 export function summarizeField(
   field: AnswerField,
   responses: Responses,
-): TextSummary | ChartSummary {
+): FieldSummary {
   const { question } = field;
   const summarizeAs = (
     buildChart: (counts: AnswerCounts) => Chart,
@@ -84,6 +86,19 @@ export function summarizeField(
     case undefined:
       return summarizeText(field, responses);
   }
+}
+
+/** Summarizes a field when it is first asked for, so that only visible cards cost time, and once. */
+export function createSummaryGetter(
+  responses: Responses,
+): (field: AnswerField) => FieldSummary {
+  const summariesByField = new Map<AnswerField, FieldSummary>();
+  return field => {
+    const summary =
+      summariesByField.get(field) ?? summarizeField(field, responses);
+    summariesByField.set(field, summary);
+    return summary;
+  };
 }
 
 export function summarizeGrid(

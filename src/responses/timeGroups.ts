@@ -2,7 +2,7 @@ import { joinDateParts, splitDateAnswer } from './answerText';
 import { MAX_COLLAPSED_BAR_COUNT } from './bars';
 
 /** Returns the label of the group that `value` belongs to, or null if it has another format. */
-export type GetGroupLabel = (value: string) => string | null;
+type GetGroupLabel = (value: string) => string | null;
 
 const TIME_ANSWER_PATTERN = /^(\d+):\d\d(?::\d\d)?$/;
 

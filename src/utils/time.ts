@@ -21,6 +21,13 @@ export function formatDay(time: Timestamp, nowMs = Date.now()): string {
   return format(time, isSameYear(time, nowMs) ? 'd MMM' : 'd MMM yyyy');
 }
 
+/** Like `formatDay`, with "today" and "yesterday" in lower case for use inside a sentence. */
+export function formatInlineDay(time: Timestamp): string {
+  return formatDay(time).replace(/^(Today|Yesterday)$/, word =>
+    word.toLowerCase(),
+  );
+}
+
 export function formatClockTime(time: Timestamp): string {
   return format(time, 'HH:mm');
 }
