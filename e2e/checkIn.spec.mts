@@ -17,12 +17,14 @@ const RSVPS: Rsvp[] = [
 ];
 
 const test = base.extend<{
+  rsvps: Rsvp[];
   formId: string;
   phone: PreviewApp;
   otherPhone: PreviewApp;
 }>({
-  formId: async ({ app, google }, provide) => {
-    await provide(await addRsvpForm(google, app.email, RSVPS));
+  rsvps: [RSVPS, { option: true }],
+  formId: async ({ app, google, rsvps }, provide) => {
+    await provide(await addRsvpForm(google, app.email, rsvps));
   },
   phone: async ({ app, formId }, provide) => {
     await provide(await prepareOfflinePhone(app, formId));
@@ -41,7 +43,7 @@ async function prepareOfflinePhone(app: PreviewApp, formId: string) {
   await openFirstCheckIn(app, formId);
   await rulesReply;
   await app.pressButton('Start check-in');
-  await expectHeadCount(app, '0 of 4');
+  await app.page.getByText('Works offline').waitFor();
   await app.updateDeviceSettings({ isAirplaneMode: true });
   return app;
 }
@@ -151,4 +153,33 @@ test('attendance exports as CSV with no signal', async ({ phone, page }) => {
     'Carla Mendes,,,No,,No',
     '',
   ]);
+});
+
+test.describe('with 400 RSVPs', () => {
+  const names = Array.from(
+    { length: 400 },
+    (_, index) => `Guest ${index + 100}`,
+  );
+  test.use({
+    rsvps: [names.map((name): Rsvp => [name, 'Yes']), { scope: 'test' }],
+  });
+
+  test('every guest checked in with no signal reaches the other phone after a restart', async ({
+    phone,
+    otherPhone,
+    page,
+  }) => {
+    test.slow();
+    for (const name of names) {
+      await page.getByLabel('Search guests').fill(name);
+      await page.getByLabel(name, { exact: true }).dispatchEvent('click');
+    }
+    await page.getByText('400 check-ins to send').waitFor();
+    await launchCheckIn(phone);
+
+    await phone.updateDeviceSettings({ isAirplaneMode: false });
+    await otherPhone.updateDeviceSettings({ isAirplaneMode: false });
+
+    await expectHeadCount(otherPhone, '400 of 400');
+  });
 });

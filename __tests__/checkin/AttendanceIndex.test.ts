@@ -1,43 +1,31 @@
 import fc from 'fast-check';
-import { hasArrived } from '../../src/checkin/attendance';
 import { AttendanceIndex } from '../../src/checkin/AttendanceIndex';
 import { mergeCheckIns } from '../../src/checkin/checkIn';
-import { buildGuests } from '../../src/checkin/guests';
-import { buildRsvp, RSVP_FIELDS, RSVP_SETUP } from '../support/checkInEvent';
+import { buildCheckIn, GUESTS } from '../support/guestBuilders';
 
 const SEED = 7;
-const GUESTS = buildGuests(
-  [
-    { responseId: 'amara', answers: buildRsvp('Amara') },
-    { responseId: 'bao', answers: buildRsvp('Bao') },
-    { responseId: 'hiro', answers: buildRsvp('Hiro', { coming: 'No' }) },
-  ],
-  RSVP_SETUP,
-  RSVP_FIELDS,
-);
 
-function buildCheckIn(guestId, tapIndex = 0, isUndone = false) {
-  return {
-    checkInId: `${guestId}-${tapIndex}`,
-    guestId,
-    checkedInAtMs: tapIndex,
-    isUndone,
-    isWalkIn: false,
-    responseId: '',
-  };
-}
-
-test('a check-in replaces only the row of its guest', () => {
+test('a check-in of an expected guest does not copy the list', () => {
   const index = new AttendanceIndex(GUESTS, [], []);
-  const previousRows = index.getAttendance().listRows();
+  const { expectedGuests } = index.getAttendance();
 
   index.applyCheckIns([buildCheckIn('bao')]);
 
-  const rows = index.getAttendance().listRows();
-  expect(rows.map(row => previousRows.indexOf(row))).toEqual([0, -1, 2]);
+  expect(index.getAttendance().expectedGuests).toBe(expectedGuests);
 });
 
-test('the rows and the head count follow any sequence of check-ins and undos', () => {
+test('a check-in keeps the arrival of another guest', () => {
+  const index = new AttendanceIndex(GUESTS, [], [buildCheckIn('amara')]);
+  const [amara] = GUESTS;
+  const arrival = index.getAttendance().getArrival(amara);
+
+  index.applyCheckIns([buildCheckIn('bao')]);
+
+  expect(arrival.checkIns).toHaveLength(1);
+  expect(index.getAttendance().getArrival(amara)).toBe(arrival);
+});
+
+test('the arrivals and the head count follow any sequence of check-ins and undos', () => {
   const guestIds = GUESTS.map(guest => guest.guestId);
   const changeArbitrary = fc
     .tuple(fc.constantFrom(...guestIds, 'deleted'), fc.nat(1), fc.boolean())
@@ -56,14 +44,13 @@ test('the rows and the head count follow any sequence of check-ins and undos', (
           row => row.guestId === id && !row.isUndone,
         ),
       );
-      const { listRows, arrivedCount, expectedCount } = index.getAttendance();
+      const { expectedGuests, getArrival, arrivedCount } =
+        index.getAttendance();
       expect(
-        listRows()
-          .filter(hasArrived)
-          .map(row => row.guestId),
+        expectedGuests.filter(getArrival).map(guest => guest.guestId),
       ).toEqual(arrivedIds);
       expect(arrivedCount).toBe(arrivedIds.length);
-      expect(expectedCount).toBe(arrivedIds.includes('hiro') ? 3 : 2);
+      expect(expectedGuests).toHaveLength(arrivedIds.includes('hiro') ? 3 : 2);
     }),
     { seed: SEED },
   );

@@ -16,8 +16,8 @@ const RESPONSES = [
 
 function searchNames(query) {
   const guests = buildGuests(RESPONSES, RSVP_SETUP, RSVP_FIELDS);
-  const { listRows } = new AttendanceIndex(guests, [], []).getAttendance();
-  return searchGuests(listRows(), query).map(getGuestName);
+  const attendance = new AttendanceIndex(guests, [], []).getAttendance();
+  return searchGuests(attendance, query).map(getGuestName);
 }
 
 test('lists expected guests by name without regard to case or accents, unnamed ones last', () => {

@@ -66,6 +66,16 @@ test('a second tap asks before it undoes a check-in', async () => {
   expect(await screen.findByText('0 of 2 arrived')).toBeOnTheScreen();
 });
 
+test('a second tap shows each detail under its question', async () => {
+  const { user } = await startCheckIn();
+  await user.press(await findGuest('Amara'));
+
+  await user.press(await findGuest('Amara Okafor, Arrived'));
+
+  expect(await screen.findByText('Dietary needs')).toBeOnTheScreen();
+  expect(screen.getByText('Vegan')).toBeOnTheScreen();
+});
+
 test('a check-in that cannot be stored shows an error and no tick', async () => {
   const { platform, user } = await startCheckIn();
   platform.keyValueStorage.isFull = true;

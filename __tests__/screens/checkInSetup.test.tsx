@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { FakeEventServer, RESPONSES_ROUTE } from '../support/checkInEvent';
+import { FakeEventServer } from '../support/checkInEvent';
 import { withholdReply } from '../support/FakeApi';
 import { buildQuestion } from '../support/formBuilders';
 import {
@@ -9,6 +9,7 @@ import {
   renderCheckIn,
   startCheckIn,
 } from '../support/renderCheckIn';
+import { RESPONSES_ROUTE } from '../support/responseBuilders';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,17 +1,16 @@
-import { hasArrived } from '../../src/checkin/attendance';
 import { AttendanceIndex } from '../../src/checkin/AttendanceIndex';
 import { buildGuests } from '../../src/checkin/guests';
 import { getGuestName } from '../../src/checkin/guestText';
 import { listAnswerFields } from '../../src/responses/answerFields';
 import { buildChoiceQuestion, buildQuestion } from './formBuilders';
 import { createRunnerPlatform, SUBMISSION_ROUTE } from './renderRunner';
+import { RESPONSES_ROUTE } from './responseBuilders';
 import { startServices } from './startServices';
 
 export const FORM_ID = 'form-1';
 export const CHECK_IN_ROUTE = 'POST /forms/{formId}/checkIns';
-export const RESPONSES_ROUTE = 'GET /forms/{formId}/responses';
 
-export const RSVP_ITEMS = [
+const RSVP_ITEMS = [
   buildQuestion({ id: 'name', title: 'Full name' }),
   buildChoiceQuestion({
     id: 'coming',
@@ -115,17 +114,15 @@ export async function startPhone(platform) {
 /** Returns what the phone's list shows, such as ['Amara: arrived', 'Bao: expected']. */
 export function describeGuests({ store, guestList }) {
   const { snapshot, walkIns } = guestList.getState();
-  const { listRows } = new AttendanceIndex(
+  const { expectedGuests, getArrival } = new AttendanceIndex(
     buildGuests(snapshot.responses, RSVP_SETUP, RSVP_FIELDS),
     buildGuests(walkIns, RSVP_SETUP, RSVP_FIELDS),
     store.listCheckIns(),
   ).getAttendance();
-  return listRows()
-    .filter(row => row.isExpected)
-    .map(
-      row =>
-        `${getGuestName(row)}: ${hasArrived(row) ? 'arrived' : 'expected'}`,
-    );
+  return expectedGuests.map(
+    guest =>
+      `${getGuestName(guest)}: ${getArrival(guest) ? 'arrived' : 'expected'}`,
+  );
 }
 
 export function corruptRecords(platform, keyPart) {

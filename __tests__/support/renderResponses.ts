@@ -9,7 +9,7 @@ import {
 } from './responseBuilders';
 import { storeForms } from './storedForms';
 
-export const SURVEY = buildForm({
+const SURVEY = buildForm({
   items: [buildChoiceQuestion(), buildQuestion()],
 });
 export const SURVEY_RESPONSES = [

@@ -5,6 +5,7 @@ import {
 } from '../../dev/scripts/rsvpEvent.mts';
 import { captureScreen } from '../support/captureScreen.mts';
 import { expect, test } from '../support/fixtures.mts';
+import { selectTab } from '../support/responses.mts';
 
 test.use({ plan: 'pro' });
 
@@ -38,7 +39,15 @@ test('check-in', async ({ app, google, page }) => {
   await page.getByText('Set up your guest list').waitFor();
   await captureScreen(page, 'check-in-setup');
 
+  await app.pressButton(/^Guest’s name/);
+  await captureScreen(page, 'check-in-setup-picker');
+  await page.getByRole('radio', { name: 'Full name' }).click();
+
   await app.pressButton('Start check-in');
+  await selectTab(page, 'Arrived');
+  await captureScreen(page, 'check-in-none-arrived');
+
+  await selectTab(page, 'All');
   for (const name of ['Amara', 'Bao', 'Elif']) {
     await page.getByRole('checkbox', { name }).click();
   }
@@ -46,13 +55,18 @@ test('check-in', async ({ app, google, page }) => {
   await expect(page.getByText('Checked in Elif Kaya')).toBeHidden();
   await captureScreen(page, 'check-in');
 
-  await page.getByRole('checkbox', { name: 'Amara' }).click();
+  await page.getByRole('checkbox', { name: 'Elif' }).click();
   await captureScreen(page, 'check-in-guest-sheet');
   await app.pressButton('Done');
 
   await app.pressButton('Set up guest list');
   await captureScreen(page, 'check-in-setup-sheet');
   await app.pressButton('Save');
+
+  await selectTab(page, 'Not here yet');
+  await searchField.fill('amara');
+  await captureScreen(page, 'check-in-match-under-other-tab');
+  await app.pressButton('Show all');
 
   await searchField.fill('larsen');
   await captureScreen(page, 'check-in-search');
@@ -84,9 +98,25 @@ test('check-in without guests', async ({ app, google, page }) => {
   await page.getByText('Couldn’t load the guest list').waitFor();
   await captureScreen(page, 'check-in-error');
 
-  await app.pressButton('Try again');
+  await app.updateDeviceSettings({ isAirplaneMode: true });
+  await page.getByText('Reconnect to load this.').waitFor();
+  await captureScreen(page, 'check-in-offline-first-visit');
+
+  await app.updateDeviceSettings({ isAirplaneMode: false });
   await app.pressButton('Start check-in');
   await captureScreen(page, 'check-in-empty');
+});
+
+test('check-in with every guest arrived', async ({ app, google, page }) => {
+  const rsvps = RSVPS.slice(0, 3);
+  await openFirstCheckIn(app, await addRsvpForm(google, app.email, rsvps));
+  await app.pressButton('Start check-in');
+  for (const [name] of rsvps) {
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await selectTab(page, 'Not here yet');
+  await expect(page.getByText(/^Checked in/)).toBeHidden();
+  await captureScreen(page, 'check-in-all-arrived');
 });
 
 test('check-in with long text and a failing server', async ({

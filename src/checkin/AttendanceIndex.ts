@@ -1,20 +1,17 @@
-import {
-  buildAttendanceRow,
-  hasArrived,
-  type Attendance,
-  type AttendanceRow,
-} from './attendance';
+import type { Arrival, Attendance } from './attendance';
 import type { CheckIn } from './checkIn';
 import { compareGuests, createUnnamedGuest, type Guest } from './guests';
 
-/** Joins guests with their check-ins, so that a later check-in replaces only one row. */
+/** Joins guests with their check-ins, so that a later check-in replaces only one arrival. */
 export class AttendanceIndex {
-  /** In name order, which replacing a row keeps. */
-  private readonly rowsByGuestId = new Map<string, AttendanceRow>();
-  private readonly walkInIdsByResponseId: ReadonlyMap<string, string>;
+  private readonly guestsById: Map<string, Guest>;
+  private readonly guests: readonly Guest[];
+  private readonly walkInIdsByResponseId = new Map<string, string>();
+  private readonly arrivalsByGuest = new Map<Guest, Arrival>();
   private readonly missingResponseIds = new Set<string>();
-  private arrivedCount = 0;
-  private expectedCount = 0;
+  /** Null when it has to be listed again. */
+  private expectedGuests: readonly Guest[] | null = null;
+  private undoCount = 0;
 
   /** `walkInGuests` were entered on this phone, and are listed until their responses are in `guests`. */
   constructor(
@@ -22,43 +19,21 @@ export class AttendanceIndex {
     walkInGuests: readonly Guest[],
     checkIns: readonly CheckIn[],
   ) {
-    const walkIns = checkIns.filter(checkIn => checkIn.isWalkIn);
-    const walkInIds = new Set(walkIns.map(walkIn => walkIn.guestId));
-    this.walkInIdsByResponseId = new Map(
-      walkIns
-        .filter(walkIn => walkIn.responseId)
-        .map(walkIn => [walkIn.responseId, walkIn.guestId]),
-    );
-
-    // Of the guests that share an id, the last one is listed.
-    const guestsById = new Map(
-      [
-        ...[...walkInIds].map(createUnnamedGuest),
-        ...walkInGuests.filter(guest => walkInIds.has(guest.guestId)),
-        ...guests,
-      ].map(guest => [this.resolveGuestId(guest.guestId), guest]),
-    );
-    for (const guest of [...guestsById.values()].sort(compareGuests)) {
-      const guestId = this.resolveGuestId(guest.guestId);
-      this.putRow(
-        buildAttendanceRow(guestId, guest, walkInIds.has(guestId), []),
-      );
+    this.guestsById = indexById(guests);
+    const localGuestsById = indexById(walkInGuests);
+    for (const checkIn of checkIns.filter(({ isWalkIn }) => isWalkIn)) {
+      this.addWalkIn(checkIn, localGuestsById.get(checkIn.guestId));
     }
-    this.walkInIdsByResponseId.forEach((walkInId, responseId) => {
-      const hasResponse = guestsById.get(walkInId)?.guestId !== walkInId;
-      if (!hasResponse) {
-        this.missingResponseIds.add(responseId);
-      }
-    });
+    this.guests = [...this.guestsById.values()].sort(compareGuests);
     this.applyCheckIns(checkIns);
   }
 
-  /** Adds no row, so a new or newly linked walk-in needs a new index. */
+  /** Adds no guest, so a new or newly linked walk-in needs a new index. */
   applyCheckIns(checkIns: readonly CheckIn[]): void {
     for (const checkIn of checkIns) {
-      const row = this.rowsByGuestId.get(this.resolveGuestId(checkIn.guestId));
-      if (row) {
-        this.putRow(applyCheckIn(row, checkIn));
+      const guest = this.findGuest(checkIn.guestId);
+      if (guest) {
+        this.updateArrival(guest, checkIn);
       } else if (!checkIn.isUndone) {
         this.missingResponseIds.add(checkIn.guestId);
       }
@@ -66,38 +41,64 @@ export class AttendanceIndex {
   }
 
   getAttendance(): Attendance {
+    const { guests, arrivalsByGuest } = this;
+    this.expectedGuests ??= guests.filter(
+      guest => guest.isComing || arrivalsByGuest.has(guest),
+    );
     return {
-      listRows: () => [...this.rowsByGuestId.values()],
-      arrivedCount: this.arrivedCount,
-      expectedCount: this.expectedCount,
+      guests,
+      expectedGuests: this.expectedGuests,
+      getArrival: guest => arrivalsByGuest.get(guest),
+      arrivedCount: arrivalsByGuest.size,
+      undoCount: this.undoCount,
       missingResponseIds: [...this.missingResponseIds],
     };
   }
 
-  /** Another phone may have checked in a walk-in's response before it knew whose it was. */
-  private resolveGuestId(id: string): string {
-    return this.walkInIdsByResponseId.get(id) ?? id;
-  }
-
-  private putRow(row: AttendanceRow): void {
-    const previousRow = this.rowsByGuestId.get(row.guestId);
-    if (previousRow) {
-      this.addToCounts(previousRow, -1);
+  /** A walk-in keeps `guestId` after their response arrives, and replaces that response's guest. */
+  private addWalkIn(
+    { guestId, responseId }: CheckIn,
+    localGuest = createUnnamedGuest(guestId),
+  ): void {
+    const responseGuest = this.guestsById.get(responseId);
+    if (responseId) {
+      this.walkInIdsByResponseId.set(responseId, guestId);
+      this.guestsById.delete(responseId);
+      if (!responseGuest) {
+        this.missingResponseIds.add(responseId);
+      }
     }
-    this.addToCounts(row, 1);
-    this.rowsByGuestId.set(row.guestId, row);
+    this.guestsById.set(guestId, {
+      ...(responseGuest ?? this.guestsById.get(guestId) ?? localGuest),
+      guestId,
+      isWalkIn: true,
+      isComing: false,
+    });
   }
 
-  private addToCounts(row: AttendanceRow, delta: 1 | -1): void {
-    this.arrivedCount += hasArrived(row) ? delta : 0;
-    this.expectedCount += row.isExpected ? delta : 0;
+  /** Another phone may have checked in a walk-in's response before it knew whose it was. */
+  private findGuest(id: string): Guest | undefined {
+    return this.guestsById.get(this.walkInIdsByResponseId.get(id) ?? id);
+  }
+
+  private updateArrival(guest: Guest, change: CheckIn): void {
+    const checkIns = (this.arrivalsByGuest.get(guest)?.checkIns ?? [])
+      .filter(checkIn => checkIn.checkInId !== change.checkInId)
+      .concat(change.isUndone ? [] : [change]);
+    if (checkIns.length === 0) {
+      this.arrivalsByGuest.delete(guest);
+      this.undoCount += 1;
+    } else {
+      const timesMs = checkIns.map(checkIn => checkIn.checkedInAtMs);
+      const arrivedAtMs = Math.min(...timesMs);
+      this.arrivalsByGuest.set(guest, { checkIns, arrivedAtMs });
+    }
+    if (!guest.isComing) {
+      this.expectedGuests = null;
+    }
   }
 }
 
-function applyCheckIn(row: AttendanceRow, checkIn: CheckIn): AttendanceRow {
-  const others = row.checkIns.filter(
-    other => other.checkInId !== checkIn.checkInId,
-  );
-  const checkIns = checkIn.isUndone ? others : [...others, checkIn];
-  return buildAttendanceRow(row.guestId, row.guest, row.isWalkIn, checkIns);
+function indexById(guests: readonly Guest[]): Map<string, Guest> {
+  return new Map(guests.map(guest => [guest.guestId, guest]));
 }

@@ -10,7 +10,7 @@ import { MAX_CHANGES_PER_REQUEST, postCheckIns } from './postCheckIns';
 type CheckInBatch = Schemas['CheckInBatch'];
 type ChangeListener = (changedCheckIns: readonly CheckIn[]) => void;
 
-export interface CheckInState {
+interface CheckInState {
   unsentChanges: readonly CheckIn[];
   /** The number of corrupt records of unsent changes. */
   unreadableCount: number;

@@ -1,54 +1,33 @@
 import type { CheckIn } from './checkIn';
 import type { Guest } from './guests';
 
-export interface AttendanceRow {
-  /** The id to check in. A walk-in keeps it after their response arrives. */
-  guestId: string;
-  guest: Guest;
-  isWalkIn: boolean;
-  /** The check-ins in force, from every phone. */
+export interface Arrival {
+  /** The guest's check-ins that are not undone, from every phone. There is at least one. */
   checkIns: readonly CheckIn[];
   /** The time of the earliest of `checkIns`. */
-  arrivedAtMs: number | null;
-  /** Counts towards the total: the guest said that they are coming, or came anyway. */
-  isExpected: boolean;
+  arrivedAtMs: number;
 }
 
+/** Arrivals are looked up by guest, so that a check-in copies neither list. */
 export interface Attendance {
-  /** Returns the current rows, sorted by name. */
-  listRows: () => readonly AttendanceRow[];
+  /** Everyone who responded or walked in, sorted by name. */
+  guests: readonly Guest[];
+  /** The `guests` in the head count's total: they said that they are coming, or came anyway. */
+  expectedGuests: readonly Guest[];
+  /** Returns the same object until a check-in of `guest` changes. */
+  getArrival: (guest: Guest) => Arrival | undefined;
   arrivedCount: number;
-  expectedCount: number;
+  /** Grows whenever a guest loses their arrival. */
+  undoCount: number;
   /** Responses that check-ins refer to and the guest list lacks: newer than it, or deleted. */
   missingResponseIds: readonly string[];
 }
 
 export const EMPTY_ATTENDANCE: Attendance = {
-  listRows: () => [],
+  guests: [],
+  expectedGuests: [],
+  getArrival: () => undefined,
   arrivedCount: 0,
-  expectedCount: 0,
+  undoCount: 0,
   missingResponseIds: [],
 };
-
-export function hasArrived(row: AttendanceRow): boolean {
-  return row.arrivedAtMs !== null;
-}
-
-export function buildAttendanceRow(
-  guestId: string,
-  guest: Guest,
-  isWalkIn: boolean,
-  checkIns: readonly CheckIn[],
-): AttendanceRow {
-  const isCheckedIn = checkIns.length > 0;
-  return {
-    guestId,
-    guest,
-    isWalkIn,
-    checkIns,
-    arrivedAtMs: isCheckedIn
-      ? Math.min(...checkIns.map(checkIn => checkIn.checkedInAtMs))
-      : null,
-    isExpected: isCheckedIn || (guest.isComing && !isWalkIn),
-  };
-}

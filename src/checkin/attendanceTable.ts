@@ -4,54 +4,52 @@ import {
   type CsvColumn,
   type CsvTable,
 } from '../responses/csv';
-import { hasArrived, type AttendanceRow } from './attendance';
-import type { GuestListSetup } from './setup';
+import type { Attendance } from './attendance';
+import type { Guest } from './guests';
 
-type Column = CsvColumn<AttendanceRow>;
+type Column = CsvColumn<Guest>;
 
-const NAME_COLUMN: Column = { header: 'Name', getCell: row => row.guest.name };
-const EMAIL_COLUMN: Column = {
-  header: 'Email',
-  getCell: row => row.guest.email,
+const NAME_COLUMN: Column = { header: 'Name', getCell: guest => guest.name };
+const EMAIL_COLUMN: Column = { header: 'Email', getCell: guest => guest.email };
+const WALK_IN_COLUMN: Column = {
+  header: 'Walk-in',
+  getCell: guest => (guest.isWalkIn ? 'Yes' : 'No'),
 };
-const ARRIVAL_COLUMNS: Column[] = [
-  {
-    header: 'Arrived',
-    getCell: row => (hasArrived(row) ? 'Yes' : 'No'),
-  },
-  {
-    header: 'Arrival time',
-    getCell: ({ arrivedAtMs }) =>
-      arrivedAtMs === null ? '' : formatCsvTimestamp(arrivedAtMs),
-  },
-  { header: 'Walk-in', getCell: row => (row.isWalkIn ? 'Yes' : 'No') },
-];
 
 /** Has one row for each guest in the head count's total. */
 export function buildAttendanceTable(
   formTitle: string,
-  rows: readonly AttendanceRow[],
-  { detailQuestionIds }: GuestListSetup,
-  fields: readonly AnswerField[],
-): CsvTable<AttendanceRow> {
-  const detailColumns = detailQuestionIds.flatMap<Column>((questionId, index) =>
-    fields
-      .filter(field => field.questionId === questionId)
-      .map(field => ({
-        header: field.title,
-        getCell: row => row.guest.details[index] ?? '',
-        isQuestion: true,
-      })),
-  );
-  const hasEmails = rows.some(row => row.guest.email);
+  attendance: Attendance,
+  detailFields: readonly AnswerField[],
+): CsvTable<Guest> {
+  const detailColumns = detailFields.map<Column>((field, index) => ({
+    header: field.title,
+    getCell: guest => guest.details[index] ?? '',
+    isQuestion: true,
+  }));
+  const hasEmails = attendance.guests.some(guest => guest.email);
   return {
     title: `Attendance ${formTitle}`,
     columns: [
       NAME_COLUMN,
       ...(hasEmails ? [EMAIL_COLUMN] : []),
       ...detailColumns,
-      ...ARRIVAL_COLUMNS,
+      ...buildArrivalColumns(attendance),
+      WALK_IN_COLUMN,
     ],
-    rows: rows.filter(row => row.isExpected),
+    rows: attendance.expectedGuests,
   };
+}
+
+function buildArrivalColumns({ getArrival }: Attendance): Column[] {
+  return [
+    { header: 'Arrived', getCell: guest => (getArrival(guest) ? 'Yes' : 'No') },
+    {
+      header: 'Arrival time',
+      getCell: guest => {
+        const arrival = getArrival(guest);
+        return arrival ? formatCsvTimestamp(arrival.arrivedAtMs) : '';
+      },
+    },
+  ];
 }

@@ -46,6 +46,15 @@ export function isComing(
   );
 }
 
+export function listDetailFields(
+  { detailQuestionIds }: GuestListSetup,
+  fields: readonly AnswerField[],
+): AnswerField[] {
+  return detailQuestionIds.flatMap(questionId =>
+    fields.filter(field => field.questionId === questionId),
+  );
+}
+
 export function listOptionValues(field: AnswerField | undefined): string[] {
   const options = field?.item ? getItemOptions(field.item) : [];
   return options.filter(option => !option.isOther).map(option => option.value);

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Attendance } from '../checkin/attendance';
 import { buildAttendanceTable } from '../checkin/attendanceTable';
-import { writeCsvFile } from '../responses/csv';
+import { CSV_WRITE_FAILURE_MESSAGE, writeCsvFile } from '../responses/csv';
 import { logError } from '../utils/logging';
 import type { GuestList } from './useGuestList';
 import { useProGate } from './useProGate';
@@ -14,19 +14,18 @@ interface AttendanceExport {
 
 /** Exports the whole list as this phone shows it, whatever the search and filter. */
 export function useAttendanceExport(
-  { form, setup, fields }: GuestList,
-  { listRows, expectedCount }: Attendance,
+  { form, detailFields }: GuestList,
+  attendance: Attendance,
 ): AttendanceExport {
   const { platform, toasts } = useServices();
   const requirePro = useProGate();
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
-      if (form && setup) {
+      if (form) {
         const table = buildAttendanceTable(
           form.title,
-          listRows(),
-          setup,
-          fields,
+          attendance,
+          detailFields,
         );
         const file = await writeCsvFile(platform.sharing, table);
         await file.openShareSheet();
@@ -34,14 +33,11 @@ export function useAttendanceExport(
     },
     onError: error => {
       logError('exportAttendance', error);
-      toasts.showToast({
-        message: 'Couldn’t create the file. Free up some space and try again.',
-        isError: true,
-      });
+      toasts.showToast({ message: CSV_WRITE_FAILURE_MESSAGE, isError: true });
     },
   });
   return {
-    canExport: expectedCount > 0 && !isPending,
+    canExport: attendance.expectedGuests.length > 0 && !isPending,
     startExport: () => requirePro('csvExport', () => mutate()),
   };
 }

@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
-import type { AttendanceRow } from '../checkin/attendance';
+import type { Arrival } from '../checkin/attendance';
 import type { CheckIn } from '../checkin/checkIn';
 import type { CheckInStore } from '../checkin/CheckInStore';
+import type { Guest } from '../checkin/guests';
 import { getShortGuestName } from '../checkin/guestText';
-import type { Toast } from '../services/ToastStore';
 import { logError } from '../utils/logging';
 import { useProGate } from './useProGate';
 import { useServices } from './useServices';
 
 interface CheckInActions {
-  checkInGuest: (row: AttendanceRow) => void;
-  undoCheckIn: (row: AttendanceRow) => void;
+  checkInGuest: (guest: Guest) => void;
+  undoArrival: (guest: Guest, arrival: Arrival) => void;
 }
 
 /** Each action confirms with a toast once it is in storage, or says that it was not saved. */
@@ -19,26 +19,25 @@ export function useCheckInActions(store: CheckInStore): CheckInActions {
   const requirePro = useProGate();
 
   return useMemo(() => {
-    function showToast(toast: Toast): void {
-      toasts.showToast({ ...toast, isAtBottomEdge: true });
-    }
-
     function reportFailure(outcome: string, error: unknown): void {
       logError('recordChanges', error);
-      showToast({
+      toasts.showToast({
         message: `${outcome} Free up some space and try again.`,
         isError: true,
       });
     }
 
-    async function saveCheckIn(name: string, guestId: string): Promise<void> {
+    async function saveCheckIn(guest: Guest): Promise<void> {
       try {
-        const checkIn = await store.checkInGuest(guestId);
+        const checkIn = await store.checkInGuest(guest.guestId);
         if (checkIn) {
           platform.playHaptic();
-          showToast({
-            message: `Checked in ${name}`,
-            action: { label: 'Undo', onPress: () => saveUndo(name, [checkIn]) },
+          toasts.showToast({
+            message: `Checked in ${getShortGuestName(guest)}`,
+            action: {
+              label: 'Undo',
+              onPress: () => saveUndo(guest, [checkIn]),
+            },
           });
         }
       } catch (error) {
@@ -47,23 +46,22 @@ export function useCheckInActions(store: CheckInStore): CheckInActions {
     }
 
     async function saveUndo(
-      name: string,
+      guest: Guest,
       checkIns: readonly CheckIn[],
     ): Promise<void> {
       try {
         await store.undoCheckIns(checkIns);
-        showToast({ message: `Check-in undone for ${name}` });
+        toasts.showToast({
+          message: `Check-in undone for ${getShortGuestName(guest)}`,
+        });
       } catch (error) {
         reportFailure('Couldn’t undo this check-in.', error);
       }
     }
 
     return {
-      checkInGuest: row =>
-        requirePro('checkIn', () =>
-          saveCheckIn(getShortGuestName(row), row.guestId),
-        ),
-      undoCheckIn: row => saveUndo(getShortGuestName(row), row.checkIns),
+      checkInGuest: guest => requirePro('checkIn', () => saveCheckIn(guest)),
+      undoArrival: (guest, arrival) => saveUndo(guest, arrival.checkIns),
     };
   }, [store, platform, toasts, requirePro]);
 }

@@ -1,10 +1,12 @@
 import { useCallback, useEffect, useMemo } from 'react';
 import type { CheckInStore } from '../checkin/CheckInStore';
 import type { GuestListState, GuestListStore } from '../checkin/GuestListStore';
+import { listDetailFields } from '../checkin/setup';
 import type { Form } from '../forms/types';
 import { listAnswerFields, type AnswerField } from '../responses/answerFields';
 import { runInBackground } from '../utils/logging';
 import { useIsOnline } from './useIsOnline';
+import { useRefreshTriggers } from './useRefreshTriggers';
 import { useServices } from './useServices';
 import { useStore, useStoreSelector } from './useStore';
 
@@ -17,14 +19,15 @@ export interface GuestList extends GuestListState {
   checkInStore: CheckInStore;
   form: Form | undefined;
   fields: readonly AnswerField[];
+  /** The questions of `Guest.details`. */
+  detailFields: readonly AnswerField[];
   /** Reports a failure only through `refreshError`. */
   startRefresh: () => void;
 }
 
 /** The stored guest list at once. It and the check-ins stay current while the app is online. */
 export function useGuestList(formId: string): GuestList {
-  const { guestLists, checkIns, formCache, notifications, platform } =
-    useServices();
+  const { guestLists, checkIns, formCache, platform } = useServices();
   const store = guestLists.getStore(formId);
   const checkInStore = checkIns.getStore(formId);
   const state = useStore(store);
@@ -35,13 +38,7 @@ export function useGuestList(formId: string): GuestList {
     () => runInBackground('refreshGuestList', store.refreshGuestList()),
     [store],
   );
-
-  // Offline, the refresh still reads storage, and its failure selects the offline state.
-  useEffect(() => {
-    if (isForeground) {
-      startRefresh();
-    }
-  }, [isForeground, isOnline, startRefresh]);
+  useRefreshTriggers(formId, startRefresh);
 
   useEffect(() => {
     if (!isForeground || !isOnline) {
@@ -57,20 +54,18 @@ export function useGuestList(formId: string): GuestList {
     return () => timers.forEach(timer => clearInterval(timer));
   }, [checkInStore, isForeground, isOnline, startRefresh]);
 
-  useEffect(
-    () =>
-      notifications.onNewResponse(notifiedFormId => {
-        if (notifiedFormId === formId) {
-          startRefresh();
-        }
-      }),
-    [notifications, formId, startRefresh],
-  );
-
   const responses = state.snapshot?.responses;
   const fields = useMemo(
     () => listAnswerFields(form?.items ?? [], responses),
     [form?.items, responses],
   );
-  return { ...state, store, checkInStore, form, fields, startRefresh };
+  return {
+    ...state,
+    store,
+    checkInStore,
+    form,
+    fields,
+    detailFields: state.setup ? listDetailFields(state.setup, fields) : [],
+    startRefresh,
+  };
 }

@@ -3,15 +3,14 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { AttendanceView } from '../components/checkin/AttendanceView';
-import { FirstSetup } from '../components/checkin/SetupViews';
+import { CheckInSkeleton } from '../components/checkin/CheckInSkeleton';
+import { FirstSetup } from '../components/checkin/FirstSetup';
 import { ErrorView } from '../components/ErrorView';
 import {
   AppBar,
   IconButton,
   Screen,
-  ScrollColumn,
-  Skeleton,
-  StatusView,
+  ScrollingStatusView,
 } from '../components/ui';
 import { useAttendance } from '../hooks/useAttendance';
 import { useAttendanceExport } from '../hooks/useAttendanceExport';
@@ -45,14 +44,12 @@ export function CheckInScreen({
           onRetry={guestList.startRefresh}
         />
       ) : (
-        <ScrollColumn>
-          <Skeleton cardCount={5} />
-        </ScrollColumn>
+        <CheckInSkeleton />
       );
     }
     if (fields.length === 0 && form.emailCollection === 'off') {
       return (
-        <StatusView
+        <ScrollingStatusView
           icon={Users}
           title="This form has no questions"
           message="Add one that asks for a name, then come back to check guests in."
@@ -72,7 +69,7 @@ export function CheckInScreen({
   }
 
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <AppBar title="Check-in" onBack={onBack}>
         {form && setup && snapshot && (
           <>

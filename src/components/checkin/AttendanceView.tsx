@@ -1,17 +1,15 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import {
-  hasArrived,
-  type Attendance,
-  type AttendanceRow,
-} from '../../checkin/attendance';
+import type { Attendance } from '../../checkin/attendance';
+import type { Guest } from '../../checkin/guests';
 import { useCheckInActions } from '../../hooks/useCheckInActions';
 import type { GuestList } from '../../hooks/useGuestList';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { CheckInBanner } from './CheckInBanner';
 import { GuestRowList } from './GuestRowList';
-import { GuestSheet } from './GuestSheet';
+import { GuestSheet, type ArrivedGuest } from './GuestSheet';
 import { HeadCountCard } from './HeadCountCard';
-import { SetupSheet } from './SetupViews';
+import { SetupSheet } from './SetupSheet';
 
 interface Props {
   guestList: GuestList;
@@ -26,24 +24,23 @@ export function AttendanceView({
   updatedAtMs,
   onAddWalkIn,
 }: Props): ReactNode {
-  const { store, checkInStore, isStored } = guestList;
-  const { checkInGuest, undoCheckIn } = useCheckInActions(checkInStore);
+  const { store, checkInStore, detailFields, isStored } = guestList;
+  const { checkInGuest, undoArrival } = useCheckInActions(checkInStore);
   const [openSheet, setOpenSheet] = useState<'guest' | 'setup' | null>(null);
-  const [selectedRow, setSelectedRow] = useState<AttendanceRow | null>(null);
+  const [selection, setSelection] = useState<ArrivedGuest | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  const handlePressGuest = useCallback(
-    (row: AttendanceRow) => {
-      if (hasArrived(row)) {
-        Keyboard.dismiss();
-        setSelectedRow(row);
-        setOpenSheet('guest');
-      } else {
-        checkInGuest(row);
-      }
-    },
-    [checkInGuest],
-  );
+  // Its identity is stable, so that a check-in renders only the row of its guest.
+  const handlePressGuest = useLatestCallback((guest: Guest) => {
+    const arrival = attendance.getArrival(guest);
+    if (arrival) {
+      Keyboard.dismiss();
+      setSelection({ guest, arrival });
+      setOpenSheet('guest');
+    } else {
+      checkInGuest(guest);
+    }
+  });
 
   return (
     <>
@@ -60,15 +57,20 @@ export function AttendanceView({
         }
         onPressGuest={handlePressGuest}
         onAddWalkIn={onAddWalkIn}
+        // CheckInBanner shows either failure.
         onRefresh={() =>
-          Promise.all([store.refreshGuestList(), checkInStore.syncCheckIns()])
+          Promise.allSettled([
+            store.refreshGuestList(),
+            checkInStore.syncCheckIns(),
+          ])
         }
       />
-      {selectedRow && (
+      {selection && (
         <GuestSheet
-          row={selectedRow}
+          {...selection}
+          detailFields={detailFields}
           isOpen={openSheet === 'guest'}
-          onUndo={undoCheckIn}
+          onUndo={undoArrival}
           onClose={closeSheet}
         />
       )}

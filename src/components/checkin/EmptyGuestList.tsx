@@ -4,7 +4,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import type { ArrivalFilter } from '../../checkin/guestSearch';
+import type { ArrivalFilter } from '../../checkin/GuestListing';
 import { Button, StatusView } from '../ui';
 
 interface Props {

@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
-import type { AnswerField } from '../../responses/answerFields';
+import {
+  getDistinctTitle,
+  type AnswerField,
+} from '../../responses/answerFields';
 import { OptionPicker } from '../runner/OptionPicker';
 
 interface Props {
@@ -44,11 +47,7 @@ function indexByOption(
     noneLabel ? [[noneLabel, null]] : [],
   );
   for (const field of fields) {
-    let option = field.title;
-    for (let suffix = 2; fieldsByOption.has(option); suffix += 1) {
-      option = `${field.title} (${suffix})`;
-    }
-    fieldsByOption.set(option, field);
+    fieldsByOption.set(getDistinctTitle(field.title, fieldsByOption), field);
   }
   return fieldsByOption;
 }

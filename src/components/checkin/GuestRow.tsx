@@ -1,45 +1,50 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { hasArrived, type AttendanceRow } from '../../checkin/attendance';
+import type { Arrival } from '../../checkin/attendance';
+import type { Guest } from '../../checkin/guests';
 import { describeGuest, getGuestName } from '../../checkin/guestText';
 import { spacing } from '../../theme';
 import { AppText, SelectionMark, Touchable } from '../ui';
 
 interface Props {
-  row: AttendanceRow;
-  onPress: (row: AttendanceRow) => void;
+  guest: Guest;
+  arrival: Arrival | undefined;
+  onPress: (guest: Guest) => void;
 }
 
-export const GuestRow = memo(({ row, onPress }: Props): ReactNode => {
-  const name = getGuestName(row);
-  const detail = describeGuest(row);
-  return (
-    <Touchable
-      role="checkbox"
-      aria-label={detail ? `${name}, ${detail}` : name}
-      aria-checked={hasArrived(row)}
-      onPress={() => onPress(row)}
-      style={styles.row}
-    >
-      <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2} style={styles.line}>
-          {name}
-        </AppText>
-        {detail !== '' && (
-          <AppText
-            variant="caption"
-            color="mutedForeground"
-            numberOfLines={2}
-            style={styles.line}
-          >
-            {detail}
+export const GuestRow = memo(
+  ({ guest, arrival, onPress }: Props): ReactNode => {
+    const name = getGuestName(guest);
+    const detail = describeGuest(guest, arrival);
+    const hasArrived = arrival !== undefined;
+    return (
+      <Touchable
+        role="checkbox"
+        aria-label={detail ? `${name}, ${detail}` : name}
+        aria-checked={hasArrived}
+        onPress={() => onPress(guest)}
+        style={styles.row}
+      >
+        <View style={styles.text}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.line}>
+            {name}
           </AppText>
-        )}
-      </View>
-      <SelectionMark isSelected={hasArrived(row)} />
-    </Touchable>
-  );
-});
+          {detail !== '' && (
+            <AppText
+              variant="caption"
+              color="mutedForeground"
+              numberOfLines={2}
+              style={styles.line}
+            >
+              {detail}
+            </AppText>
+          )}
+        </View>
+        <SelectionMark isSelected={hasArrived} />
+      </Touchable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   row: {
@@ -51,6 +56,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1, gap: 2 },
-  // A right-to-left name stays in the column that the eye scans.
+  // A right-to-left name aligns with the other names.
   line: { textAlign: 'left' },
 });

@@ -2,17 +2,24 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
   useEffect,
+  useMemo,
   useRef,
   useState,
   type ReactNode,
 } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import type { Attendance, AttendanceRow } from '../../checkin/attendance';
-import { useGuestSearch } from '../../hooks/useGuestSearch';
+import type { Attendance } from '../../checkin/attendance';
+import { GuestListing, type ArrivalFilter } from '../../checkin/GuestListing';
+import type { Guest } from '../../checkin/guests';
 import { contentColumn, spacing } from '../../theme';
 import { PullToRefresh } from '../PullToRefresh';
-import { ListGroupRow, SearchField, SegmentedControl } from '../ui';
+import {
+  BottomInset,
+  ListGroupRow,
+  SearchField,
+  SegmentedControl,
+} from '../ui';
 import { EmptyGuestList } from './EmptyGuestList';
 import { GuestRow } from './GuestRow';
 
@@ -22,8 +29,8 @@ const FILTER_SEGMENTS = [
   { value: 'arrived', label: 'Arrived' },
 ] as const;
 
-// Below this window height, a fixed summary leaves too little room for the guests.
-const MIN_HEIGHT_FOR_FIXED_SUMMARY = 760;
+// Below this window height, the summary and the tabs scroll, to leave room for the guests.
+const MIN_HEIGHT_FOR_FIXED_HEADER = 760;
 // Lets the last guest scroll above the Undo toast.
 const TOAST_CLEARANCE = 80;
 // The default keeps the scroll anchor, which would hide the first results of a search.
@@ -32,7 +39,7 @@ const SCROLL_ANCHORING = { disabled: true };
 interface Props {
   attendance: Attendance;
   summary: ReactNode;
-  onPressGuest: (row: AttendanceRow) => void;
+  onPressGuest: (guest: Guest) => void;
   onAddWalkIn: () => void;
   onRefresh: () => Promise<unknown>;
 }
@@ -45,45 +52,49 @@ export function GuestRowList({
   onRefresh,
 }: Props): ReactNode {
   const { height, fontScale } = useWindowDimensions();
-  const listRef = useRef<FlashListRef<AttendanceRow>>(null);
+  const listRef = useRef<FlashListRef<Guest>>(null);
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const [isQuerySelected, setIsQuerySelected] = useState(false);
-  const {
-    query,
-    filter,
-    visibleRows,
-    matchCount,
-    changeQuery,
-    changeFilter,
-    pinGuest,
-  } = useGuestSearch(attendance);
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<ArrivalFilter>('all');
+  const listing = useMemo(
+    () => new GuestListing(query, filter),
+    [query, filter],
+  );
+  const { visibleGuests, matchCount } = listing.listGuests(attendance);
   const isSearching = query.trim() !== '';
-  const isSummaryFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_SUMMARY;
+  const isHeaderFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_HEADER;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, filter]);
 
   const handlePressGuest = useCallback(
-    (row: AttendanceRow) => {
-      // If the row left the list, a double tap would check in the guest below it.
-      pinGuest(row.guestId);
+    (guest: Guest) => {
       // Typing the next name replaces the query, and the other results stay for a family.
       setIsQuerySelected(true);
-      onPressGuest(row);
+      onPressGuest(guest);
     },
-    [pinGuest, onPressGuest],
+    [onPressGuest],
   );
 
   function handleChangeQuery(text: string): void {
     setIsQuerySelected(false);
-    changeQuery(text);
+    setQuery(text);
   }
+
+  const filterTabs = (
+    <SegmentedControl
+      segments={FILTER_SEGMENTS}
+      value={filter}
+      onChange={setFilter}
+    />
+  );
 
   return (
     <>
       <View style={styles.header}>
-        {isSummaryFixed && !isKeyboardVisible && summary}
+        {isHeaderFixed && !isKeyboardVisible && summary}
         <SearchField
           label="Search guests"
           value={query}
@@ -93,29 +104,32 @@ export function GuestRowList({
           }
           onSelectionChange={() => setIsQuerySelected(false)}
         />
-        <SegmentedControl
-          segments={FILTER_SEGMENTS}
-          value={filter}
-          onChange={changeFilter}
-        />
+        {isHeaderFixed && filterTabs}
       </View>
       <FlashList
         ref={listRef}
-        data={visibleRows}
-        keyExtractor={row => row.guestId}
+        data={visibleGuests}
+        keyExtractor={guest => guest.guestId}
         renderItem={({ item, index }) => (
           <View style={contentColumn}>
             <ListGroupRow
               isFirst={index === 0}
-              isLast={index === visibleRows.length - 1}
+              isLast={index === visibleGuests.length - 1}
             >
-              <GuestRow row={item} onPress={handlePressGuest} />
+              <GuestRow
+                guest={item}
+                arrival={attendance.getArrival(item)}
+                onPress={handlePressGuest}
+              />
             </ListGroupRow>
           </View>
         )}
         ListHeaderComponent={
-          isSummaryFixed || isSearching || isKeyboardVisible ? null : (
-            <View style={styles.scrollingSummary}>{summary}</View>
+          isHeaderFixed ? null : (
+            <View style={styles.scrollingHeader}>
+              {!isSearching && !isKeyboardVisible && summary}
+              {filterTabs}
+            </View>
           )
         }
         ListEmptyComponent={
@@ -123,10 +137,11 @@ export function GuestRowList({
             isSearching={isSearching}
             filter={filter}
             hasHiddenGuests={matchCount > 0}
-            onShowAll={() => changeFilter('all')}
+            onShowAll={() => setFilter('all')}
             onAddWalkIn={onAddWalkIn}
           />
         }
+        ListFooterComponent={BottomInset}
         refreshControl={<PullToRefresh onRefresh={onRefresh} />}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
@@ -144,6 +159,10 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  scrollingSummary: { ...contentColumn, paddingBottom: spacing.sm },
+  scrollingHeader: {
+    ...contentColumn,
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
   content: { paddingBottom: TOAST_CLEARANCE },
 });

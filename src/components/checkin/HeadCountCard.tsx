@@ -14,11 +14,12 @@ interface Props {
 }
 
 export function HeadCountCard({
-  attendance: { arrivedCount, expectedCount },
+  attendance: { arrivedCount, expectedGuests },
   updatedAtMs,
   isStored,
   onChangeSetup,
 }: Props): ReactNode {
+  const expectedCount = expectedGuests.length;
   return (
     <Card>
       <View style={[styles.row, styles.countRow]}>

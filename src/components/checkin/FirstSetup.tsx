@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { GuestList } from '../../hooks/useGuestList';
 import { useSetupDraft } from '../../hooks/useSetupDraft';
 import { spacing } from '../../theme';
@@ -10,7 +10,6 @@ import {
   FieldError,
   ScreenFooter,
   ScrollColumn,
-  Sheet,
 } from '../ui';
 import { ComingFields, DetailFields, NameFields } from './SetupFields';
 
@@ -48,35 +47,6 @@ export function FirstSetup({ guestList }: Props): ReactNode {
   );
 }
 
-export function SetupSheet({
-  guestList,
-  isOpen,
-  onClose,
-}: Props & { isOpen: boolean; onClose: () => void }): ReactNode {
-  const draft = useSetupDraft(guestList, onClose);
-  return (
-    <Sheet
-      isOpen={isOpen}
-      title="Set up guest list"
-      onClose={onClose}
-      onClosed={draft.discardChanges}
-      footer={
-        <>
-          <FieldError message={draft.error} />
-          <Button label="Save" onPress={draft.saveSetup} />
-        </>
-      }
-    >
-      <View style={styles.sheetContent}>
-        <NameFields {...draft} />
-        <DetailFields {...draft} />
-        <ComingFields {...draft} />
-      </View>
-    </Sheet>
-  );
-}
-
 const styles = StyleSheet.create({
   introduction: { marginBottom: spacing.sm },
-  sheetContent: { gap: spacing.xl, paddingTop: spacing.sm },
 });
