@@ -148,3 +148,22 @@ test('a swipe shows the next respondent', async ({ app, page, google }) => {
   await expect(page.getByText('student1@example.com')).toBeVisible();
   await expect(page.getByText('2 of 2')).toBeVisible();
 });
+
+test('the list opens at the respondent of the pager', async ({
+  app,
+  page,
+  google,
+}) => {
+  await openFormWithAnswers({ app, google }, Array(30).fill('Tea'));
+  await selectTab(page, 'Individual');
+  await page.getByRole('searchbox').fill('student12@');
+  await app.pressButton(/^student12@/);
+  await app.pressButton('Clear search');
+  await app.pressButton('Show one at a time');
+
+  await app.pressButton('Show as a list');
+
+  await expect(
+    page.getByRole('button', { name: /^student12@/ }),
+  ).toBeInViewport();
+});

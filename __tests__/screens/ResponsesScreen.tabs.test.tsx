@@ -1,9 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createOption } from '../../src/forms/itemDefaults';
 import {
   buildChoiceQuestion,
   buildForm,
   buildGrid,
+  buildQuestion,
 } from '../support/formBuilders';
 import { pullToRefresh } from '../support/renderApp';
 import {
@@ -68,6 +70,41 @@ describe('Summary', () => {
     expect(
       screen.getByRole('button', { name: 'Choose a question: Name' }),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('a histogram with columns narrower than a touch target', () => {
+  const initialWindow = Dimensions.get('window');
+  const BAR_NAME = '9: 1 response, 50%';
+
+  beforeAll(() =>
+    Dimensions.set({ window: { ...initialWindow, width: 390, fontScale: 1 } }),
+  );
+  afterAll(() => Dimensions.set({ window: initialWindow }));
+
+  function renderScale() {
+    const item = buildQuestion({
+      id: 'scale',
+      type: 'scale',
+      scaleLow: 0,
+      scaleHigh: 10,
+    });
+    return renderForm([item], buildAnswerResponses('scale', ['9', '10']));
+  }
+
+  test('has no pressable column', async () => {
+    await renderScale();
+
+    expect(screen.getByRole('img', { name: BAR_NAME })).toBeOnTheScreen();
+  });
+
+  test('filters from a row of its breakdown', async () => {
+    const { pressControl } = await renderScale();
+
+    await pressControl('button', 'Show breakdown');
+    await pressControl('button', BAR_NAME);
+
+    expect(screen.getByLabelText('Responses: 1')).toBeOnTheScreen();
   });
 });
 
@@ -262,7 +299,8 @@ describe('a quiz', () => {
     await pressControl('tab', 'Individual');
     await pressControl('button', 'Show as a list');
 
-    await pressControl('radio', 'Highest');
+    await pressControl('button', /^Sort by/);
+    await pressControl('radio', 'Highest score');
     await pressControl('button', /ada@example.com/);
 
     expect(screen.getByText('1 of 3')).toBeOnTheScreen();

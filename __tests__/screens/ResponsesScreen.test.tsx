@@ -128,6 +128,16 @@ test('keeps the charts when a refresh fails', async () => {
   expect(screen.getByLabelText('Responses: 3')).toBeOnTheScreen();
 });
 
+test('reports a failed pull once', async () => {
+  const { api } = await renderLoadedResponses();
+  api.rejectNextRequest(RESPONSES_ROUTE, 'provider_unavailable');
+
+  await pullToRefresh();
+
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.getAllByText(/Google isn’t responding/)).toHaveLength(1);
+});
+
 test('opens cached responses offline, with the time of the last update', async () => {
   const { platform, unmount } = await renderLoadedResponses();
   unmount();

@@ -4,6 +4,7 @@ import { captureScreen } from '../support/captureScreen.mts';
 import { expect, getStackUrls, test } from '../support/fixtures.mts';
 import { openResponses, selectTab } from '../support/responses.mts';
 
+const RESPONSES_URL = /\/responses\?/;
 const LONG_TITLE =
   'Thinking about your most recent visit to any of our branches, including the market stall and the pop-up by the station, which of these best describes what you came in for, and would you say that you found it without having to ask anyone for help? 🎉';
 const LONG_FORM = {
@@ -83,6 +84,11 @@ test('responses of a survey', async ({ page }) => {
   await app.pressButton('Clear filters');
 
   await selectTab(page, 'Summary');
+  await page.route(RESPONSES_URL, route => route.fulfill({ status: 503 }));
+  await app.pullToRefresh();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'responses-refresh-error');
+
   await app.updateDeviceSettings({ isAirplaneMode: true });
   await captureScreen(page, 'responses-offline');
   await app.pressButton('Export CSV');
@@ -94,10 +100,16 @@ test('responses of a quiz', async ({ page }) => {
   await captureScreen(page, 'responses-class-report');
   await scrollAndCapture(page, 880, 'responses-quiz-questions');
 
+  await selectTab(page, 'Question');
+  await app.pressButton('Next question');
+  await captureScreen(page, 'responses-graded-question');
+
   await selectTab(page, 'Individual');
   await captureScreen(page, 'responses-individual');
   await app.pressButton('Show as a list');
-  await page.getByRole('radio', { name: 'Lowest' }).click();
+  await app.pressButton(/^Sort by/);
+  await captureScreen(page, 'responses-sort-sheet');
+  await page.getByRole('radio', { name: 'Lowest score' }).click();
   await captureScreen(page, 'responses-respondent-list');
   await page.getByRole('searchbox').fill('Zebedee');
   await captureScreen(page, 'responses-search-empty');
@@ -119,10 +131,9 @@ test.describe('with Pro', () => {
     google,
   }) => {
     const { formId } = await google.addForm(app.email, LONG_FORM);
-    const responsesUrl = /\/responses\?/;
     await app.launchSignedIn();
     const heldRoute = new Promise(resolve =>
-      page.route(responsesUrl, resolve, { times: 1 }),
+      page.route(RESPONSES_URL, resolve, { times: 1 }),
     );
     await openResponses(app, formId);
     await captureScreen(page, 'responses-loading');
@@ -147,10 +158,12 @@ test.describe('with Pro', () => {
     await app.pullToRefresh();
     await expect(page.getByLabel('Responses: 1')).toBeVisible();
     await captureScreen(page, 'responses-long-summary');
+    await selectTab(page, 'Question');
+    await captureScreen(page, 'responses-long-question');
     await selectTab(page, 'Individual');
     await captureScreen(page, 'responses-long-individual');
 
-    await page.route(responsesUrl, () => {});
+    await page.route(RESPONSES_URL, () => {});
     await app.pressButton('Export CSV');
     await captureScreen(page, 'responses-exporting');
   });
@@ -189,4 +202,6 @@ test('responses during a long first load', async ({ app, page, google }) => {
   await openResponses(app, formId);
   await expect(page.getByText(/^Loading… 250/)).toBeVisible();
   await captureScreen(page, 'responses-partial');
+  await app.pressButton('Show breakdown');
+  await captureScreen(page, 'responses-scale-breakdown');
 });

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { RespondentIndex } from '../responses/RespondentIndex';
 import {
   sortRespondents,
@@ -23,7 +23,6 @@ export function useRespondentSearch(
   query: string,
 ): RespondentSearch {
   const { fields, responses } = useResponseView();
-  const deferredQuery = useDeferredValue(query);
   const [indexedResponses, setIndexedResponses] = useState<Responses>([]);
   const sortedResponses = useMemo(
     () => sortRespondents(responses, order, fields),
@@ -43,10 +42,10 @@ export function useRespondentSearch(
     return () => controller.abort();
   }, [respondentIndex, sortedResponses]);
 
-  const candidates = deferredQuery === '' ? sortedResponses : indexedResponses;
+  const candidates = query === '' ? sortedResponses : indexedResponses;
   const respondents = useMemo(
-    () => respondentIndex.searchResponses(candidates, deferredQuery),
-    [respondentIndex, candidates, deferredQuery],
+    () => respondentIndex.searchResponses(candidates, query),
+    [respondentIndex, candidates, query],
   );
   return { respondents, searchedRatio: candidates.length / responses.length };
 }

@@ -1,22 +1,20 @@
 import { useEffect, useRef, useState } from 'react';
 import { useWaitUntilSheetCloses } from '../components/ui';
-import { writeCsvFile } from '../responses/csv';
+import { CSV_WRITE_FAILURE_MESSAGE, writeCsvFile } from '../responses/csv';
 import { buildResponseTable } from '../responses/responseTable';
 import { getErrorMessage } from '../services/api/errorMessages';
 import { logError } from '../utils/logging';
+import { WritableStore, type ReadableStore } from '../utils/Store';
 import { useProGate } from './useProGate';
 import type { ResponsesResult } from './useResponses';
 import { useServices } from './useServices';
 
-const WRITE_FAILURE_MESSAGE =
-  'Couldn’t create the file. Free up some space and try again.';
-
-export type ExportState =
-  | { phase: 'idle' | 'refreshing' | 'confirmingStale' }
-  | { phase: 'writing'; ratio: number };
+type ExportPhase = 'idle' | 'refreshing' | 'confirmingStale' | 'writing';
 
 export interface ResponseExport {
-  state: ExportState;
+  phase: ExportPhase;
+  /** A store, so that each written batch renders only the progress bar. */
+  writtenRatio: ReadableStore<number>;
   startExport: () => void;
   /** Exports the cached responses, after the refresh failed. */
   confirmStaleExport: () => void;
@@ -31,13 +29,14 @@ export function useResponseExport(
   const { formCache, platform, toasts } = useServices();
   const requirePro = useProGate();
   const waitUntilSheetCloses = useWaitUntilSheetCloses();
-  const [state, setState] = useState<ExportState>({ phase: 'idle' });
+  const [phase, setPhase] = useState<ExportPhase>('idle');
+  const [writtenRatio] = useState(() => new WritableStore(0));
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   function cancelExport(): void {
     controllerRef.current?.abort();
-    setState({ phase: 'idle' });
+    setPhase('idle');
   }
 
   function createSignal(): AbortSignal {
@@ -47,13 +46,13 @@ export function useResponseExport(
   }
 
   function reportFailure(message: string): void {
-    setState({ phase: 'idle' });
+    setPhase('idle');
     toasts.showToast({ message, isError: true });
   }
 
   async function refreshAndShare(signal: AbortSignal): Promise<void> {
-    setState({ phase: 'refreshing' });
-    const [refresh] = await Promise.allSettled([refreshResponses()]);
+    setPhase('refreshing');
+    const refresh = await refreshResponses();
     if (signal.aborted) {
       return;
     }
@@ -63,12 +62,13 @@ export function useResponseExport(
       // The phone holds only some of the responses.
       reportFailure(getErrorMessage(refresh.reason));
     } else {
-      setState({ phase: 'confirmingStale' });
+      setPhase('confirmingStale');
     }
   }
 
   async function shareFile(signal: AbortSignal): Promise<void> {
-    setState({ phase: 'writing', ratio: 0 });
+    writtenRatio.setState(0);
+    setPhase('writing');
     try {
       const form = await formCache.loadForm(formId);
       if (!form) {
@@ -78,23 +78,24 @@ export function useResponseExport(
       const file = await writeCsvFile(platform.sharing, table, {
         signal,
         onProgress: rowCount =>
-          setState({ phase: 'writing', ratio: rowCount / table.rows.length }),
+          writtenRatio.setState(rowCount / table.rows.length),
       });
       await waitUntilSheetCloses();
       if (!signal.aborted) {
-        setState({ phase: 'idle' });
+        setPhase('idle');
         await file.openShareSheet();
       }
     } catch (error) {
       logError('shareFile', error);
       if (!signal.aborted) {
-        reportFailure(WRITE_FAILURE_MESSAGE);
+        reportFailure(CSV_WRITE_FAILURE_MESSAGE);
       }
     }
   }
 
   return {
-    state,
+    phase,
+    writtenRatio,
     startExport: () =>
       requirePro('csvExport', () => refreshAndShare(createSignal())),
     confirmStaleExport: () => shareFile(createSignal()),

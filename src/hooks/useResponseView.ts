@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 import type { Form } from '../forms/types';
 import type { AnswerField } from '../responses/answerFields';
 import type { ResponseFilter } from '../responses/filters';
+import type { FieldSummary } from '../responses/summaries';
 import type { FormResponse } from '../responses/types';
 
 /** What the three tabs of the Responses screen share. */
@@ -12,6 +13,7 @@ export interface ResponseView {
   /** The responses that match the filters, oldest first. */
   responses: readonly FormResponse[];
   getName: (response: FormResponse) => string;
+  getSummary: (field: AnswerField) => FieldSummary;
   isFilterApplied: (filter: ResponseFilter) => boolean;
   toggleFilter: (filter: ResponseFilter) => void;
   openQuestion: (field: AnswerField) => void;

@@ -8,7 +8,7 @@ const MONTH_NAMES = Array.from({ length: 12 }, (_, monthIndex) =>
 );
 
 /** Display text. A date answer has no time zone and may have no year, so it is never a Date. */
-export interface DateAnswerParts {
+interface DateAnswerParts {
   day: string;
   month: string;
   year?: string;
@@ -37,10 +37,9 @@ export function joinDateParts(...parts: (string | undefined)[]): string {
 export function formatAnswer(
   field: AnswerField,
   values: readonly string[],
-  separator = ', ',
 ): string {
   const isDate = field.question?.type === 'date';
-  return (isDate ? values.map(formatDateAnswer) : values).join(separator);
+  return (isDate ? values.map(formatDateAnswer) : values).join(', ');
 }
 
 export function formatDateAnswer(value: string): string {

@@ -6,15 +6,12 @@ import { ErrorView } from '../components/ErrorView';
 import { DateFilterSheet } from '../components/responses/DateFilterSheet';
 import { EmptyResponses } from '../components/responses/EmptyResponses';
 import { ExportStatus } from '../components/responses/ExportStatus';
+import { RefreshBanner } from '../components/responses/RefreshBanner';
 import { RefreshStatus } from '../components/responses/RefreshStatus';
+import { ResponsesSkeleton } from '../components/responses/ResponsesSkeleton';
 import { ResponseTabs } from '../components/responses/ResponseTabs';
-import {
-  AppBar,
-  IconButton,
-  Screen,
-  ScrollColumn,
-  Skeleton,
-} from '../components/ui';
+import { StaleExportSheet } from '../components/responses/StaleExportSheet';
+import { AppBar, IconButton, Screen } from '../components/ui';
 import { useResponseExport } from '../hooks/useResponseExport';
 import { useResponseFilters } from '../hooks/useResponseFilters';
 import { useResponses } from '../hooks/useResponses';
@@ -31,6 +28,8 @@ export function ResponsesScreen({ formId, onBack }: Props): ReactNode {
   const responseExport = useResponseExport(formId, result);
   const [openSheet, setOpenSheet] = useState<'filter' | 'share' | null>(null);
   const hasResponses = form !== undefined && responses.length > 0;
+  const isExporting =
+    responseExport.phase === 'refreshing' || responseExport.phase === 'writing';
 
   function renderContent(): ReactNode {
     if (!form || (!hasResponses && updatedAtMs === null)) {
@@ -41,14 +40,17 @@ export function ResponsesScreen({ formId, onBack }: Props): ReactNode {
           onRetry={result.startRefresh}
         />
       ) : (
-        <ScrollColumn>
-          <Skeleton lineCount={3} />
-        </ScrollColumn>
+        <ResponsesSkeleton />
       );
     }
     return (
       <>
-        <RefreshStatus {...result} form={form} />
+        <RefreshBanner {...result} />
+        {isExporting ? (
+          <ExportStatus {...responseExport} responseCount={responses.length} />
+        ) : (
+          <RefreshStatus {...result} form={form} />
+        )}
         {hasResponses ? (
           <ResponseTabs
             form={form}
@@ -67,7 +69,7 @@ export function ResponsesScreen({ formId, onBack }: Props): ReactNode {
   }
 
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <AppBar title="Responses" onBack={onBack}>
         <IconButton
           icon={ListFilter}
@@ -79,16 +81,18 @@ export function ResponsesScreen({ formId, onBack }: Props): ReactNode {
         <IconButton
           icon={Download}
           label="Export CSV"
-          isDisabled={!hasResponses || responseExport.state.phase !== 'idle'}
+          isDisabled={!hasResponses || responseExport.phase !== 'idle'}
           onPress={responseExport.startExport}
         />
       </AppBar>
       {renderContent()}
-      <ExportStatus
-        {...responseExport}
-        responseCount={responses.length}
-        updatedAtMs={updatedAtMs}
-      />
+      {updatedAtMs !== null && (
+        <StaleExportSheet
+          {...responseExport}
+          responseCount={responses.length}
+          updatedAtMs={updatedAtMs}
+        />
+      )}
       <DateFilterSheet
         isOpen={openSheet === 'filter'}
         responseFilters={responseFilters}

@@ -47,6 +47,8 @@ export function AnswerCard({ field, response }: Props): ReactNode {
 function Answer({ field, response }: Props): ReactNode {
   const values = response.answers[field.questionId];
   const grade = getAnswerGrade(field, response);
+  const valueVariant =
+    field.question?.type === 'paragraph' ? 'body' : 'bodyStrong';
   return (
     <>
       <View style={styles.row}>
@@ -56,17 +58,15 @@ function Answer({ field, response }: Props): ReactNode {
         {grade && <PointsBadge grade={grade} points={field.points} />}
       </View>
       {values ? (
-        <View style={styles.row}>
+        <View style={[styles.row, values.length > 1 && styles.topAligned]}>
           <GradeIcon grade={grade} />
-          <AppText
-            variant={
-              field.question?.type === 'paragraph' ? 'body' : 'bodyStrong'
-            }
-            selectable
-            style={styles.text}
-          >
-            {formatAnswer(field, values, '\n')}
-          </AppText>
+          <View style={styles.values}>
+            {values.map((value, index) => (
+              <AppText key={index} variant={valueVariant} selectable>
+                {formatAnswer(field, [value])}
+              </AppText>
+            ))}
+          </View>
         </View>
       ) : (
         <AppText color="mutedForeground">No answer</AppText>
@@ -79,6 +79,8 @@ function Answer({ field, response }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
+  topAligned: { alignItems: 'flex-start' },
+  values: { flex: 1, gap: 6 },
   gridRow: {
     gap: 2,
     paddingTop: spacing.sm,

@@ -2,9 +2,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useResponseView } from '../../hooks/useResponseView';
-import type { AnswerField } from '../../responses/answerFields';
+import { hasAnswerKey, type AnswerField } from '../../responses/answerFields';
 import { formatAnswer } from '../../responses/answerText';
-import { getAnswerGrade } from '../../responses/grades';
+import { countCorrectAnswers, getAnswerGrade } from '../../responses/grades';
 import { listAnsweringResponses } from '../../responses/summaries';
 import type { FormResponse } from '../../responses/types';
 import { spacing } from '../../theme';
@@ -24,7 +24,12 @@ export function AnswerList({ field }: { field: AnswerField }): ReactNode {
     [field, responses],
   );
   const skippedCount = responses.length - answering.length;
-  const countText = formatCount(answering.length, 'answer');
+  const countTexts = [
+    formatCount(answering.length, 'answer'),
+    hasAnswerKey(field) &&
+      `${formatNumber(countCorrectAnswers(field, answering).correctCount)} correct`,
+    skippedCount > 0 && `${formatNumber(skippedCount)} skipped`,
+  ];
 
   function renderAnswer(response: FormResponse): ReactNode {
     return (
@@ -56,11 +61,7 @@ export function AnswerList({ field }: { field: AnswerField }): ReactNode {
       keyExtractor={response => response.responseId}
       header={
         <>
-          <GroupLabel>
-            {skippedCount > 0
-              ? `${countText} · ${formatNumber(skippedCount)} skipped`
-              : countText}
-          </GroupLabel>
+          <GroupLabel>{countTexts.filter(Boolean).join(' · ')}</GroupLabel>
           <AnswerKeyText field={field} />
         </>
       }

@@ -14,6 +14,7 @@ interface Props {
   bar: Bar;
   /** The text equivalent of `children`. */
   description: string;
+  isPressable?: boolean;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -22,11 +23,12 @@ interface Props {
 export function BarButton({
   bar,
   description,
+  isPressable = true,
   style,
   children,
 }: Props): ReactNode {
   const { isFilterApplied, toggleFilter } = useResponseView();
-  if (bar.count === 0) {
+  if (bar.count === 0 || !isPressable) {
     return (
       <View accessible role="img" aria-label={description} style={style}>
         {children}

@@ -9,16 +9,25 @@ import {
   createDateFilter,
   DATE_FILTER_KEY,
   formatFilterDay,
-  type ResponseFilter,
 } from '../../responses/filters';
-import { AppText, Button, GroupLabel, ListItem, Sheet } from '../ui';
-import { Chip, ChipGroup } from './Chip';
+import {
+  AppText,
+  Button,
+  GroupLabel,
+  ListItem,
+  SegmentedControl,
+  Sheet,
+} from '../ui';
 
-const PRESETS = [
-  { label: 'Today', dayCount: 1 },
-  { label: 'Last 7 days', dayCount: 7 },
-  { label: 'Last 30 days', dayCount: 30 },
-];
+const PERIODS = [
+  { value: 'all', label: 'All' },
+  { value: 1, label: 'Today' },
+  { value: 7, label: '7 days' },
+  { value: 30, label: '30 days' },
+] as const;
+
+/** A number is a count of days that ends today. */
+type Period = (typeof PERIODS)[number]['value'] | 'custom';
 
 interface DayRange {
   firstDay: Date;
@@ -28,6 +37,10 @@ interface DayRange {
 function getRecentRange(dayCount: number): DayRange {
   const today = new Date();
   return { firstDay: subDays(today, dayCount - 1), lastDay: today };
+}
+
+function formatPeriod(dayCount: number): string {
+  return dayCount === 1 ? 'Today' : `Last ${dayCount} days`;
 }
 
 interface Props {
@@ -44,22 +57,21 @@ export function DateFilterSheet({
   const { DateTimePicker } = usePlatform().components;
   const [range, setRange] = useState(() => getRecentRange(7));
   const [editedBound, setEditedBound] = useState<keyof DayRange | null>(null);
-  const appliedLabel = filters.find(
-    ({ key }) => key === DATE_FILTER_KEY,
-  )?.label;
+  const [period, setPeriod] = useState<Period>('all');
+  const hasDateFilter = filters.some(({ key }) => key === DATE_FILTER_KEY);
 
-  function closeWithFilter(filter: ResponseFilter | null): void {
-    if (filter) {
-      applyFilter(filter);
-    } else {
+  function applyPeriod(selectedPeriod: Period): void {
+    if (selectedPeriod === 'all') {
       removeFilter(DATE_FILTER_KEY);
+    } else if (selectedPeriod === 'custom') {
+      applyFilter(createDateFilter(range.firstDay, range.lastDay));
+    } else {
+      const { firstDay, lastDay } = getRecentRange(selectedPeriod);
+      const label = formatPeriod(selectedPeriod);
+      applyFilter({ ...createDateFilter(firstDay, lastDay), label });
     }
+    setPeriod(selectedPeriod);
     onClose();
-  }
-
-  function applyPreset(label: string, dayCount: number): void {
-    const { firstDay, lastDay } = getRecentRange(dayCount);
-    closeWithFilter({ ...createDateFilter(firstDay, lastDay), label });
   }
 
   /** Moves the other bound too when the range would end before it starts. */
@@ -92,30 +104,19 @@ export function DateFilterSheet({
       footer={
         <Button
           label="Show these dates"
-          onPress={() =>
-            closeWithFilter(createDateFilter(range.firstDay, range.lastDay))
-          }
+          onPress={() => applyPeriod('custom')}
         />
       }
     >
       <AppText variant="caption" color="mutedForeground">
         To filter by an answer, tap its bar in Summary.
       </AppText>
-      <ChipGroup label="Period">
-        <Chip
-          label="All"
-          isSelected={appliedLabel === undefined}
-          onPress={() => closeWithFilter(null)}
-        />
-        {PRESETS.map(({ label, dayCount }) => (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={label === appliedLabel}
-            onPress={() => applyPreset(label, dayCount)}
-          />
-        ))}
-      </ChipGroup>
+      <SegmentedControl<Period>
+        radioGroupLabel="Period"
+        segments={PERIODS}
+        value={hasDateFilter ? period : 'all'}
+        onChange={applyPeriod}
+      />
       <GroupLabel>Or choose dates</GroupLabel>
       {renderBound('From', 'firstDay')}
       {renderBound('To', 'lastDay')}

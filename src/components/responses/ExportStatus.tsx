@@ -1,75 +1,41 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { StyleSheet } from 'react-native';
 import type { ResponseExport } from '../../hooks/useResponseExport';
-import { spacing } from '../../theme';
+import { useStore } from '../../hooks/useStore';
 import { formatCount } from '../../utils/text';
-import {
-  AppText,
-  ConfirmSheet,
-  ProgressBar,
-  ScreenFooter,
-  TextButton,
-} from '../ui';
-import { formatUpdateTime } from './labels';
+import { AppText, Spinner, TextButton } from '../ui';
+import { StatusRow } from './StatusRow';
 
 interface Props extends ResponseExport {
   responseCount: number;
-  updatedAtMs: number | null;
 }
 
-/** The progress of an export, and its question when the responses could not be refreshed. */
 export function ExportStatus({
-  state,
-  confirmStaleExport,
+  phase,
+  writtenRatio,
   cancelExport,
   responseCount,
-  updatedAtMs,
 }: Props): ReactNode {
-  const isOnline = useIsOnline();
-  const countText = formatCount(responseCount, 'response');
-  const cause = isOnline
-    ? 'Couldn’t check for new responses.'
-    : 'You’re offline.';
+  const ratio = useStore(writtenRatio);
+  const isWriting = phase === 'writing';
   return (
-    <>
-      {(state.phase === 'refreshing' || state.phase === 'writing') && (
-        <ScreenFooter>
-          <View style={styles.row}>
-            <View style={styles.progress}>
-              <AppText variant="captionStrong" aria-live="polite">
-                {state.phase === 'writing'
-                  ? `Exporting ${countText}…`
-                  : 'Checking for new responses…'}
-              </AppText>
-              <ProgressBar
-                label="Exporting"
-                ratio={state.phase === 'writing' ? state.ratio : 0}
-              />
-            </View>
-            <TextButton
-              label="Cancel"
-              accessibleName="Cancel export"
-              onPress={cancelExport}
-            />
-          </View>
-        </ScreenFooter>
-      )}
-      {updatedAtMs !== null && (
-        <ConfirmSheet
-          isOpen={state.phase === 'confirmingStale'}
-          title="Export saved responses?"
-          message={`${cause} This phone has ${countText}, last updated ${formatUpdateTime(updatedAtMs)}. Anything newer will be missing.`}
-          confirmLabel="Export"
-          onConfirm={confirmStaleExport}
-          onCancel={cancelExport}
-        />
-      )}
-    </>
+    <StatusRow progress={isWriting ? { label: 'Exporting', ratio } : null}>
+      {!isWriting && <Spinner label="Updating" />}
+      <AppText variant="captionStrong" aria-live="polite" style={styles.text}>
+        {isWriting
+          ? `Exporting ${formatCount(responseCount, 'response')}…`
+          : 'Checking for new responses…'}
+      </AppText>
+      <TextButton
+        label="Cancel"
+        accessibleName="Cancel export"
+        variant="captionStrong"
+        onPress={cancelExport}
+      />
+    </StatusRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  progress: { flex: 1, gap: spacing.sm },
+  text: { flex: 1 },
 });

@@ -29,6 +29,7 @@ const MAX_FILL_OPACITY = 0.55;
 
 /** A heat map: the more of a row's respondents chose a column, the greener its cell. */
 export function GridSummaryCard({ item }: { item: GridItem }): ReactNode {
+  const { colors } = useTheme();
   const { responses } = useResponseView();
   const { fontScale } = useWindowDimensions();
   const { answerCount, rows } = useMemo(
@@ -44,7 +45,14 @@ export function GridSummaryCard({ item }: { item: GridItem }): ReactNode {
     >
       <ScrollView horizontal contentContainerStyle={styles.scrollContent}>
         <View style={[styles.table, { width }]}>
-          <View aria-hidden style={[styles.cells, styles.header]}>
+          <View
+            aria-hidden
+            style={[
+              styles.cells,
+              styles.header,
+              { borderBottomColor: colors.separator },
+            ]}
+          >
             {columns.map(bar => (
               <AppText
                 key={bar.filter.key}
@@ -125,7 +133,12 @@ function GridCell({ row, bar }: { row: GridRowSummary; bar: Bar }): ReactNode {
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   table: { flexGrow: 1, gap: spacing.sm },
-  header: { alignItems: 'flex-end' },
+  header: {
+    alignItems: 'flex-end',
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
   columnLabel: { flex: 1 },
   row: { gap: spacing.xs },
   cells: { flexDirection: 'row', gap: spacing.xs },

@@ -1,6 +1,6 @@
 import List from 'lucide-react-native/icons/list';
 import User from 'lucide-react-native/icons/user';
-import { useState, type ReactNode } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useRespondentSearch } from '../../hooks/useRespondentSearch';
 import { useResponseView } from '../../hooks/useResponseView';
@@ -28,7 +28,9 @@ export function IndividualTab({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const { openRespondent } = useResponseView();
-  const [isListShown, setIsListShown] = useState(false);
+  // The row at which the list opens. Null shows the pager.
+  const [listStartIndex, setListStartIndex] = useState<number | null>(null);
+  const [searchText, setSearchText] = useState('');
   const [query, setQuery] = useState('');
   const { respondents, searchedRatio } = useRespondentSearch(
     respondentIndex,
@@ -36,16 +38,25 @@ export function IndividualTab({
     query,
   );
   const isSearching = searchedRatio < 1;
+  const isListShown = listStartIndex !== null;
+  const pageIndex = Math.max(
+    respondents.findIndex(response => response.responseId === responseId),
+    0,
+  );
 
   function changeQuery(text: string): void {
-    setQuery(text);
-    setIsListShown(true);
+    setSearchText(text);
+    // One transition, so that the list never mounts with the rows of the previous query.
+    startTransition(() => {
+      setQuery(text);
+      setListStartIndex(0);
+    });
   }
 
   function selectRespondent(response: FormResponse): void {
     Keyboard.dismiss();
     openRespondent(response);
-    setIsListShown(false);
+    setListStartIndex(null);
   }
 
   return (
@@ -54,7 +65,7 @@ export function IndividualTab({
         <View style={styles.search}>
           <SearchField
             label="Search people, answers"
-            value={query}
+            value={searchText}
             onChangeText={changeQuery}
           />
         </View>
@@ -63,7 +74,7 @@ export function IndividualTab({
             icon={isListShown ? User : List}
             label={isListShown ? 'Show one at a time' : 'Show as a list'}
             isDisabled={respondents.length === 0}
-            onPress={() => setIsListShown(!isListShown)}
+            onPress={() => setListStartIndex(isListShown ? null : pageIndex)}
           />
         </View>
       </View>
@@ -77,12 +88,17 @@ export function IndividualTab({
           respondents={respondents}
           isSearching={isSearching}
           query={query}
+          initialIndex={listStartIndex ?? 0}
           order={order}
           onChangeOrder={onChangeOrder}
           onSelect={selectRespondent}
         />
       ) : (
-        <RespondentPager respondents={respondents} responseId={responseId} />
+        <RespondentPager
+          respondents={respondents}
+          index={pageIndex}
+          responseId={responseId}
+        />
       )}
     </>
   );

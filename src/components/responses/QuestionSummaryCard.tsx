@@ -4,7 +4,6 @@ import type { Question } from '../../forms/types';
 import { useResponseView } from '../../hooks/useResponseView';
 import { hasAnswerKey, type AnswerField } from '../../responses/answerFields';
 import { countCorrectAnswers } from '../../responses/grades';
-import { summarizeField } from '../../responses/summaries';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { AppText, Badge, TextButton } from '../ui';
@@ -21,12 +20,8 @@ export function QuestionSummaryCard({
 }: {
   field: AnswerField;
 }): ReactNode {
-  const { responses, openQuestion } = useResponseView();
-  // Each card aggregates its own question, so only the visible ones cost time.
-  const summary = useMemo(
-    () => summarizeField(field, responses),
-    [field, responses],
-  );
+  const { responses, getSummary, openQuestion } = useResponseView();
+  const summary = getSummary(field);
   const correctness = useMemo(
     () => (hasAnswerKey(field) ? countCorrectAnswers(field, responses) : null),
     [field, responses],
@@ -56,7 +51,6 @@ export function QuestionSummaryCard({
     );
   }
   const { kind, bars, answerCount, average, otherValueCounts } = summary;
-  const Chart = kind === 'histogram' ? Histogram : BarChart;
   return (
     <SummaryCard
       title={field.title}
@@ -69,13 +63,21 @@ export function QuestionSummaryCard({
         )
       }
     >
-      <Chart bars={bars} totalCount={answerCount} />
-      <ScaleLabels question={field.question} />
+      {kind === 'histogram' ? (
+        <Histogram
+          bars={bars}
+          totalCount={answerCount}
+          legend={<ScaleLabels question={field.question} />}
+        />
+      ) : (
+        <BarChart bars={bars} totalCount={answerCount} />
+      )}
       <OtherAnswersChart field={field} summary={summary} />
     </SummaryCard>
   );
 }
 
+/** Each label names its value, because the chart above can be rows as well as columns. */
 function ScaleLabels({ question }: { question: Question | null }): ReactNode {
   if (
     question?.type !== 'scale' ||
@@ -86,10 +88,10 @@ function ScaleLabels({ question }: { question: Question | null }): ReactNode {
   return (
     <View style={styles.scaleLabels}>
       <AppText variant="footnote" color="mutedForeground" style={styles.low}>
-        {question.lowLabel}
+        {question.lowLabel && `${question.scaleLow} = ${question.lowLabel}`}
       </AppText>
       <AppText variant="footnote" color="mutedForeground" style={styles.high}>
-        {question.highLabel}
+        {question.highLabel && `${question.scaleHigh} = ${question.highLabel}`}
       </AppText>
     </View>
   );

@@ -1,7 +1,7 @@
 import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
 import { useResponseView } from '../../hooks/useResponseView';
-import { StatusView } from '../ui';
+import { ScrollingStatusView } from '../ui';
 import { AnswerList } from './AnswerList';
 import { PagerFooter, type PagerProps } from './PagerFooter';
 import { QuestionPicker } from './QuestionPicker';
@@ -20,7 +20,7 @@ export function QuestionTab({
   const field = fields[index];
   if (!field) {
     return (
-      <StatusView
+      <ScrollingStatusView
         icon={List}
         tone="neutral"
         title="This form has no questions"

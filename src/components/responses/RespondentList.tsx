@@ -1,28 +1,18 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { useResponseView } from '../../hooks/useResponseView';
 import type { RespondentOrder } from '../../responses/respondents';
 import type { FormResponse } from '../../responses/types';
-import { ScrollColumn, Skeleton, StatusView } from '../ui';
-import { Chip, ChipGroup } from './Chip';
+import { ScrollColumn, ScrollingStatusView, Skeleton } from '../ui';
+import { RespondentListHeader } from './RespondentListHeader';
 import { RespondentRow } from './RespondentRow';
 import { TabList } from './TabList';
-
-const TIME_ORDERS = [
-  { value: 'newest', label: 'Newest' },
-  { value: 'oldest', label: 'Oldest' },
-] as const;
-const QUIZ_ORDERS = [
-  ...TIME_ORDERS,
-  { value: 'highest', label: 'Highest' },
-  { value: 'lowest', label: 'Lowest' },
-] as const;
 
 interface Props {
   respondents: readonly FormResponse[];
   /** More matches may follow `respondents`. */
   isSearching: boolean;
   query: string;
+  initialIndex: number;
   order: RespondentOrder;
   onChangeOrder: (order: RespondentOrder) => void;
   onSelect: (response: FormResponse) => void;
@@ -32,11 +22,11 @@ export function RespondentList({
   respondents,
   isSearching,
   query,
+  initialIndex,
   order,
   onChangeOrder,
   onSelect,
 }: Props): ReactNode {
-  const { form } = useResponseView();
   if (respondents.length === 0 && isSearching) {
     return (
       <ScrollColumn>
@@ -46,19 +36,18 @@ export function RespondentList({
   }
   if (respondents.length === 0) {
     return (
-      <ScrollColumn>
-        <StatusView
-          icon={SearchX}
-          tone="neutral"
-          title="No matches"
-          message="Try another name, email or answer."
-        />
-      </ScrollColumn>
+      <ScrollingStatusView
+        icon={SearchX}
+        tone="neutral"
+        title="No matches"
+        message="Try another name, email or answer."
+      />
     );
   }
   return (
     <TabList
       scrollResetKey={query}
+      initialIndex={initialIndex}
       layout="group"
       rows={respondents}
       renderRow={response => (
@@ -66,16 +55,11 @@ export function RespondentList({
       )}
       keyExtractor={response => response.responseId}
       header={
-        <ChipGroup label="Sort by">
-          {(form.isQuiz ? QUIZ_ORDERS : TIME_ORDERS).map(({ value, label }) => (
-            <Chip
-              key={value}
-              label={label}
-              isSelected={value === order}
-              onPress={() => onChangeOrder(value)}
-            />
-          ))}
-        </ChipGroup>
+        <RespondentListHeader
+          respondentCount={respondents.length}
+          order={order}
+          onChangeOrder={onChangeOrder}
+        />
       }
     />
   );

@@ -11,15 +11,17 @@ import { TabList } from './TabList';
 
 interface Props {
   respondents: readonly FormResponse[];
+  /** The index of `responseId` in `respondents`, or 0 when they lack it. */
+  index: number;
   responseId: string | null;
 }
 
-export function RespondentPager({ respondents, responseId }: Props): ReactNode {
+export function RespondentPager({
+  respondents,
+  index,
+  responseId,
+}: Props): ReactNode {
   const { fields, openRespondent } = useResponseView();
-  const index = Math.max(
-    respondents.findIndex(response => response.responseId === responseId),
-    0,
-  );
   const response = respondents[index];
 
   // Selecting the page on screen keeps it there when a new response takes its position.

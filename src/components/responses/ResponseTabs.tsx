@@ -16,17 +16,11 @@ import {
   listNameFields,
   type RespondentOrder,
 } from '../../responses/respondents';
+import { createSummaryGetter } from '../../responses/summaries';
 import type { FormResponse } from '../../responses/types';
 import { contentColumn, spacing } from '../../theme';
-import { formatNumber } from '../../utils/text';
-import {
-  AppText,
-  Button,
-  ScrollColumn,
-  SegmentedControl,
-  StatusView,
-} from '../ui';
-import { ChipRow, FilterChip } from './Chip';
+import { Button, SegmentedControl, ScrollingStatusView } from '../ui';
+import { FilterChips } from './FilterChips';
 import { IndividualTab } from './IndividualTab';
 import { QuestionTab } from './QuestionTab';
 import { SummaryTab } from './SummaryTab';
@@ -65,13 +59,15 @@ function UnmemoizedResponseTabs({
   );
   const view = useMemo((): ResponseView => {
     const nameFields = listNameFields(fields);
+    const responses = applyFilters(allResponses, responseFilters.filters);
     return {
       form,
       fields,
       totalPoints: getTotalPoints(form.items),
-      responses: applyFilters(allResponses, responseFilters.filters),
+      responses,
       getName: response =>
         getRespondentName(response, nameFields, allResponses),
+      getSummary: createSummaryGetter(responses),
       isFilterApplied: responseFilters.isFilterApplied,
       toggleFilter: responseFilters.toggleFilter,
       openQuestion: field => {
@@ -109,46 +105,29 @@ function UnmemoizedResponseTabs({
       <View style={styles.header}>
         <SegmentedControl segments={TABS} value={tab} onChange={setTab} />
         {filters.length > 0 && (
-          <View style={styles.filters}>
-            <ChipRow>
-              {filters.map(({ key, label }) => (
-                <FilterChip
-                  key={key}
-                  label={label}
-                  onPress={() => removeFilter(key)}
-                />
-              ))}
-            </ChipRow>
-            <AppText
-              variant="caption"
-              color="mutedForeground"
-              isTabular
-              aria-live="polite"
-              style={styles.matchCount}
-            >
-              {formatNumber(view.responses.length)} of{' '}
-              {formatNumber(allResponses.length)}
-            </AppText>
-          </View>
+          <FilterChips
+            filters={filters}
+            matchCount={view.responses.length}
+            totalCount={allResponses.length}
+            onRemove={removeFilter}
+          />
         )}
       </View>
       {view.responses.length > 0 ? (
         renderTab()
       ) : (
-        <ScrollColumn>
-          <StatusView
-            icon={FunnelX}
-            tone="neutral"
-            title="No matching responses"
-            message="Nobody’s response fits these filters."
-          >
-            <Button
-              label="Clear filters"
-              variant="secondary"
-              onPress={clearFilters}
-            />
-          </StatusView>
-        </ScrollColumn>
+        <ScrollingStatusView
+          icon={FunnelX}
+          tone="neutral"
+          title="No matching responses"
+          message="Nobody’s response fits these filters."
+        >
+          <Button
+            label="Clear filters"
+            variant="secondary"
+            onPress={clearFilters}
+          />
+        </ScrollingStatusView>
       )}
     </ResponseViewContext>
   );
@@ -159,11 +138,4 @@ export const ResponseTabs = memo(UnmemoizedResponseTabs);
 
 const styles = StyleSheet.create({
   header: { ...contentColumn, gap: spacing.xs, paddingBottom: spacing.sm },
-  matchCount: { flexShrink: 0 },
-  filters: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginBottom: -spacing.xs,
-  },
 });

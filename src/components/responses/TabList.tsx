@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useResponseView } from '../../hooks/useResponseView';
 import { contentColumn, spacing } from '../../theme';
 import { PullToRefresh } from '../PullToRefresh';
-import { ListGroupRow } from '../ui';
+import { BottomInset, ListGroupRow } from '../ui';
 
 // A refresh inserts new responses at the top, where they should come into view.
 const UNANCHORED = { disabled: true };
@@ -18,6 +18,8 @@ interface Props<Row> {
   header?: ReactNode;
   /** The list returns to its top when this changes. */
   scrollResetKey?: string;
+  /** The row that starts at the top. At 0, the header shows above it. */
+  initialIndex?: number;
 }
 
 /** The virtualized content of a tab, with pull to refresh. */
@@ -28,17 +30,23 @@ export function TabList<Row>({
   header,
   keyExtractor,
   scrollResetKey,
+  initialIndex = 0,
 }: Props<Row>): ReactNode {
   const { refreshResponses } = useResponseView();
   const listRef = useRef<FlashListRef<Row>>(null);
+  const lastResetKeyRef = useRef(scrollResetKey);
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (scrollResetKey !== lastResetKeyRef.current) {
+      lastResetKeyRef.current = scrollResetKey;
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
   }, [scrollResetKey]);
 
   return (
     <FlashList
       ref={listRef}
       data={rows}
+      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
       keyExtractor={keyExtractor}
       renderItem={({ item, index }) =>
         layout === 'cards' ? (
@@ -57,6 +65,7 @@ export function TabList<Row>({
       ListHeaderComponent={
         header ? <View style={styles.card}>{header}</View> : null
       }
+      ListFooterComponent={BottomInset}
       refreshControl={<PullToRefresh onRefresh={refreshResponses} />}
       maintainVisibleContentPosition={
         layout === 'group' ? UNANCHORED : undefined

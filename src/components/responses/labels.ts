@@ -1,7 +1,7 @@
 import { formatPercentage, type Bar } from '../../responses/bars';
 import type { CorrectnessCounts } from '../../responses/grades';
 import { formatCount, formatNumber } from '../../utils/text';
-import { formatClockTime, formatDay } from '../../utils/time';
+import { formatClockTime, formatInlineDay } from '../../utils/time';
 
 /** The text equivalent of a bar: "Tea: 51 responses, 24%, correct answer". */
 export function describeBar(bar: Bar, totalCount: number): string {
@@ -30,8 +30,5 @@ export function formatCorrectCount({
 
 /** Formats "today at 10:42" or "2 Jan at 10:42", for use inside a sentence. */
 export function formatUpdateTime(timeMs: number): string {
-  const day = formatDay(timeMs).replace(/^(Today|Yesterday)$/, word =>
-    word.toLowerCase(),
-  );
-  return `${day} at ${formatClockTime(timeMs)}`;
+  return `${formatInlineDay(timeMs)} at ${formatClockTime(timeMs)}`;
 }
