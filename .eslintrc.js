@@ -66,6 +66,8 @@ module.exports = {
   plugins: ['import'],
   ignorePatterns: ['build', 'server', 'vendor', 'ios', '*.generated.ts'],
   settings: {
+    'import/ignore': ['node_modules'],
+    'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
     'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } },
   },
   rules: {
@@ -127,6 +129,8 @@ module.exports = {
     {
       files: ['App.tsx', 'src/**'],
       rules: {
+        'import/no-cycle': ['error', { ignoreExternal: true }],
+        'import/no-mutable-exports': 'error',
         'no-restricted-globals': ['error', ...UNSUPPORTED_GLOBALS],
         'no-restricted-properties': ['error', ...UNSUPPORTED_PROPERTIES],
       },
