@@ -6,6 +6,8 @@ import { isSameYear } from 'date-fns/isSameYear';
 /** An ISO 8601 string, or milliseconds since the epoch. */
 type Timestamp = string | number;
 
+const MAX_DAYS_WITHOUT_YEAR = 180;
+
 /** Formats "Today", "Yesterday", "Monday", "2 Jan" or "18 Dec 2025". */
 export function formatDay(time: Timestamp, nowMs = Date.now()): string {
   const dayCount = differenceInCalendarDays(nowMs, time);
@@ -18,7 +20,9 @@ export function formatDay(time: Timestamp, nowMs = Date.now()): string {
   if (dayCount > 1 && dayCount < 7) {
     return format(time, 'EEEE');
   }
-  return format(time, isSameYear(time, nowMs) ? 'd MMM' : 'd MMM yyyy');
+  const isRecent = dayCount > 0 && dayCount <= MAX_DAYS_WITHOUT_YEAR;
+  const isYearImplied = isRecent || isSameYear(time, nowMs);
+  return format(time, isYearImplied ? 'd MMM' : 'd MMM yyyy');
 }
 
 /** Like `formatDay`, with "today" and "yesterday" in lower case for use inside a sentence. */
