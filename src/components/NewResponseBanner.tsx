@@ -4,14 +4,8 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  contentColumn,
-  cornerRadius,
-  MOTION_DURATION_MS,
-  spacing,
-  useTheme,
-} from '../theme';
-import { AppText, IconButton, IconTile, Touchable } from './ui';
+import { contentColumn, MOTION_DURATION_MS, spacing } from '../theme';
+import { AppText, FloatingCard, IconButton, IconTile, Touchable } from './ui';
 
 interface Props {
   formTitle: string;
@@ -24,7 +18,6 @@ export function NewResponseBanner({
   onPress,
   onDismiss,
 }: Props): ReactNode {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const label = `New response to ${formTitle}`;
 
@@ -36,17 +29,9 @@ export function NewResponseBanner({
     <Animated.View
       pointerEvents="box-none"
       entering={FadeInUp.duration(MOTION_DURATION_MS)}
-      style={[styles.overlay, { top: insets.top + spacing.xs }]}
+      style={[styles.overlay, { top: insets.top }]}
     >
-      <View
-        style={[
-          styles.banner,
-          {
-            backgroundColor: colors.selectedControl,
-            borderColor: colors.switchTrack,
-          },
-        ]}
-      >
+      <FloatingCard style={styles.banner}>
         <Touchable aria-label={label} onPress={onPress} style={styles.content}>
           <IconTile icon={BellRing} />
           <View style={styles.text}>
@@ -62,7 +47,7 @@ export function NewResponseBanner({
           color="mutedForeground"
           onPress={onDismiss}
         />
-      </View>
+      </FloatingCard>
     </Animated.View>
   );
 }
@@ -76,16 +61,13 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: spacing.xs,
-    borderWidth: 1,
-    borderRadius: cornerRadius.sheet,
   },
   content: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: spacing.md,
+    padding: spacing.sm,
   },
   text: { flex: 1 },
 });

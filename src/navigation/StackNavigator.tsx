@@ -5,7 +5,7 @@ import {
   useNavigationContainerRef,
   type InitialState,
 } from '@react-navigation/native';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { UpgradeSheet } from '../components/pro/UpgradeSheet';
 import { ToastHost } from '../components/ToastHost';
@@ -23,6 +23,14 @@ import { Stack, type RouteParams } from './stack';
 
 export interface NavigatorProps {
   initialState?: InitialState;
+}
+
+function renderScreenLayout({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return <ToastHost>{children}</ToastHost>;
 }
 
 /** Every screen of a signed-in owner. */
@@ -48,6 +56,7 @@ export function StackNavigator({ initialState }: NavigatorProps): ReactNode {
     >
       <Stack.Navigator
         initialRouteName="Home"
+        screenLayout={renderScreenLayout}
         screenOptions={{
           headerShown: false,
           animation: isMotionReduced ? 'none' : 'slide_from_right',
@@ -62,7 +71,6 @@ export function StackNavigator({ initialState }: NavigatorProps): ReactNode {
         {checkInRoutes}
         {settingsRoutes}
       </Stack.Navigator>
-      <ToastHost />
       {isReady && <PushMessageHost navigation={navigation} />}
       <UpgradeSheet />
     </NavigationContainer>

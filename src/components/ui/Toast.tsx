@@ -5,49 +5,38 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Toast as ToastContent } from '../../services/ToastStore';
-import {
-  contentColumn,
-  cornerRadius,
-  MOTION_DURATION_MS,
-  spacing,
-  useTheme,
-} from '../../theme';
+import { contentColumn, MOTION_DURATION_MS, spacing } from '../../theme';
 import { AppText } from './AppText';
+import { FloatingCard } from './Card';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
 
-// Clears the tallest footer, the Editor's toolbar.
-const FOOTER_CLEARANCE = 124;
+interface Props extends ToastContent {
+  footerHeight: number;
+  onDismiss: () => void;
+}
 
 export function Toast({
   message,
   isError,
-  isAtBottomEdge,
   action,
+  footerHeight,
   onDismiss,
-}: ToastContent & { onDismiss: () => void }): ReactNode {
-  const { colors } = useTheme();
+}: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const bottomOffset = isAtBottomEdge ? spacing.sm : FOOTER_CLEARANCE;
+  const bottom = insets.bottom + footerHeight + spacing.sm;
   return (
     <KeyboardStickyView
+      testID="toast"
       pointerEvents="box-none"
       offset={{ opened: insets.bottom }}
-      style={[styles.overlay, { bottom: insets.bottom + bottomOffset }]}
+      style={[styles.overlay, { bottom }]}
     >
       <Animated.View
         pointerEvents="box-none"
         entering={FadeIn.duration(MOTION_DURATION_MS)}
       >
-        <View
-          style={[
-            styles.toast,
-            {
-              backgroundColor: colors.selectedControl,
-              borderColor: colors.switchTrack,
-            },
-          ]}
-        >
+        <FloatingCard style={styles.toast}>
           <View style={styles.content}>
             {isError && <Icon icon={CircleAlert} color="errorText" />}
             <AppText role="alert" style={styles.message}>
@@ -63,7 +52,7 @@ export function Toast({
               }}
             />
           )}
-        </View>
+        </FloatingCard>
       </Animated.View>
     </KeyboardStickyView>
   );
@@ -78,8 +67,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    borderWidth: 1,
-    borderRadius: cornerRadius.card,
   },
   content: {
     pointerEvents: 'none',
