@@ -12,10 +12,15 @@ function renderSettings(platform = createFakePlatform()) {
 }
 
 describe('the account', () => {
-  test('shows who is signed in, on the free plan', async () => {
+  test('shows the signed-in email address', async () => {
     await renderSettings();
 
     expect(screen.getByText('owner@example.com')).toBeOnTheScreen();
+  });
+
+  test('shows the free plan without an entitlement', async () => {
+    await renderSettings();
+
     expect(screen.getByText('Free plan')).toBeOnTheScreen();
   });
 
@@ -65,7 +70,7 @@ describe('a notification switch', () => {
     });
   });
 
-  test('moves before the server has answered', async () => {
+  test('updates optimistically', async () => {
     const { api, user } = await renderWithSwitchOff();
     const reply = createDeferred();
     api.setHandler('POST /watches', () => reply.promise);
@@ -76,7 +81,7 @@ describe('a notification switch', () => {
     await act(async () => reply.resolve(buildRegistration()));
   });
 
-  test('moves back and says why when the save fails', async () => {
+  test('reverts with an error message when the save fails', async () => {
     const { api, user } = await renderWithSwitchOff();
     api.rejectNextRequest('POST /watches', 'notifications_unavailable');
 
@@ -110,7 +115,7 @@ describe('a notification switch', () => {
     );
   });
 
-  test('keeps its position offline, but cannot be changed', async () => {
+  test('keeps its value and is disabled offline', async () => {
     await renderSettings(await createWatchingPlatform({ isOnline: false }));
 
     expect(screen.getByRole('switch', { checked: true })).toBeDisabled();
@@ -153,12 +158,12 @@ describe('a notification switch', () => {
 
 test('keeps the chosen appearance after a restart', async () => {
   const { platform, user, unmount } = await renderSettings();
-  await user.press(screen.getByRole('tab', { name: 'Light' }));
+  await user.press(screen.getByRole('radio', { name: 'Light' }));
   unmount();
 
   await renderSettings(platform);
 
-  expect(screen.getByRole('tab', { name: 'Light' })).toBeSelected();
+  expect(screen.getByRole('radio', { name: 'Light' })).toBeChecked();
 });
 
 test('says in About that the app is independent of Google', async () => {

@@ -21,7 +21,7 @@ import { spacing } from '../theme';
 
 export function AboutScreen({ onBack }: { onBack: () => void }): ReactNode {
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <AppBar title="About and privacy" onBack={onBack} />
       <ScrollColumn>
         <View style={styles.identity}>

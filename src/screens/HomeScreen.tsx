@@ -19,7 +19,7 @@ import {
   LargeAppBar,
   Screen,
   ScreenFooter,
-  StatusView,
+  ScrollingStatusView,
 } from '../components/ui';
 import type { FormRef } from '../forms/formRef';
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -104,7 +104,11 @@ export function HomeScreen({
           <Banner
             isInset
             icon={WifiOff}
-            message="You’re offline. Reconnect to make changes."
+            message={
+              hasForms
+                ? 'You’re offline. This list is read-only.'
+                : 'You’re offline. Reconnect to start.'
+            }
           />
         </View>
       )}
@@ -120,13 +124,13 @@ export function HomeScreen({
           </ScreenFooter>
         </>
       ) : (
-        <StatusView
+        <ScrollingStatusView
           icon={FilePlus}
           title="No forms yet."
           message="Create one or import an existing form."
         >
           {mainButtons}
-        </StatusView>
+        </ScrollingStatusView>
       )}
       {selectedFormRef && (
         <>
@@ -155,5 +159,5 @@ export function HomeScreen({
 }
 
 const styles = StyleSheet.create({
-  banner: { ...contentColumn, paddingBottom: spacing.xs },
+  banner: { ...contentColumn, paddingVertical: spacing.xs },
 });

@@ -6,6 +6,7 @@ import { NotificationRow } from '../components/settings/NotificationRow';
 import { NotificationStatusBanner } from '../components/settings/NotificationStatusBanner';
 import {
   AppBar,
+  BottomInset,
   ListGroupRow,
   Screen,
   SearchField,
@@ -29,51 +30,53 @@ export function NotificationsScreen({
   );
 
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <AppBar title="Notifications" onBack={onBack} />
-      <View style={styles.column}>
+      <View style={styles.header}>
+        <NotificationStatusBanner />
         <SearchField
           label="Find a form"
           value={query}
           onChangeText={setQuery}
         />
-        <NotificationStatusBanner />
-        {matches.length === 0 ? (
+      </View>
+      <FlashList
+        data={matches}
+        keyExtractor={formRef => formRef.formId}
+        renderItem={({ item, index }) => (
+          <View style={contentColumn}>
+            <ListGroupRow
+              isFirst={index === 0}
+              isLast={index === matches.length - 1}
+            >
+              <NotificationRow formRef={item} />
+            </ListGroupRow>
+          </View>
+        )}
+        ListEmptyComponent={
           <StatusView
             icon={SearchX}
             tone="neutral"
             title="No matching forms"
             message="Try another word from the title."
           />
-        ) : (
-          <FlashList
-            data={matches}
-            keyExtractor={formRef => formRef.formId}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.list}
-            renderItem={({ item, index }) => (
-              <ListGroupRow
-                isFirst={index === 0}
-                isLast={index === matches.length - 1}
-              >
-                <NotificationRow formRef={item} />
-              </ListGroupRow>
-            )}
-          />
-        )}
-      </View>
+        }
+        ListFooterComponent={BottomInset}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  column: {
+  header: {
     ...contentColumn,
-    flex: 1,
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
   },
-  list: { paddingBottom: spacing.lg },
+  content: { paddingBottom: spacing.lg },
 });

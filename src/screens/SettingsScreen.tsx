@@ -51,7 +51,7 @@ export function SettingsScreen({
   const [openAction, setOpenAction] = useState<SignOutAction | null>(null);
 
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <AppBar title="Settings" onBack={onBack} />
       <ScrollColumn>
         <AccountGroup />
@@ -61,6 +61,7 @@ export function SettingsScreen({
 
         <GroupLabel>Appearance</GroupLabel>
         <SegmentedControl
+          radioGroupLabel="Appearance"
           segments={APPEARANCE_SEGMENTS}
           value={selectedAppearance}
           onChange={value =>

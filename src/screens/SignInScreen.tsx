@@ -14,6 +14,10 @@ import {
   ListItem,
   Screen,
   ScrollColumn,
+  Separator,
+  useIsShortWindow,
+  useScrollOverflow,
+  type BannerProps,
 } from '../components/ui';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useSignIn } from '../hooks/useSignIn';
@@ -25,18 +29,29 @@ interface Props {
 
 export function SignInScreen({ isSessionExpired }: Props): ReactNode {
   const { startSignIn, isSigningIn, failureMessage } = useSignIn();
+  const isOnline = useIsOnline();
+  const isShortWindow = useIsShortWindow();
+  const { isOverflowing, measurementProps } = useScrollOverflow();
+  const notice = getNotice({ isOnline, failureMessage, isSessionExpired });
+  const hasTagline = !(notice && isShortWindow);
+
   return (
     <Screen>
-      <ScrollColumn>
+      <ScrollColumn
+        {...measurementProps}
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.introduction}>
           <AppLogo />
           <AppText role="heading" variant="largeTitle" style={styles.appName}>
             Formfern
           </AppText>
-          <AppText color="mutedForeground" isCentered style={styles.tagline}>
-            Build forms, share them and follow the answers, right from your
-            phone.
-          </AppText>
+          {hasTagline && (
+            <AppText color="mutedForeground" isCentered style={styles.tagline}>
+              Build forms, share them and follow the answers, right from your
+              phone.
+            </AppText>
+          )}
         </View>
         <GroupLabel>What you’ll allow</GroupLabel>
         <ListGroup>
@@ -52,11 +67,9 @@ export function SignInScreen({ isSessionExpired }: Props): ReactNode {
           />
         </ListGroup>
       </ScrollColumn>
+      <Separator isVisible={isOverflowing} />
       <View style={styles.actions}>
-        <SignInNotice
-          failureMessage={failureMessage}
-          isSessionExpired={isSessionExpired}
-        />
+        {notice && <Banner isInset {...notice} />}
         <Button
           label={failureMessage ? 'Try again' : 'Continue with Google'}
           isBusy={isSigningIn}
@@ -70,43 +83,34 @@ export function SignInScreen({ isSessionExpired }: Props): ReactNode {
   );
 }
 
-function SignInNotice({
+interface SignInState extends Props {
+  isOnline: boolean;
+  failureMessage: string | null;
+}
+
+function getNotice({
+  isOnline,
   failureMessage,
   isSessionExpired,
-}: Props & { failureMessage: string | null }): ReactNode {
-  const isOnline = useIsOnline();
+}: SignInState): BannerProps | null {
   if (!isOnline) {
-    return (
-      <Banner
-        isInset
-        icon={WifiOff}
-        message="You’re offline. Reconnect to sign in."
-      />
-    );
+    return { icon: WifiOff, message: 'You’re offline. Reconnect to sign in.' };
   }
   if (failureMessage) {
-    return (
-      <Banner
-        isInset
-        icon={CircleAlert}
-        tone="error"
-        message={failureMessage}
-      />
-    );
+    return { icon: CircleAlert, tone: 'error', message: failureMessage };
   }
   if (isSessionExpired) {
-    return (
-      <Banner
-        isInset
-        icon={CircleAlert}
-        message="Your session has ended. Sign in again; nothing on this phone is lost."
-      />
-    );
+    return {
+      icon: CircleAlert,
+      message:
+        'Your session has ended. Sign in again; nothing on this phone is lost.',
+    };
   }
   return null;
 }
 
 const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.sm },
   introduction: {
     flexGrow: 1,
     alignItems: 'center',
@@ -118,7 +122,6 @@ const styles = StyleSheet.create({
   actions: {
     ...contentColumn,
     gap: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
+    paddingVertical: spacing.md,
   },
 });

@@ -1,6 +1,6 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ListX from 'lucide-react-native/icons/list-x';
-import Share2 from 'lucide-react-native/icons/share-2';
+import Share from 'lucide-react-native/icons/share';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import type { ReactNode } from 'react';
 import { getDisplayTitle, type FormRef } from '../../forms/formRef';
@@ -41,7 +41,8 @@ export function FormMenuSheet({
     <Sheet isOpen={isOpen} title={getDisplayTitle(formRef)} onClose={onClose}>
       {formRef.isUnavailable ? (
         <AppText color="mutedForeground">
-          This form was deleted, or is no longer shared with you.
+          This form was deleted from Google Drive, or is no longer shared with
+          you.
         </AppText>
       ) : (
         <>
@@ -49,18 +50,21 @@ export function FormMenuSheet({
             layout="flush"
             icon={ChartColumn}
             title="Responses"
+            hint="Charts, answers and export"
             onPress={onOpenResponses}
           />
           <ListItem
             layout="flush"
-            icon={Share2}
+            icon={Share}
             title="Share"
+            hint="Link or QR code"
             onPress={onShare}
           />
           <ListItem
             layout="flush"
             icon={TabletSmartphone}
             title="Collect"
+            hint="Kiosk, offline fill or check-in"
             onPress={onCollect}
           />
         </>

@@ -11,13 +11,24 @@ import {
 import { spacing, type Tone } from '../../theme';
 import { formatCount, formatNumber } from '../../utils/text';
 import { formatRelativeTime } from '../../utils/time';
-import { AppText, Badge, Card, IconButton, IconTile, Touchable } from '../ui';
+import {
+  AppText,
+  Badge,
+  Card,
+  IconButton,
+  IconTile,
+  SkeletonBar,
+  Touchable,
+  useIsLargeText,
+} from '../ui';
 
-const MIN_WIDTH_WITH_ICON = 360;
+const MIN_WIDTH_WITH_ICON = 375;
 
 interface Props {
   formRef: FormRef;
   nowMs: number;
+  /** False while offline or after a failed refresh, when a missing count will not arrive. */
+  canLoadCount: boolean;
   onOpenForm: (formId: string) => void;
   onOpenMenu: (formId: string) => void;
 }
@@ -25,10 +36,12 @@ interface Props {
 export const FormRow = memo(function FormRowContent({
   formRef,
   nowMs,
+  canLoadCount,
   onOpenForm,
   onOpenMenu,
 }: Props): ReactNode {
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { formId, isQuiz, isUnavailable, editedAtMs, addedAtMs } = formRef;
   const title = getDisplayTitle(formRef);
   const badge = getStatusBadge(formRef);
@@ -37,15 +50,20 @@ export const FormRow = memo(function FormRowContent({
     : formatRelativeTime(editedAtMs ?? addedAtMs, nowMs);
   const responseCount = isUnavailable ? null : formRef.responseCount;
   const newCount = countNewResponses(formRef);
-  const labelParts = [title, badge.label, detail];
-  if (responseCount !== null) {
-    labelParts.push(formatResponseCounts(responseCount, newCount));
-  }
+  const countText =
+    responseCount === null
+      ? null
+      : formatResponseCounts(responseCount, newCount);
+  const isCountExpected =
+    responseCount !== null || (canLoadCount && !isUnavailable);
+  const hasCountColumn = isCountExpected && !isLargeText;
 
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={labelParts.join(', ')}
+        aria-label={[title, badge.label, detail, countText]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => (isUnavailable ? onOpenMenu : onOpenForm)(formId)}
         onLongPress={() => onOpenMenu(formId)}
         style={styles.button}
@@ -58,23 +76,35 @@ export const FormRow = memo(function FormRowContent({
           />
         )}
         <View style={styles.text}>
-          <AppText
-            variant="bodyStrong"
-            color={isUnavailable ? 'mutedForeground' : 'foreground'}
-            numberOfLines={2}
-          >
-            {title}
-          </AppText>
-          <View style={styles.status}>
+          <View style={styles.titleLine}>
+            <AppText
+              variant="bodyStrong"
+              color={isUnavailable ? 'mutedForeground' : 'foreground'}
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            {hasCountColumn && <CountFigure responseCount={responseCount} />}
+          </View>
+          <View style={styles.statusLine}>
             <Badge {...badge} />
             <AppText variant="caption" color="mutedForeground">
               {detail}
             </AppText>
+            {hasCountColumn && (
+              <View style={styles.countCaption}>
+                <CountCaption
+                  responseCount={responseCount}
+                  newCount={newCount}
+                />
+              </View>
+            )}
           </View>
+          {isLargeText && countText !== null && (
+            <AppText variant="captionStrong">{countText}</AppText>
+          )}
         </View>
-        {responseCount !== null && (
-          <ResponseCount count={responseCount} newCount={newCount} />
-        )}
       </Touchable>
       <View style={styles.menuButton}>
         <IconButton
@@ -88,28 +118,36 @@ export const FormRow = memo(function FormRowContent({
   );
 });
 
-function ResponseCount({
-  count,
+interface CountProps {
+  /** Null while loading. */
+  responseCount: number | null;
+}
+
+function CountFigure({ responseCount }: CountProps): ReactNode {
+  return responseCount === null ? (
+    <SkeletonBar width={24} height={16} />
+  ) : (
+    <AppText variant="headline" isTabular>
+      {formatNumber(responseCount)}
+    </AppText>
+  );
+}
+
+function CountCaption({
+  responseCount,
   newCount,
-}: {
-  count: number;
-  newCount: number;
-}): ReactNode {
-  return (
-    <View style={styles.count}>
-      <AppText variant="headline" isTabular>
-        {formatNumber(count)}
-      </AppText>
-      {newCount > 0 ? (
-        <AppText variant="captionStrong" color="primaryText" isTabular>
-          {formatNumber(newCount)} new
-        </AppText>
-      ) : (
-        <AppText variant="footnote" color="mutedForeground">
-          {count === 1 ? 'response' : 'responses'}
-        </AppText>
-      )}
-    </View>
+}: CountProps & { newCount: number }): ReactNode {
+  if (responseCount === null) {
+    return <SkeletonBar width={48} height={10} />;
+  }
+  return newCount > 0 ? (
+    <AppText variant="captionStrong" color="primaryText" isTabular>
+      {formatNumber(newCount)} new
+    </AppText>
+  ) : (
+    <AppText variant="footnote" color="mutedForeground">
+      {responseCount === 1 ? 'response' : 'responses'}
+    </AppText>
   );
 }
 
@@ -151,14 +189,16 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
     paddingLeft: spacing.lg,
   },
-  text: { flex: 1, gap: 6 },
-  status: {
+  text: { flex: 1, gap: spacing.xs },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  title: { flex: 1, paddingVertical: 1, textAlign: 'left' },
+  statusLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  count: { alignItems: 'flex-end' },
+  countCaption: { marginLeft: 'auto' },
   menuButton: { marginLeft: -spacing.sm },
 });

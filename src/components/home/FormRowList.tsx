@@ -50,11 +50,6 @@ export function FormRowList({ formRefs, ...rowHandlers }: Props): ReactNode {
   return (
     <>
       <View style={styles.header}>
-        <SearchField
-          label="Search forms"
-          value={query}
-          onChangeText={setQuery}
-        />
         {error && isOnline && (
           <Banner
             isInset
@@ -63,13 +58,23 @@ export function FormRowList({ formRefs, ...rowHandlers }: Props): ReactNode {
             action={{ label: 'Retry', onPress: refreshOverviews }}
           />
         )}
+        <SearchField
+          label="Search forms"
+          value={query}
+          onChangeText={setQuery}
+        />
       </View>
       <FlashList
         data={rows}
         keyExtractor={formRef => formRef.formId}
         renderItem={({ item }) => (
           <View style={contentColumn}>
-            <FormRow formRef={item} nowMs={nowMs} {...rowHandlers} />
+            <FormRow
+              formRef={item}
+              nowMs={nowMs}
+              canLoadCount={isOnline && !error}
+              {...rowHandlers}
+            />
           </View>
         )}
         ListHeaderComponent={

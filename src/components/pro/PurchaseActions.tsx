@@ -3,12 +3,14 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import type { Product } from '../../platform/PurchaseService';
 import type { PurchaseOutcome } from '../../services/entitlement/ProPurchases';
+import { MIN_TOUCH_TARGET } from '../../theme';
 import { logError } from '../../utils/logging';
-import { AppText, Banner, Button, Skeleton, TextButton } from '../ui';
+import { AppText, Banner, Button, SkeletonBar, TextButton } from '../ui';
 
 const STORE_ERROR_MESSAGE = 'The store isn’t responding.';
 
@@ -24,7 +26,7 @@ const OUTCOME_MESSAGES: Record<PurchaseOutcome, string | null> = {
   notFound: 'This store account has no active Pro subscription.',
 };
 
-/** The foot of the upgrade sheet: the store's offers, or the reason that there are none. */
+/** The footer of the upgrade sheet: the store's offers, or the reason that there are none. */
 export function PurchaseActions(): ReactNode {
   const { platform } = useServices();
   const isOnline = useIsOnline();
@@ -64,7 +66,25 @@ export function PurchaseActions(): ReactNode {
       action={{ label: 'Retry', onPress: products.refetch }}
     />
   ) : (
-    <Skeleton cardCount={1} lineCount={4} />
+    <ProductSkeleton />
+  );
+}
+
+/** As high as ProductButtons, so that the sheet does not move when the price arrives. */
+function ProductSkeleton(): ReactNode {
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading the price"
+      style={styles.skeleton}
+    >
+      <SkeletonBar width="100%" height={48} />
+      <SkeletonBar width={240} height={10} />
+      <View style={styles.restorePlaceholder}>
+        <SkeletonBar width={128} />
+      </View>
+    </View>
   );
 }
 
@@ -115,3 +135,8 @@ function ProductButtons({ products }: { products: Product[] }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { alignItems: 'center', gap: 10 },
+  restorePlaceholder: { height: MIN_TOUCH_TARGET, justifyContent: 'center' },
+});

@@ -12,6 +12,7 @@ import {
   IconCircle,
   ListItem,
   Sheet,
+  useIsShortWindow,
   useWaitUntilSheetCloses,
 } from '../ui';
 import { PRO_FEATURE_CONTENT } from './proFeatureContent';
@@ -19,7 +20,7 @@ import { PurchaseActions } from './PurchaseActions';
 
 const GENERAL_CONTENT = {
   icon: Sparkles,
-  heading: 'Do more with Formfern Pro',
+  headingPrefix: 'Do more',
 };
 
 /** The one upgrade sheet. It closes and resumes the tapped feature once the account has Pro. */
@@ -27,6 +28,7 @@ export function UpgradeSheet(): ReactNode {
   const { upgradeRequest } = useServices();
   const request = useStore(upgradeRequest);
   const isPro = useIsPro();
+  const isShortWindow = useIsShortWindow();
   const waitUntilSheetCloses = useWaitUntilSheetCloses();
   // The feature outlasts the request, so that the text stays while the sheet closes.
   const [feature, setFeature] = useState(request?.feature);
@@ -46,9 +48,10 @@ export function UpgradeSheet(): ReactNode {
   // A request belongs to a screen, so it must not outlive the navigator.
   useEffect(() => () => upgradeRequest.setState(null), [upgradeRequest]);
 
-  const { icon, heading } = feature
+  const { icon, headingPrefix } = feature
     ? PRO_FEATURE_CONTENT[feature]
     : GENERAL_CONTENT;
+  const heading = `${headingPrefix} with Formfern\u00A0Pro`;
   const otherFeatures = PRO_FEATURES.filter(other => other !== feature).map(
     other => PRO_FEATURE_CONTENT[other],
   );
@@ -60,9 +63,11 @@ export function UpgradeSheet(): ReactNode {
       footer={<PurchaseActions />}
       onClose={() => upgradeRequest.setState(null)}
     >
-      <View style={styles.icon}>
-        <IconCircle icon={icon} />
-      </View>
+      {!isShortWindow && (
+        <View style={styles.icon}>
+          <IconCircle icon={icon} />
+        </View>
+      )}
       <View style={styles.heading}>
         <AppText role="heading" variant="title" isCentered>
           {heading}

@@ -9,8 +9,8 @@ import type { IconComponent } from '../ui';
 
 interface ProFeatureContent {
   icon: IconComponent;
-  /** The upgrade sheet's heading when this feature opened it. */
-  heading: string;
+  /** Precedes "with Formfern Pro" when this feature opened the upgrade sheet. */
+  headingPrefix: string;
   title: string;
   detail: string;
 }
@@ -18,37 +18,37 @@ interface ProFeatureContent {
 export const PRO_FEATURE_CONTENT: Record<ProFeature, ProFeatureContent> = {
   describe: {
     icon: Sparkles,
-    heading: 'Describe it with Formfern Pro',
+    headingPrefix: 'Describe it',
     title: 'AI drafting',
     detail: 'Say what you need, get a form',
   },
   kiosk: {
     icon: TabletSmartphone,
-    heading: 'Run a kiosk with Formfern Pro',
+    headingPrefix: 'Run a kiosk',
     title: 'Kiosk mode',
     detail: 'Resets after every response',
   },
   offlineFill: {
     icon: WifiOff,
-    heading: 'Fill offline with Formfern Pro',
+    headingPrefix: 'Fill offline',
     title: 'Offline filling',
     detail: 'Sends when you’re back online',
   },
   checkIn: {
     icon: UserCheck,
-    heading: 'Check in with Formfern Pro',
+    headingPrefix: 'Check in',
     title: 'Guest check-in',
     detail: 'Tick off RSVPs at the door',
   },
   csvExport: {
     icon: Download,
-    heading: 'Export CSV with Formfern Pro',
+    headingPrefix: 'Export CSV',
     title: 'CSV export',
     detail: 'Quiz scores included',
   },
   notifications: {
     icon: Bell,
-    heading: 'Get notified with Formfern Pro',
+    headingPrefix: 'Get notified',
     title: 'Notifications',
     detail: 'Know when an answer arrives',
   },

@@ -14,6 +14,8 @@ const SUBSCRIPTION_PAGE_URLS = {
   appStore: 'https://apps.apple.com/account/subscriptions',
 };
 
+const NON_BREAKING_DATE_FORMAT = 'd\u00A0MMM\u00A0yyyy';
+
 function describePlan({ status, expiresAt }: Entitlement): string {
   if (expiresAt === null) {
     return status === 'expired' ? 'Your Pro has ended' : 'Free plan';
@@ -21,7 +23,7 @@ function describePlan({ status, expiresAt }: Entitlement): string {
   if (Date.parse(expiresAt) <= Date.now()) {
     return 'Renewal not confirmed yet';
   }
-  const endDate = format(expiresAt, 'd MMM yyyy');
+  const endDate = format(expiresAt, NON_BREAKING_DATE_FORMAT);
   return status === 'grace'
     ? `Payment failed. Update it by ${endDate} to keep Pro.`
     : `Active until ${endDate}`;

@@ -30,7 +30,7 @@ export function NotificationGroup({
           icon={Bell}
           iconTone="neutral"
           title="No forms to follow"
-          detail="Each form you create or import gets a switch here."
+          detail="Each form you add gets a switch here."
         />
       </ListGroup>
     );

@@ -12,6 +12,7 @@ import {
 import { AlertText } from './AlertText';
 import { Icon, type IconComponent } from './Icon';
 import { TextButton } from './TextButton';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface BannerProps {
   icon: IconComponent;
@@ -30,11 +31,14 @@ export function Banner({
   isInset,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { text, tint } = toneColors[tone];
   return (
     <View style={[isInset && styles.inset, { backgroundColor: colors[tint] }]}>
       <View style={[styles.content, isInset && styles.insetContent]}>
-        <Icon icon={icon} size={iconSize.small} color={text} />
+        {!isLargeText && (
+          <Icon icon={icon} size={iconSize.small} color={text} />
+        )}
         <AlertText variant="captionStrong" color={text} style={styles.message}>
           {message}
         </AlertText>

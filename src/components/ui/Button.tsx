@@ -11,6 +11,7 @@ import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 type Variant = 'primary' | 'secondary' | 'destructive';
 
@@ -51,6 +52,7 @@ export function Button({
   isDisabled,
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { fill, text } =
     BUTTON_COLORS[isDisabled && !isBusy ? 'disabled' : variant];
   return (
@@ -71,7 +73,7 @@ export function Button({
       {isBusy ? (
         <Spinner label="Working" color={text} />
       ) : (
-        icon && <Icon icon={icon} size={18} color={text} />
+        icon && !isLargeText && <Icon icon={icon} size={18} color={text} />
       )}
       <AppText
         variant={isCompact ? 'captionStrong' : 'bodyStrong'}

@@ -1,13 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, IconTile, type IconComponent } from './Icon';
 import { Touchable } from './Touchable';
-
-// Larger text needs the icon's width, or a word breaks beside a button.
-const MAX_FONT_SCALE_WITH_ICON = 1.5;
+import { useIsLargeText } from './useIsLargeText';
 
 interface Props {
   title: string;
@@ -37,12 +35,12 @@ export function ListItem({
   isDestructive,
   isDisabled,
 }: Props): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const hasChevron = onPress && accessory === undefined && !isDestructive;
   const caption = hint ?? detail;
   const content = (
     <>
-      {icon && fontScale <= MAX_FONT_SCALE_WITH_ICON && (
+      {icon && !isLargeText && (
         <IconTile
           icon={icon}
           tone={isDestructive ? 'error' : iconTone}

@@ -15,6 +15,7 @@ interface Props {
 export function Screen({ isEdgeToEdge, children }: Props): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const contentInset = isEdgeToEdge ? insets.bottom : 0;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -27,14 +28,12 @@ export function Screen({ isEdgeToEdge, children }: Props): ReactNode {
           {
             paddingTop: insets.top,
             paddingRight: insets.right,
-            paddingBottom: isEdgeToEdge ? 0 : insets.bottom,
+            paddingBottom: insets.bottom - contentInset,
             paddingLeft: insets.left,
           },
         ]}
       >
-        <BottomInsetContext value={isEdgeToEdge ? insets.bottom : 0}>
-          {children}
-        </BottomInsetContext>
+        <BottomInsetContext value={contentInset}>{children}</BottomInsetContext>
       </View>
     </KeyboardAvoidingView>
   );

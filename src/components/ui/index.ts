@@ -32,6 +32,7 @@ export * from './Toast';
 export * from './Touchable';
 export { SheetLayer, useWaitUntilSheetCloses } from './SheetLayer';
 export { FooterHeightContext } from './useFooterMeasurement';
+export * from './useIsLargeText';
 export * from './useIsShortWindow';
 export * from './useMotionDurationMs';
 export * from './useScrollOverflow';
