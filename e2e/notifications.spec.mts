@@ -31,7 +31,10 @@ test('acceptance check 12: a web response produces a notification that opens Res
   await expect(page.getByText('Amara Okafor')).toBeVisible();
 });
 
-test('Home counts a new response by itself', async ({ google, page }) => {
+test('Home counts a new response without a manual refresh', async ({
+  google,
+  page,
+}) => {
   const row = page.getByRole('button', { name: /^Club signup/ });
   await expect(row).toHaveAccessibleName(/0 responses/);
 
@@ -40,7 +43,7 @@ test('Home counts a new response by itself', async ({ google, page }) => {
   await expect(row).toContainText('1 new');
 });
 
-test('an open Responses screen updates by itself', async ({
+test('an open Responses screen updates without a manual refresh', async ({
   app,
   google,
   page,

@@ -13,7 +13,7 @@ test.beforeEach(async ({ app, google, page }) => {
   await app.pressButton('Settings');
 });
 
-test('a purchase unlocks Pro and carries on with the tapped feature', async ({
+test('a purchase unlocks Pro and resumes the gated action', async ({
   app,
   page,
 }) => {

@@ -30,15 +30,21 @@ async function pressInUpgradeSheet(name) {
   return user;
 }
 
-test('is named for the feature that was tapped, which does not run', async () => {
+test('names the gated feature in its heading', async () => {
   await openUpgradeSheet();
 
   await screen.findByRole('button', { name: BUY_LABEL });
   expect(screen.getByText('Get notified with Formfern Pro')).toBeOnTheScreen();
+});
+
+test('does not run the gated action before a purchase', async () => {
+  await openUpgradeSheet();
+
+  await screen.findByRole('button', { name: BUY_LABEL });
   expect(platform.api.listRequests('POST /watches')).toEqual([]);
 });
 
-test('carries on with the feature after a purchase', async () => {
+test('resumes the gated action after a purchase', async () => {
   await pressInUpgradeSheet(BUY_LABEL);
 
   expect(
@@ -46,7 +52,7 @@ test('carries on with the feature after a purchase', async () => {
   ).toBeOnTheScreen();
 });
 
-test('carries on with the feature after a restore', async () => {
+test('resumes the gated action after a restore', async () => {
   await platform.purchases.buy('pro_monthly');
 
   await pressInUpgradeSheet('Restore purchase');
@@ -65,7 +71,7 @@ test('stays open without an error when the purchase is cancelled', async () => {
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
-test('forgets the feature when it is dismissed', async () => {
+test('discards the gated action when it is dismissed', async () => {
   const user = await pressInUpgradeSheet('Close');
   await waitFor(() =>
     expect(screen.queryByText(BUY_LABEL)).not.toBeOnTheScreen(),
@@ -125,7 +131,7 @@ test('loads the price again after a store failure', async () => {
   expect(await screen.findByRole('button', { name: BUY_LABEL })).toBeEnabled();
 });
 
-test('says that the release build sells nothing', async () => {
+test('explains that purchases are unavailable without a store adapter', async () => {
   platform.purchases = unavailablePurchaseService;
 
   await openUpgradeSheet();

@@ -45,7 +45,7 @@ test('hides the banner when it is dismissed', async () => {
   expect(screen.queryByLabelText(BANNER_LABEL)).not.toBeOnTheScreen();
 });
 
-test('hides the banner by itself', async () => {
+test('hides the banner after its timeout', async () => {
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });

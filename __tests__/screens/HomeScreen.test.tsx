@@ -2,8 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakePlatform } from '../support/fakePlatform';
 import { buildForm } from '../support/formBuilders';
 import { pullToRefresh, renderApp } from '../support/renderApp';
-import { disposeServices, startServices } from '../support/startServices';
 import { buildOverview, storeForms } from '../support/storedForms';
+import { storeSubmission } from '../support/submissions';
 
 const OVERVIEW_ROUTE = 'GET /forms/{formId}/overview';
 const form = buildForm();
@@ -171,16 +171,7 @@ test.each([
 
 test('names the unsent count on the Outbox button', async () => {
   const platform = createFakePlatform({ isOnline: false });
-  const { outbox } = await startServices(platform);
-  await outbox.enqueueSubmission({
-    localId: 'local-1',
-    formId: form.formId,
-    formTitle: form.title,
-    source: 'kiosk',
-    answers: {},
-    pageHistory: [0],
-  });
-  disposeServices();
+  storeSubmission(platform);
 
   await renderApp({ platform });
 

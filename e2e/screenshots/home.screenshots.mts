@@ -1,3 +1,5 @@
+import { storeOutboxRecords } from '../../dev/scripts/outboxRecords.mts';
+import { storeSessionWithForms } from '../../dev/scripts/storedFormRefs.mts';
 import { captureScreen } from '../support/captureScreen.mts';
 import { expect, test } from '../support/fixtures.mts';
 import { launchWithForms, LONG_TITLE } from '../support/listedForms.mts';
@@ -17,6 +19,9 @@ test('home', async ({ app, page }) => {
   await app.pressButton('More actions for Cell biology quiz');
   await captureScreen(page, 'home-menu');
   await page.keyboard.press('Escape');
+
+  await page.getByRole('searchbox').fill('quiz');
+  await captureScreen(page, 'home-search');
 
   await page.getByRole('searchbox').fill('chess');
   await captureScreen(page, 'home-no-matches');
@@ -40,6 +45,32 @@ test('home with long text', async ({ app, page }) => {
   ]);
   await captureScreen(page, 'home-long-text');
 
+  await app.pressButton(/^More actions for Year 9/);
+  await captureScreen(page, 'home-menu-long-text');
+  await page.keyboard.press('Escape');
+
   await app.pressButton(/^Staff lunch order/);
   await captureScreen(page, 'home-menu-unavailable');
+
+  await app.pressButton('Remove from list');
+  await captureScreen(page, 'home-removed');
+});
+
+test('home before the first counts arrive', async ({ app, page }) => {
+  await page.route('**/overview', () => {});
+  await storeSessionWithForms(app, [
+    { formId: 'form-1', title: 'Cell biology quiz', isQuiz: true },
+    { formId: 'form-2', title: 'How was your visit?' },
+  ]);
+  await app.launchApp();
+  await page.getByText('Cell biology quiz').waitFor();
+  await captureScreen(page, 'home-loading');
+});
+
+test('empty home with unsent responses, offline', async ({ app, page }) => {
+  await storeOutboxRecords(app, [{}, {}, {}]);
+  await app.updateDeviceSettings({ isAirplaneMode: true });
+  await app.launchApp();
+  await page.getByText('No forms yet.').waitFor();
+  await captureScreen(page, 'home-empty-offline');
 });

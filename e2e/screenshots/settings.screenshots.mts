@@ -53,6 +53,52 @@ test('settings on the free plan', async ({ app, google, page }) => {
   await captureScreen(page, 'delete-account');
 });
 
+const STORE_STATES = [
+  {
+    name: 'upgrade-loading',
+    configureStore: () => {
+      window.previewDevice.purchases.getProducts = () => new Promise(() => {});
+    },
+  },
+  {
+    name: 'upgrade-store-error',
+    configureStore: () => {
+      window.previewDevice.purchases.getProducts = () =>
+        Promise.reject(new Error('scripted error'));
+    },
+  },
+  {
+    name: 'upgrade-unavailable',
+    configureStore: () => {
+      window.previewDevice.purchases.getProducts = async () => [];
+    },
+  },
+];
+
+for (const { name, configureStore } of STORE_STATES) {
+  test(name, async ({ app, page }) => {
+    await app.launchSignedIn();
+    await page.evaluate(configureStore);
+    await app.pressButton('Settings');
+    await app.pressButton('Upgrade');
+    await page.getByText('Do more with Formfern Pro').waitFor();
+    await captureScreen(page, name);
+  });
+}
+
+test('crash', async ({ app, page }) => {
+  await app.launchSignedIn();
+  // Rendering a null product throws.
+  await page.evaluate(() => {
+    window.previewDevice.purchases.getProducts = async () =>
+      JSON.parse('[null]');
+  });
+  await app.pressButton('Settings');
+  await app.pressButton('Upgrade');
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen(page, 'crash');
+});
+
 test('signing out with unsent responses', async ({ app, page }) => {
   await storeOutboxRecords(app, [{}, {}, {}]);
   await app.updateDeviceSettings({ isAirplaneMode: true });

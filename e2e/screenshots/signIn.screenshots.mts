@@ -1,6 +1,7 @@
+import { TestDevice } from '../../dev/scripts/TestDevice.mts';
 import { captureScreen } from '../support/captureScreen.mts';
 import { openConsentPage } from '../support/consent.mts';
-import { expect, test } from '../support/fixtures.mts';
+import { expect, getStackUrls, test } from '../support/fixtures.mts';
 
 test('sign-in', async ({ app, page }) => {
   await app.launchApp();
@@ -16,4 +17,13 @@ test('sign-in', async ({ app, page }) => {
 
   await app.updateDeviceSettings({ isAirplaneMode: true });
   await captureScreen(page, 'sign-in-offline');
+});
+
+test('sign-in after the session has expired', async ({ app, page }) => {
+  const { accessToken } = await app.storeSession();
+  const device = new TestDevice(getStackUrls().serverUrl, accessToken);
+  await device.sendRequest('POST', '/auth/signout');
+  await app.launchApp();
+  await expect(page.getByText(/^Your session has ended/)).toBeVisible();
+  await captureScreen(page, 'sign-in-expired');
 });
