@@ -3,8 +3,6 @@ import { Store } from '../utils/Store';
 export interface Toast {
   message: string;
   isError?: boolean;
-  /** For a screen without a footer to clear. */
-  isAtBottomEdge?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
