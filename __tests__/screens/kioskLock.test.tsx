@@ -85,6 +85,31 @@ describe('exiting', () => {
     ).toBeOnTheScreen();
   });
 
+  test('stays possible when storage is full', async () => {
+    const { platform } = await startKiosk();
+    jest
+      .spyOn(platform.keyValueStorage, 'removeMany')
+      .mockRejectedValue(new Error('database or disk is full'));
+
+    await holdExitCorner();
+
+    expect(
+      await screen.findByRole('heading', { name: 'Forms' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('shows an error and keeps the lock when the unlock prompt throws', async () => {
+    const { platform } = await startKiosk();
+    platform.deviceUnlock.requestUnlock.mockRejectedValue(
+      new Error('scripted sensor error'),
+    );
+
+    await holdExitCorner();
+
+    expect(await screen.findByText(/Couldn’t exit/)).toBeOnTheScreen();
+    expectKioskToBeCollecting();
+  });
+
   test('is not offered for a short press', async () => {
     const { platform, user } = await startKiosk();
 
