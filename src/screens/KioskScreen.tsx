@@ -12,7 +12,7 @@ import {
 import { IdleWarning } from '../components/runner/IdleWarning';
 import { KioskExitCorner } from '../components/runner/KioskExitCorner';
 import { KioskForm } from '../components/runner/KioskForm';
-import { Banner, Button, Screen, StatusView } from '../components/ui';
+import { Banner, Button, Screen, ScrollingStatusView } from '../components/ui';
 import { useKioskExit } from '../hooks/useKioskExit';
 import { useReadiness } from '../hooks/useReadiness';
 import { usePlatform } from '../hooks/useServices';
@@ -75,7 +75,7 @@ export function KioskScreen({ formId }: { formId: string }): ReactNode {
 function ThankYouView(): ReactNode {
   useEffect(() => AccessibilityInfo.announceForAccessibility('Thank you'), []);
   return (
-    <StatusView
+    <ScrollingStatusView
       icon={Check}
       title="Thank you"
       message="Your response has been saved."
@@ -85,14 +85,14 @@ function ThankYouView(): ReactNode {
 
 function RenderErrorView({ onRestart }: { onRestart: () => void }): ReactNode {
   return (
-    <StatusView
+    <ScrollingStatusView
       icon={CircleAlert}
       tone="error"
       title="Something went wrong"
       message="Your answers weren’t submitted. Please start again."
     >
       <Button label="Start again" onPress={onRestart} />
-    </StatusView>
+    </ScrollingStatusView>
   );
 }
 

@@ -4,7 +4,13 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { ErrorView } from '../components/ErrorView';
 import { OfflineFillGate } from '../components/runner/OfflineFillGate';
-import { AppBar, Banner, Button, Screen, StatusView } from '../components/ui';
+import {
+  AppBar,
+  Banner,
+  Button,
+  Screen,
+  ScrollingStatusView,
+} from '../components/ui';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useReadiness } from '../hooks/useReadiness';
 import { useServices } from '../hooks/useServices';
@@ -86,7 +92,7 @@ export function OfflineFillScreen({
     }
     if (isCorrection && (isSaved || stored.data === null)) {
       return (
-        <StatusView
+        <ScrollingStatusView
           icon={Check}
           title={isSaved ? 'Answers updated' : 'Nothing to correct'}
           message={
@@ -96,19 +102,19 @@ export function OfflineFillScreen({
           }
         >
           <Button label="Done" onPress={onBack} />
-        </StatusView>
+        </ScrollingStatusView>
       );
     }
     if (isSaved) {
       return (
-        <StatusView
+        <ScrollingStatusView
           icon={Check}
           title={texts.savedTitle}
           message={texts.formatTotal(savedCount)}
         >
           <Button label="Done" variant="secondary" onPress={onBack} />
           <Button label={texts.repeatLabel} onPress={startBlankResponse} />
-        </StatusView>
+        </ScrollingStatusView>
       );
     }
     return (

@@ -64,7 +64,7 @@ export function OutboxScreen({ onBack, ...links }: Props): ReactNode {
   }
 
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <AppBar title="Outbox" onBack={onBack}>
         {unsent.length > 0 && (
           <IconButton

@@ -12,7 +12,7 @@ import {
 } from '../../outbox/submissionText';
 import { contentColumn, spacing } from '../../theme';
 import { formatCount, formatNumber } from '../../utils/text';
-import { GroupLabel, ListGroupRow, StatisticRow } from '../ui';
+import { BottomInset, GroupLabel, ListGroupRow, StatisticRow } from '../ui';
 import {
   FailedSubmissionActions,
   type SubmissionLinks,
@@ -108,6 +108,7 @@ export function OutboxList({
       }}
       ListHeaderComponent={<StatisticRow statistics={statistics} />}
       ListHeaderComponentStyle={contentColumn}
+      ListFooterComponent={BottomInset}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
     />

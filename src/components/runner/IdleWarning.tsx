@@ -9,7 +9,7 @@ import {
 import { IDLE_WARNING_DURATION_MS } from '../../runner/KioskCycle';
 import { cornerRadius, spacing, useTheme } from '../../theme';
 import { formatCount } from '../../utils/text';
-import { Button, Card, StatusView } from '../ui';
+import { Button, FloatingCard, StatusView } from '../ui';
 
 const SECOND_MS = 1_000;
 const MAX_DIALOG_WIDTH = 360;
@@ -48,7 +48,7 @@ export function IdleWarning({
         { backgroundColor: colors.scrim },
       ]}
     >
-      <Card style={[styles.dialog, { borderColor: colors.separator }]}>
+      <FloatingCard style={styles.dialog}>
         <StatusView
           icon={Timer}
           tone="warning"
@@ -57,7 +57,7 @@ export function IdleWarning({
         >
           <Button label="I’m still here" isFlexible onPress={onContinue} />
         </StatusView>
-      </Card>
+      </FloatingCard>
     </Pressable>
   );
 }
@@ -71,8 +71,6 @@ const styles = StyleSheet.create({
   dialog: {
     width: '100%',
     maxWidth: MAX_DIALOG_WIDTH,
-    padding: 0,
-    borderWidth: 1,
     borderRadius: cornerRadius.sheet,
   },
 });

@@ -47,7 +47,7 @@ export function KioskForm({ readiness, cycle, phase }: Props): ReactNode {
       <StatusView
         icon={CirclePause}
         tone="neutral"
-        title="Not taking answers right now"
+        title="Not taking answers"
         message={`Please tell the organiser that ${describePauseReason(isPro, readiness)}.`}
       />
       <AppText variant="caption" color="mutedForeground" isCentered>

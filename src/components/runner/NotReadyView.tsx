@@ -125,7 +125,7 @@ function ClosedFormView({ form }: { form: Form }): ReactNode {
     },
   });
   const instruction = isOnline
-    ? 'Reopen it to collect answers. People with its link can then answer too.'
+    ? 'Reopen it to collect answers, here and through its link.'
     : 'Reconnect to reopen it.';
   return (
     <StatusView

@@ -7,7 +7,7 @@ import type { NewSubmission } from '../../outbox/submission';
 import type { FilledResponse } from '../../runner/FormSession';
 import type { RunnableForm } from '../../runner/readiness';
 import { DiscardGuard } from '../DiscardGuard';
-import { Button, ScrollColumn, Skeleton, StatusView } from '../ui';
+import { Button, ScrollColumn, Skeleton, ScrollingStatusView } from '../ui';
 import { NotReadyView } from './NotReadyView';
 import { OfflineFillForm } from './OfflineFillForm';
 
@@ -34,16 +34,16 @@ export function OfflineFillGate({
 
   if (!isPro && !formProps.isCorrection && !editedForm) {
     return (
-      <StatusView
+      <ScrollingStatusView
         icon={Sparkles}
         title="Offline fill needs Pro"
-        message="Responses that you already saved will still be sent."
+        message="Saved responses will still be sent."
       >
         <Button
           label="See Pro"
           onPress={() => requirePro('offlineFill', readiness.checkAgain)}
         />
-      </StatusView>
+      </ScrollingStatusView>
     );
   }
   if (!runnableForm || storedResponse === undefined) {

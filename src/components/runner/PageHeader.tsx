@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDisplayTitle } from '../../forms/formRef';
 import type { FormSession } from '../../runner/FormSession';
-import { spacing } from '../../theme';
+import { MAX_FONT_SCALE, spacing } from '../../theme';
 import { AppText, ProgressBar } from '../ui';
 
 const MAX_LARGE_TITLE_LENGTH = 60;
+// Both title variants then stop at about 40 points, where a long word still fits a small phone.
+const MAX_LARGE_TITLE_FONT_SCALE = 1.4;
 
 interface Props {
   session: FormSession;
@@ -17,6 +19,7 @@ export function PageHeader({ session, pageIndex, children }: Props): ReactNode {
   const { form, pages } = session;
   const page = pages[pageIndex];
   const title = page?.title || getDisplayTitle(form);
+  const isLargeTitle = title.length <= MAX_LARGE_TITLE_LENGTH;
   const progressLabel = `Page ${pageIndex + 1} of ${pages.length}`;
   return (
     <View style={styles.header}>
@@ -34,7 +37,10 @@ export function PageHeader({ session, pageIndex, children }: Props): ReactNode {
       <AppText
         role="heading"
         aria-live="polite"
-        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
+        variant={isLargeTitle ? 'largeTitle' : 'title'}
+        maxFontSizeMultiplier={
+          isLargeTitle ? MAX_LARGE_TITLE_FONT_SCALE : MAX_FONT_SCALE
+        }
       >
         {title}
       </AppText>

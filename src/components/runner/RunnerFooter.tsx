@@ -51,7 +51,7 @@ export function RunnerFooter({
     <View>
       <ScreenFooter>
         {status === 'saveFailed' && (
-          <FieldError message="Couldn’t save this response. The answers are still here. Check that this device has free space, then submit again." />
+          <FieldError message="Couldn’t save this response. Free up space on this device, then submit again." />
         )}
         <View style={styles.buttons}>
           {canGoBack && (
@@ -66,13 +66,17 @@ export function RunnerFooter({
             </View>
           )}
           {onStartOver && (
-            <Button
-              label="Start over"
-              variant="secondary"
-              onPress={() =>
-                session.hasInput() ? setIsConfirmingReset(true) : onStartOver()
-              }
-            />
+            <View style={styles.startOverButton}>
+              <Button
+                label="Start over"
+                variant="secondary"
+                onPress={() =>
+                  session.hasInput()
+                    ? setIsConfirmingReset(true)
+                    : onStartOver()
+                }
+              />
+            </View>
           )}
           <View style={styles.mainButton}>
             <Button
@@ -119,5 +123,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     borderRadius: cornerRadius.pill,
   },
-  mainButton: { flexGrow: 1 },
+  // The main button takes nearly all the spare width, unless large text wraps it to its own row.
+  startOverButton: { flexGrow: 1 },
+  mainButton: { flexGrow: 20 },
 });
