@@ -9,10 +9,10 @@ import {
   listSubmittedBodies,
   renderOfflineFill,
   RULES_ROUTE,
-  SUBMISSION_ROUTE,
 } from '../support/renderRunner';
 import { buildRules } from '../support/runnerBuilders';
 import { disposeServices, startServices } from '../support/startServices';
+import { SUBMIT_ROUTE } from '../support/submissions';
 
 const findNameInput = () => screen.findByPlaceholderText('Your answer');
 const findButton = name => screen.findByRole('button', { name });
@@ -180,7 +180,7 @@ describe('correcting a rejected submission', () => {
     const platform = await createRunnerPlatform({
       items: [buildQuestion(), buildChoiceQuestion({ required: true })],
     });
-    platform.api.rejectNextRequest(SUBMISSION_ROUTE, 'submission_rejected');
+    platform.api.rejectNextRequest(SUBMIT_ROUTE, 'submission_rejected');
     const { outbox } = await startServices(platform);
     await outbox.enqueueSubmission({
       localId,

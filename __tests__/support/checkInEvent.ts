@@ -3,7 +3,8 @@ import { buildGuests } from '../../src/checkin/guests';
 import { getGuestName } from '../../src/checkin/guestText';
 import { listAnswerFields } from '../../src/responses/answerFields';
 import { buildChoiceQuestion, buildQuestion } from './formBuilders';
-import { createRunnerPlatform, SUBMISSION_ROUTE } from './renderRunner';
+import { createRunnerPlatform } from './renderRunner';
+import { SUBMIT_ROUTE } from './submissions';
 import { RESPONSES_ROUTE } from './responseBuilders';
 import { startServices } from './startServices';
 
@@ -60,7 +61,7 @@ export class FakeEventServer {
       ...options,
     });
     platform.api.setHandler(CHECK_IN_ROUTE, this.handleSync);
-    platform.api.setHandler(SUBMISSION_ROUTE, this.handleSubmission);
+    platform.api.setHandler(SUBMIT_ROUTE, this.handleSubmission);
     platform.api.setHandler(RESPONSES_ROUTE, () => ({
       responses: this.responses,
       cursor: 'cursor',

@@ -11,10 +11,10 @@ import { buildForm, buildQuestion } from './formBuilders';
 import { renderApp } from './renderApp';
 import { buildRules } from './runnerBuilders';
 import { storeForms } from './storedForms';
+import { buildReceipt, SUBMIT_ROUTE } from './submissions';
 
 export const FORM_ROUTE = 'GET /forms/{formId}';
 export const RULES_ROUTE = 'GET /forms/{formId}/responderRules';
-export const SUBMISSION_ROUTE = 'POST /forms/{formId}/submissions';
 
 function getAccountStorage(platform) {
   return createAccountStorage(platform.keyValueStorage, ACCOUNT.providerUserId);
@@ -39,10 +39,7 @@ export async function createRunnerPlatform({
   );
   platform.api.setHandler(FORM_ROUTE, () => form);
   platform.api.setHandler(RULES_ROUTE, () => rules);
-  platform.api.setHandler(SUBMISSION_ROUTE, ({ body }) => ({
-    localId: body.localId,
-    status: 'delivered',
-  }));
+  platform.api.setHandler(SUBMIT_ROUTE, buildReceipt);
   return platform;
 }
 
@@ -59,7 +56,7 @@ export function renderOfflineFill(platform, params = {}) {
 }
 
 export function listSubmittedBodies(platform) {
-  return platform.api.listRequests(SUBMISSION_ROUTE).map(({ body }) => body);
+  return platform.api.listRequests(SUBMIT_ROUTE).map(({ body }) => body);
 }
 
 export function listStorageKeysContaining(platform, text) {

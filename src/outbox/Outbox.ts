@@ -25,7 +25,7 @@ const INITIAL_DELIVERY_STATE = {
 
 type InsertListener = (submission: UnsentSubmission) => void;
 
-export interface OutboxContext extends DeliveryContext {
+interface OutboxContext extends DeliveryContext {
   storage: SubmissionStorage;
   getCachedForm: (formId: string) => Form | undefined;
 }

@@ -7,7 +7,7 @@ import {
 } from './submission';
 
 /** A replaced submission is overwritten with a tombstone until its key is deleted. */
-export type StoredSubmission = Submission | { state: 'replaced' };
+type StoredSubmission = Submission | { state: 'replaced' };
 
 export const problemSchema = v.object({
   reason: v.picklist([

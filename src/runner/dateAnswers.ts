@@ -10,7 +10,7 @@ const DURATION_PATTERN = /^(\d{2}):[0-5]\d:[0-5]\d$/;
 const NOON_HOUR = 12;
 
 /** The two halves of a date answer. Either is empty until it is chosen. */
-export interface DateAndTime {
+interface DateAndTime {
   date: string;
   time: string;
 }

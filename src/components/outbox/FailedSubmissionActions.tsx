@@ -3,7 +3,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import {
   useOutboxAction,
   useReopenAndSend,
-  useRetry,
+  useRetrySubmission,
 } from '../../hooks/useOutboxActions';
 import { useServices } from '../../hooks/useServices';
 import {
@@ -33,7 +33,7 @@ export function FailedSubmissionActions({
   const isOnline = useIsOnline();
   const { formId, localId } = submission;
   const reopen = useReopenAndSend(submission);
-  const retry = useRetry(submission);
+  const retry = useRetrySubmission(submission);
   const resend = useOutboxAction('Couldn’t send it again.', () =>
     outbox.resendSubmission(localId),
   );

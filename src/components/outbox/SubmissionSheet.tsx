@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useRetry } from '../../hooks/useOutboxActions';
+import { useRetrySubmission } from '../../hooks/useOutboxActions';
 import { useServices } from '../../hooks/useServices';
 import { useStoreSelector } from '../../hooks/useStore';
 import { isAmbiguous, type UnsentSubmission } from '../../outbox/submission';
@@ -36,7 +36,7 @@ export function SubmissionSheet({
   onDelete,
 }: Props): ReactNode {
   const isOnline = useIsOnline();
-  const retry = useRetry(submission);
+  const retry = useRetrySubmission(submission);
   const nextAttemptText = isOnline && describeNextAttempt(submission);
   const footer = (
     <ButtonRow>
