@@ -10,6 +10,8 @@ import {
 } from './support/runnerActions.mts';
 import { buildQuestionItem } from './support/runnerForms.mts';
 
+const YEAR_MS = 365 * 86_400_000;
+
 test.use({ plan: 'pro' });
 
 function buildTextItem(title: string, questionId: string) {
@@ -97,6 +99,26 @@ test('answers to a deleted form are exported as CSV', async ({
   expect(text).toContain('Timestamp,Form,Status,Guest name,Diet\r\n');
   expect(text).toContain('Gala RSVP,Form not found,Amara,"Vegan, no nuts"\r\n');
 });
+
+for (const [direction, jumpMs] of [
+  ['forward', YEAR_MS],
+  ['back', -YEAR_MS],
+] as const) {
+  test(`a queued response is sent once after the clock jumps a year ${direction}`, async ({
+    app,
+    google,
+    page,
+  }) => {
+    await page.clock.install();
+    const formId = await queueResponse(app, google);
+
+    await page.clock.setSystemTime(Date.now() + jumpMs);
+    await app.updateDeviceSettings({ isAirplaneMode: false });
+
+    await expect(page.getByLabel('Sent: 1')).toBeVisible();
+    expect(await listRecordedValues(google, formId)).toHaveLength(1);
+  });
+}
 
 test('a browser can fill in the fake responder page across sections', async ({
   app,
