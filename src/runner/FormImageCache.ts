@@ -4,6 +4,7 @@ import { isChoiceQuestion, type Form, type Option } from '../forms/types';
 import type { AccountContext } from '../services/serviceContext';
 import type { RecordFormat } from '../services/storage/recordFormat';
 import { logError } from '../utils/logging';
+import { SerialQueue } from '../utils/SerialQueue';
 
 /** A form's downloaded images, by image key. */
 type ImageIndex = Record<
@@ -51,7 +52,7 @@ function listImageUris(form: Form): Map<string, string> {
 
 /** Keeps each form's images on the device, for collecting offline. */
 export class FormImageCache {
-  private lastRun: Promise<unknown> = Promise.resolve();
+  private readonly downloadQueue = new SerialQueue();
 
   constructor(
     private readonly context: Pick<
@@ -73,9 +74,7 @@ export class FormImageCache {
   /** Downloads new and changed images, and deletes those that `form` no longer has. */
   downloadImages(form: Form): Promise<void> {
     // Each run reads and rewrites an index, so runs are serialized.
-    const result = this.lastRun.then(() => this.replaceImages(form));
-    this.lastRun = Promise.allSettled([result]);
-    return result;
+    return this.downloadQueue.runTask(() => this.replaceImages(form));
   }
 
   private async replaceImages(form: Form): Promise<void> {
