@@ -211,7 +211,7 @@ describe('an edit with an unknown outcome', () => {
     expect(server.listTitles()).toEqual(['A', 'B', 'C', 'D2']);
   });
 
-  test('is not doubled by Retry when the read after it failed too', async () => {
+  test('is not duplicated by Retry when the read after it failed too', async () => {
     const { api, session, server, addItem, getFailures, waitUntilIdle } =
       await openSession();
     server.loseNextReply();

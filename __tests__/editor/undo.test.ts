@@ -80,7 +80,7 @@ test('restores the grading of 150 questions in batches that the server accepts',
   expect(inverseEdits.map(edit => edit.gradingEdits.length)).toEqual([99, 51]);
 });
 
-test('does not double a question when its undone deletion fails', async () => {
+test('does not duplicate a question when its undone deletion fails', async () => {
   const { api, session, server, getFailures, waitUntilIdle } =
     await openSession();
   api.rejectNextRequest(WRITE_ROUTE, 'provider_rejected');

@@ -12,6 +12,9 @@ import { listItemsJumpingTo } from './jumps';
 export const CONFLICT_MESSAGE = 'This form changed elsewhere; reloaded';
 export const OFFLINE_MESSAGE = 'Reconnect to edit';
 
+// Fits the first line of a toast.
+const MAX_QUOTED_LENGTH = 20;
+
 const EDIT_ERROR_MESSAGES: ErrorMessages = {
   invalid_request: 'Google Forms doesn’t allow this change.',
   provider_rejected: 'Google Forms refused this change.',
@@ -53,10 +56,10 @@ function describeTarget(edit: Edit, items: readonly Item[]): string {
     case 'updateSettings':
       return 'the form’s settings';
     case 'createItem':
-      return quoteItemTitle(edit.item);
+      return quoteItemTitle(edit.item, MAX_QUOTED_LENGTH);
     default: {
       const item = findItem(items, getTargetId(edit));
-      return item ? quoteItemTitle(item) : 'your change';
+      return item ? quoteItemTitle(item, MAX_QUOTED_LENGTH) : 'your change';
     }
   }
 }

@@ -10,10 +10,6 @@ interface ItemBadge {
 /** Returns what a card shows below its title: the first entries, correct answers, and a count of the rest. */
 export function listItemBadges(item: Item): ItemBadge[] {
   const badges = isAnswerableItem(item) ? listAllBadges(item.question) : [];
-  // "+1 more" would take as much room as the entry that it hides.
-  if (badges.length <= MAX_BADGE_COUNT + 1) {
-    return badges;
-  }
   const laterCorrectBadges = badges
     .slice(MAX_BADGE_COUNT)
     .filter(badge => badge.isCorrect);
@@ -22,9 +18,10 @@ export function listItemBadges(item: Item): ItemBadge[] {
     ...laterCorrectBadges.slice(0, MAX_BADGE_COUNT),
   ];
   const hiddenCount = badges.length - shownBadges.length;
-  return hiddenCount > 0
+  // "+1 more" would be as wide as the entry that it hides.
+  return hiddenCount > 1
     ? [...shownBadges, { label: `+${hiddenCount} more` }]
-    : shownBadges;
+    : badges;
 }
 
 function listAllBadges(question: Question): ItemBadge[] {

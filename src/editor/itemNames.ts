@@ -1,7 +1,5 @@
 import type { Item } from '../forms/types';
 
-const MAX_QUOTED_TITLE_LENGTH = 28;
-
 const KIND_NAMES: Record<Item['kind'], string> = {
   question: 'Question',
   grid: 'Question',
@@ -19,11 +17,11 @@ export function getItemTitle(item: Item): string {
   return item.title.trim() || `Untitled ${getKindName(item).toLowerCase()}`;
 }
 
-/** Returns the title in quotation marks, shortened to fit a message. */
-export function quoteItemTitle(item: Item): string {
-  const characters = Array.from(getItemTitle(item).replace(/\s+/g, ' '));
-  const ellipsis = characters.length > MAX_QUOTED_TITLE_LENGTH ? '…' : '';
-  return `“${characters.slice(0, MAX_QUOTED_TITLE_LENGTH).join('').trimEnd()}${ellipsis}”`;
+/** Returns the title in quotation marks, shortened to `maxLength` code points at the end of a word. */
+export function quoteItemTitle(item: Item, maxLength: number): string {
+  const title = getItemTitle(item).replace(/\s+/g, ' ');
+  const prefix = Array.from(title).slice(0, maxLength).join('');
+  return prefix === title ? `“${title}”` : `“${prefix.replace(/ \S*$/, '')}…”`;
 }
 
 /** Returns each section's number by itemId. The items before the first break are section 1. */

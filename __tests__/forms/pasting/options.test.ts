@@ -78,6 +78,13 @@ test('makes a short answer of a question without options', () => {
   ).toMatchObject([{ type: 'short' }, { type: 'short' }]);
 });
 
+test.each([
+  ['paragraph', '1. Explain how a delta forms. [4 marks]'],
+  ['short', '1. Describe ice in one word. (2 pts)\nAnswer: solid'],
+])('gives the type %s to %j', (type, text) => {
+  expect(parseQuestions(text)).toMatchObject([{ type }]);
+});
+
 test('reads a bulleted list of questions', () => {
   expect(
     parseTitles('Trip survey', '- Can you come?', '- Who is driving?'),

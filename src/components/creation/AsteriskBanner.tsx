@@ -23,7 +23,7 @@ export function AsteriskBanner({ options }: Props): ReactNode {
       isInset
       icon={Asterisk}
       tone="neutral"
-      message={`The * in “${options[0]}”${otherOptions} was read as “correct” and removed. If it belongs there, tap the question to put it back.`}
+      message={`The * in “${options[0]}”${otherOptions} was read as “correct”, not as text.`}
       action={{ label: 'OK', onPress: () => setIsDismissed(true) }}
     />
   );

@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { encode } from 'uqr';
 import { cornerRadius, useTheme } from '../../theme';
@@ -7,14 +7,18 @@ import { cornerRadius, useTheme } from '../../theme';
 // The blank margin that the QR standard requires, in modules.
 const QUIET_ZONE_SIZE = 4;
 
+const MAX_SIZE = 480;
+const WINDOW_WIDTH_RATIO = 0.68;
+const WINDOW_HEIGHT_RATIO = 0.5;
+
 interface Props {
   text: string;
   label: string;
-  size: number;
 }
 
-export function QrCode({ text, label, size }: Props): ReactNode {
+export function QrCode({ text, label }: Props): ReactNode {
   const { colors } = useTheme();
+  const size = useQrCodeSize();
   const { moduleCount, path } = useMemo(() => buildQrPath(text), [text]);
   return (
     <View
@@ -31,6 +35,28 @@ export function QrCode({ text, label, size }: Props): ReactNode {
         <Path d={path} fill={colors.qrForeground} />
       </Svg>
     </View>
+  );
+}
+
+export function QrCodeSkeleton(): ReactNode {
+  const { colors } = useTheme();
+  const size = useQrCodeSize();
+  return (
+    <View
+      style={[
+        styles.frame,
+        { width: size, height: size, backgroundColor: colors.separator },
+      ]}
+    />
+  );
+}
+
+function useQrCodeSize(): number {
+  const { width, height } = useWindowDimensions();
+  return Math.min(
+    MAX_SIZE,
+    width * WINDOW_WIDTH_RATIO,
+    height * WINDOW_HEIGHT_RATIO,
   );
 }
 

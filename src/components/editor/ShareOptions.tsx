@@ -5,7 +5,7 @@ import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Form } from '../../forms/types';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
@@ -13,10 +13,6 @@ import { getErrorMessage } from '../../services/api/errorMessages';
 import { spacing } from '../../theme';
 import { Banner, Button, ButtonRow, FieldError, ListItem } from '../ui';
 import { QrCode } from './QrCode';
-
-const MAX_QR_CODE_SIZE = 480;
-const QR_CODE_WIDTH_RATIO = 0.68;
-const QR_CODE_HEIGHT_RATIO = 0.5;
 
 interface Props {
   form: Form;
@@ -27,7 +23,6 @@ interface Props {
 export function ShareOptions({ form, onShare }: Props): ReactNode {
   const { platform, publishing } = useServices();
   const isOnline = useIsOnline();
-  const window = useWindowDimensions();
   const copyMutation = useMutation({
     mutationFn: () => platform.clipboard.writeText(form.responderUri),
   });
@@ -41,15 +36,7 @@ export function ShareOptions({ form, onShare }: Props): ReactNode {
 
   return (
     <View style={styles.content}>
-      <QrCode
-        text={form.responderUri}
-        label="QR code of the form’s link"
-        size={Math.min(
-          MAX_QR_CODE_SIZE,
-          window.width * QR_CODE_WIDTH_RATIO,
-          window.height * QR_CODE_HEIGHT_RATIO,
-        )}
-      />
+      <QrCode text={form.responderUri} label="QR code of the form’s link" />
       {form.acceptingResponses ? (
         <ListItem
           layout="flush"

@@ -5,6 +5,7 @@ import type { Form } from '../../forms/types';
 import { logError } from '../../utils/logging';
 import { ErrorView } from '../ErrorView';
 import { Sheet, Skeleton, useWaitUntilSheetCloses } from '../ui';
+import { QrCodeSkeleton } from './QrCode';
 import { ShareOptions } from './ShareOptions';
 
 interface Props {
@@ -55,6 +56,9 @@ function ShareContent({ formId, onShare }: ContentProps): ReactNode {
   return error ? (
     <ErrorView title="Couldn’t load the link" error={error} onRetry={refetch} />
   ) : (
-    <Skeleton cardCount={2} />
+    <>
+      <QrCodeSkeleton />
+      <Skeleton cardCount={1} lineCount={3} />
+    </>
   );
 }

@@ -3,6 +3,9 @@ import type { Loss } from '../../editor/losses';
 import type { Item } from '../../forms/types';
 import type { Prompt } from './useConfirmation';
 
+// Fits two lines of a sheet's title.
+const MAX_QUOTED_LENGTH = 50;
+
 const LOSS_MESSAGES: Record<Loss, string> = {
   answers:
     'Answers that people already gave will be detached from this question. Undo can’t attach them again.',
@@ -37,7 +40,7 @@ export const UNDO_PROMPT: Prompt = {
 
 export function buildDeletePrompt(item: Item, losses: Loss[]): Prompt {
   return {
-    title: `Delete ${quoteItemTitle(item)}?`,
+    title: `Delete ${quoteItemTitle(item, MAX_QUOTED_LENGTH)}?`,
     message: describeLosses(losses),
     confirmLabel: 'Delete anyway',
     cancelLabel: 'Keep it',

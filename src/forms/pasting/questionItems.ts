@@ -21,6 +21,7 @@ import { joinTexts } from './wrapping';
 
 const MULTIPLE_ANSWER_HINT =
   /all that apply|\((?:choose|select|tick|pick) (?:two|three|[2-9])\b/i;
+const LONG_ANSWER_HINT = /^(?:explain|describe|discuss|compare|evaluate)\b/i;
 const REQUIRED_MARK = /(?<=[?:.]) ?\*$/;
 const EMPTY_ANSWER = /^[_. ]*$/;
 
@@ -55,9 +56,9 @@ export function buildQuestionItem(
     reportUnparsed,
   );
   const question = buildQuestion({
+    title,
     values: [...new Set(choices.map(choice => choice.value))],
     correctAnswers,
-    allowsMultiple: MULTIPLE_ANSWER_HINT.test(title),
     points:
       points ??
       defaults.points ??
@@ -134,13 +135,17 @@ function readCorrectAnswers(
 }
 
 function buildQuestion(content: {
+  title: string;
   values: string[];
   correctAnswers: string[];
-  allowsMultiple: boolean;
   points: number;
   feedback: string;
 }): Question {
-  const { values, correctAnswers, allowsMultiple, points, feedback } = content;
+  const { title, values, correctAnswers, points, feedback } = content;
+  const isGradedManually = points > 0 && correctAnswers.length === 0;
+  if (values.length === 0 && isGradedManually && LONG_ANSWER_HINT.test(title)) {
+    return createQuestion('paragraph', { points, feedbackGeneral: feedback });
+  }
   if (values.length === 0) {
     return createQuestion('short', {
       correctAnswers,
@@ -149,7 +154,9 @@ function buildQuestion(content: {
     });
   }
   const type =
-    allowsMultiple || correctAnswers.length > 1 ? 'checkbox' : 'radio';
+    MULTIPLE_ANSWER_HINT.test(title) || correctAnswers.length > 1
+      ? 'checkbox'
+      : 'radio';
   return createQuestion(type, {
     options: values.map(createOption),
     correctAnswers,
