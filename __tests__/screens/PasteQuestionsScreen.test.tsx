@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { renderCreationScreen } from '../support/formCreation';
 
 const QUIZ = '1. Capital of France?\na) Rome\nb) Paris *\nName the river.';
@@ -91,7 +91,8 @@ test('returns to the pasted text when the draft is discarded', async () => {
   await pressButton('Back');
   await pressButton('Discard');
 
-  expect(
-    await screen.findByDisplayValue(/Capital of France/),
-  ).toBeOnTheScreen();
+  const field = await screen.findByLabelText('Your questions');
+  // Flushes the effects with which the navigator releases the draft's discard guard.
+  await act(async () => {});
+  expect(field).toHaveDisplayValue(/Capital of France/);
 });

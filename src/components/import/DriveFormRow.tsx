@@ -5,7 +5,7 @@ import type { DriveForm } from '../../hooks/useDriveForms';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import { useStoreSelector } from '../../hooks/useStore';
-import { formatDay } from '../../utils/time';
+import { formatInlineDay } from '../../utils/time';
 import { Badge, ListItem, Spinner } from '../ui';
 
 interface Props {
@@ -20,14 +20,11 @@ export function DriveFormRow({ form, isImporting, onPress }: Props): ReactNode {
   const formRef = useStoreSelector(formList, () =>
     formList.getFormRef(form.formId),
   );
-  const day = formatDay(form.modifiedAt).replace(/^(Today|Yesterday)$/, word =>
-    word.toLowerCase(),
-  );
   return (
     <ListItem
       icon={FileText}
       title={getDisplayTitle(form)}
-      detail={`Edited ${day}`}
+      detail={`Edited ${formatInlineDay(form.modifiedAt)}`}
       accessory={
         isImporting ? (
           <Spinner label="Importing" />
