@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createFakePlatform } from '../support/fakePlatform';
 import { buildForm } from '../support/formBuilders';
 import { pullToRefresh, renderApp } from '../support/renderApp';
@@ -7,6 +8,13 @@ import { storeSubmission } from '../support/submissions';
 
 const OVERVIEW_ROUTE = 'GET /forms/{formId}/overview';
 const form = buildForm();
+
+function setFontScale(fontScale) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
+// React Native's Jest preset defaults to a font scale of 2.
+beforeEach(() => setFontScale(1));
 
 function setOverview(api, fields) {
   api.setHandler(OVERVIEW_ROUTE, ({ params }) =>
@@ -45,6 +53,17 @@ test('draws the stored count without a connection', async () => {
   expect(
     screen.getByLabelText('Club signup, Accepting, Just now, 1,200 responses'),
   ).toBeOnTheScreen();
+});
+
+test('shows the counts on their own line under large text', async () => {
+  setFontScale(2);
+
+  await renderHome({
+    isOnline: false,
+    formRefFields: { responseCount: 90, seenResponseCount: 87 },
+  });
+
+  expect(screen.getByText('90 responses, 3 new')).toBeOnTheScreen();
 });
 
 test('is read-only with a banner while offline', async () => {
