@@ -17,6 +17,8 @@ import {
 const PUBLISH_ROUTE = 'PUT /forms/{formId}/publishState';
 const CLOSED = buildFailure('form_closed');
 
+beforeEach(() => jest.useFakeTimers());
+
 async function renderOutbox(
   submissions,
   {
