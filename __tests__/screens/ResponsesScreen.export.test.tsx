@@ -27,6 +27,7 @@ async function waitForExportedNames() {
 }
 
 beforeEach(async () => {
+  jest.useFakeTimers();
   platform = await createResponsesPlatform();
 });
 

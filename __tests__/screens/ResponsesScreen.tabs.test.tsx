@@ -19,6 +19,8 @@ import {
   buildResponse,
 } from '../support/responseBuilders';
 
+beforeEach(() => jest.useFakeTimers());
+
 async function renderForm(items, responses, formFields = {}) {
   const form = buildForm({ items, ...formFields });
   return renderLoadedResponses(

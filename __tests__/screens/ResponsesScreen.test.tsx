@@ -20,6 +20,8 @@ const FOUR_RESPONSES = [
   buildResponse(3, { answers: { drink: ['Coffee'] } }),
 ];
 
+beforeEach(() => jest.useFakeTimers());
+
 function serveFirstPage(platform, laterReply) {
   platform.api.setHandler(RESPONSES_ROUTE, ({ query }) =>
     query.cursor

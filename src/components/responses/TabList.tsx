@@ -46,7 +46,11 @@ export function TabList<Row>({
     <FlashList
       ref={listRef}
       data={rows}
-      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+      initialScrollIndex={
+        initialIndex > 0 && initialIndex < rows.length
+          ? initialIndex
+          : undefined
+      }
       keyExtractor={keyExtractor}
       renderItem={({ item, index }) =>
         layout === 'cards' ? (
