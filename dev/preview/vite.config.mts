@@ -1,5 +1,5 @@
-import babel from '@rolldown/plugin-babel';
-import { defineConfig } from 'vite';
+import { babel } from '@rollup/plugin-babel';
+import { defineConfig, type Plugin } from 'vite';
 
 const SERVER_URL = process.env.PUBLIC_URL ?? 'http://127.0.0.1:8000';
 
@@ -21,25 +21,20 @@ const proxy = {
   },
 };
 
-function createWorkletsPlugin(): ReturnType<typeof babel> {
+const DEPENDENCY_WITHOUT_WORKLETS =
+  /node_modules[\\/](?!react-native-(reanimated|worklets|gesture-handler|sortables|keyboard-controller)[\\/])/;
+const WORKLET_SYNTAX = /['"]worklet['"]|use(Animated|Derived|\w+Gesture)\w*\(/;
+
+function createWorkletsPlugin(): Plugin {
   return babel({
-    exclude:
-      /node_modules[\\/](?!react-native-(reanimated|worklets|gesture-handler|sortables|keyboard-controller)[\\/])|\0/,
-    sourceMap: false,
-    presets: [
-      {
-        preset: () => ({
-          plugins: [
-            ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
-          ],
-        }),
-        rolldown: {
-          filter: {
-            code: /['"]worklet['"]|use(Animated|Derived|\w+Gesture)\w*\(/,
-          },
-        },
-      },
-    ],
+    babelHelpers: 'bundled',
+    babelrc: false,
+    configFile: false,
+    extensions: SOURCE_EXTENSIONS,
+    filter: (id, code) =>
+      !DEPENDENCY_WITHOUT_WORKLETS.test(id) && WORKLET_SYNTAX.test(code),
+    parserOpts: { plugins: ['jsx'] },
+    plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
   });
 }
 
