@@ -4,7 +4,8 @@ import { runManagementCommand } from '../dev/scripts/processes.mts';
 import { startTemporaryStack } from '../dev/scripts/temporaryStack.mts';
 import { generateTestEmail } from '../dev/scripts/testSession.mts';
 import { openConsentPage } from './support/consent.mts';
-import { expect, getStackUrls, test } from './support/fixtures.mts';
+import { test } from './support/editor.mts';
+import { expect, getStackUrls } from './support/fixtures.mts';
 import { openResponses } from './support/responses.mts';
 
 const QUESTION_ID = '0000000a';
@@ -27,7 +28,7 @@ const GOOGLE_FAULTS = [
     { status: 200, body: 'truncated' },
     'Google isn’t responding',
   ],
-  ['nothing', { latencyMs: 30_000 }, 'Google isn’t responding'],
+  ['nothing', { latencyMs: 30_000, status: 504 }, 'Google isn’t responding'],
 ];
 
 /** Leaves the app on Responses with one response, while Google holds a second. */
@@ -53,6 +54,22 @@ for (const [name, fault, expectedMessage] of GOOGLE_FAULTS) {
 
     await expect(page.getByText(expectedMessage).first()).toBeVisible();
     await expect(page.getByLabel('Responses: 1')).toBeVisible();
+  });
+
+  test(`Retry saves an edit after Google answers ${name}`, async ({
+    app,
+    editor,
+  }) => {
+    await editor.openForm(FORM);
+    await editor.addWriteFault(fault);
+    await app.pressButton('Edit Name');
+    await editor.getField('Question').fill('Full name');
+    await editor.pressSheetButton('Save');
+
+    await app.pressButton('Retry');
+
+    await editor.getCard('Full name').waitFor();
+    expect(await editor.readSavedTitles()).toEqual(['Full name']);
   });
 }
 

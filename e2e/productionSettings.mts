@@ -1,15 +1,22 @@
 // Runs on production settings with Redis, a Celery worker and two server processes:
-//   tsx --experimental-websocket e2e/redisNotifications.mts
-import { expect } from '@playwright/test';
+//   tsx --experimental-websocket e2e/productionSettings.mts
+import { chromium, expect } from '@playwright/test';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { after, test } from 'node:test';
+import { getChromiumLaunchOptions } from '../dev/scripts/chromium.mts';
 import { FakeGoogleControl } from '../dev/scripts/FakeGoogleControl.mts';
+import { PreviewApp } from '../dev/scripts/PreviewApp.mts';
 import { startProductionStack } from '../dev/scripts/productionStack.mts';
 import { runManagementCommand } from '../dev/scripts/processes.mts';
 import { receiveMessage, TestDevice } from '../dev/scripts/TestDevice.mts';
 import { generateTestEmail } from '../dev/scripts/testSession.mts';
+import {
+  getTextbox,
+  listRecordedValues,
+  openOfflineFill,
+} from './support/runnerActions.mts';
 
 const QUESTION_ID = '0000000a';
 const FORM = {
@@ -107,6 +114,28 @@ test('editing, submitting and signing out work without Redis', async () => {
   const { form, responses } = await google.getForm(formId);
   assert.deepEqual([form.info.title, responses.length], ['Chess club', 1]);
   await assert.rejects(device.sendRequest('GET', '/account'), /status=401/);
+});
+
+test('the app delivers a response without Redis', async context => {
+  const { email, formId } = await createWatchingOwner();
+  await stack.startPreview();
+  const browser = await chromium.launch(getChromiumLaunchOptions());
+  context.after(() => browser.close());
+  const app = new PreviewApp(await browser.newPage(), stack, email);
+
+  await runWithoutRedis(async () => {
+    await app.launchSignedIn();
+    await app.importForm(formId);
+    await openOfflineFill(app);
+    await getTextbox(app, 'Name').fill('Amara');
+    await app.pressButton('Submit');
+    await app.pressButton('Done');
+    await app.pressButton('Back');
+    await app.pressButton(/^Outbox/);
+    await app.page.getByLabel('Sent: 1').waitFor();
+  });
+
+  assert.deepEqual(await listRecordedValues(google, formId), [['Amara']]);
 });
 
 test('a response during a Redis outage is announced afterwards', async () => {
