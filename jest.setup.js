@@ -1,6 +1,7 @@
 import '@shopify/flash-list/jestSetup';
 import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
@@ -51,4 +52,6 @@ timeoutManager.setTimeoutProvider({
   clearInterval: timer => clearInterval(timer),
 });
 
+// The automatic cleanup yields to the event loop first, so timers update the tree outside act().
+afterEach(() => cleanupAsync());
 afterEach(() => jest.useRealTimers());

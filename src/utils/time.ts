@@ -9,7 +9,7 @@ type Timestamp = string | number;
 const MAX_DAYS_WITHOUT_YEAR = 180;
 
 /** Formats "Today", "Yesterday", "Monday", "2 Jan" or "18 Dec 2025". */
-export function formatDay(time: Timestamp, nowMs = Date.now()): string {
+function formatDay(time: Timestamp, nowMs = Date.now()): string {
   const dayCount = differenceInCalendarDays(nowMs, time);
   if (dayCount === 0) {
     return 'Today';
