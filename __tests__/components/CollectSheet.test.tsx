@@ -22,14 +22,14 @@ async function pressStartKiosk(user) {
 test('starts the kiosk without a connection', async () => {
   const platform = await createRunnerPlatform({ isOnline: false });
 
-  await pressStartKiosk(await chooseCollectMode(platform, /^Kiosk/));
+  await pressStartKiosk(await chooseCollectMode(platform, 'Kiosk'));
 
   expect(await findButton('Exit kiosk')).toBeOnTheScreen();
 });
 
 test('does not start a kiosk whose lock cannot be stored', async () => {
   const platform = await createRunnerPlatform();
-  const user = await chooseCollectMode(platform, /^Kiosk/);
+  const user = await chooseCollectMode(platform, 'Kiosk');
   platform.keyValueStorage.isFull = true;
 
   await pressStartKiosk(user);
@@ -41,7 +41,7 @@ test('refuses the kiosk on a device without a screen lock', async () => {
   const platform = await createRunnerPlatform();
   platform.deviceUnlock.isAvailable.mockResolvedValue(false);
 
-  await chooseCollectMode(platform, /^Kiosk/);
+  await chooseCollectMode(platform, 'Kiosk');
 
   expect(
     await screen.findByText('Set up a screen lock first'),
@@ -56,7 +56,7 @@ test('refuses the kiosk for a form that needs sign-in', async () => {
     ruleFields: { blockers: ['signInRequired'] },
   });
 
-  await chooseCollectMode(platform, /^Kiosk/);
+  await chooseCollectMode(platform, 'Kiosk');
 
   expect(await screen.findByText('People must sign in')).toBeOnTheScreen();
   expect(

@@ -177,7 +177,7 @@ test('restores a removed form with Undo', async () => {
 
 test.each([
   ['Share', 'Copy link'],
-  ['Collect', /^Kiosk/],
+  ['Collect', 'Kiosk'],
 ])('opens %s from the row menu', async (menuItem, expectedButton) => {
   const { user } = await renderHome({ overview: {} });
 
