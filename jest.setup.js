@@ -4,6 +4,10 @@ import '@testing-library/react-native/dont-cleanup-after-each';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+} from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -30,6 +34,12 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
 
 // React Native's own mock has no native tag, which Reanimated's useScrollOffset subscribes to.
 ScrollView.prototype.getScrollableNode = () => 1;
+
+// On each render, Reanimated warns about the dependency arrays that react-native-sortables passes.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+// react-native-modal reads the deprecated InteractionManager, which would warn in each test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
 
 configure({ asyncUtilTimeout: 15_000 });
 
