@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { Children, isValidElement, useState, type ReactNode } from 'react';
 import {
   StyleSheet,
   useWindowDimensions,
@@ -51,14 +51,25 @@ export function SortableList<Row>({
   const durationMs = useMotionDurationMs();
   const windowWidth = useWindowDimensions().width;
   const [width, setWidth] = useState(() => estimateListWidth(windowWidth));
-  const { isDragging, ...dragCallbacks } = useRowDrag(rows, (row, toIndex) =>
-    onMove(getKey(row), toIndex),
-  );
+  const { isDragging, ...dragCallbacks } = useRowDrag(handleDrop);
   const listHeight = useSharedValue(0);
   const isNearEnd = useIsNearEnd(scrollRef, listHeight);
   const mountedCount = useMountedCount(rows.length, { isDragging, isNearEnd });
   if (rows.length === 0) {
     return null;
+  }
+
+  const rowElements = rows.slice(0, mountedCount).map((row, index) => (
+    <View key={getKey(row)} style={{ width }}>
+      {renderRow(row, index)}
+    </View>
+  ));
+
+  function handleDrop(elementKey: string, toIndex: number): void {
+    const row = rows[findElementIndex(rowElements, elementKey)];
+    if (row) {
+      onMove(getKey(row), toIndex);
+    }
   }
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -92,14 +103,17 @@ export function SortableList<Row>({
         itemsLayoutTransitionMode="reorder"
         {...dragCallbacks}
       >
-        {rows.slice(0, mountedCount).map((row, index) => (
-          <View key={getKey(row)} style={{ width }}>
-            {renderRow(row, index)}
-          </View>
-        ))}
+        {rowElements}
       </Sortable.Flex>
       {mountedCount < rows.length && <Skeleton cardCount={1} />}
     </View>
+  );
+}
+
+/** Sortable.Flex reports `elementKey` with the prefix that Children.toArray adds. */
+function findElementIndex(elements: ReactNode, elementKey: string): number {
+  return Children.toArray(elements).findIndex(
+    element => isValidElement(element) && element.key === elementKey,
   );
 }
 

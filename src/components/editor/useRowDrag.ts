@@ -3,39 +3,41 @@ import { usePlatform } from '../../hooks/useServices';
 
 interface RowDrag {
   isDragging: boolean;
-  onDragStart: (params: { fromIndex: number }) => void;
+  onDragStart: () => void;
   onOrderChange: (params: { toIndex: number }) => void;
-  onDragEnd: () => void;
+  onDragEnd: (params: { key: string }) => void;
+  onActiveItemDropped: () => void;
 }
 
 /**
- * Follows a drag in a sortable list. The library resets its order when rows mount during the drag,
+ * Tracks a drag in a sortable list. The library resets its order when rows mount during the drag,
  * so `onDrop` receives the last index that the row was moved to, not the library's final one.
  */
-export function useRowDrag<Row>(
-  rows: readonly Row[],
-  onDrop: (row: Row, toIndex: number) => void,
+export function useRowDrag(
+  onDrop: (elementKey: string, toIndex: number) => void,
 ): RowDrag {
   const { playHaptic } = usePlatform();
   const [isDragging, setIsDragging] = useState(false);
-  const draggedRowRef = useRef<Row>(undefined);
-  const dropIndexRef = useRef(0);
+  const dropIndexRef = useRef<number | null>(null);
   return {
     isDragging,
-    onDragStart({ fromIndex }) {
-      draggedRowRef.current = rows[fromIndex];
-      dropIndexRef.current = fromIndex;
+    // The library defers this callback, so it can follow onOrderChange and onDragEnd.
+    onDragStart() {
       setIsDragging(true);
       playHaptic();
     },
     onOrderChange({ toIndex }) {
       dropIndexRef.current = toIndex;
     },
-    onDragEnd() {
-      setIsDragging(false);
-      if (draggedRowRef.current) {
-        onDrop(draggedRowRef.current, dropIndexRef.current);
+    onDragEnd({ key }) {
+      const dropIndex = dropIndexRef.current;
+      dropIndexRef.current = null;
+      if (dropIndex !== null) {
+        onDrop(key, dropIndex);
       }
+    },
+    onActiveItemDropped() {
+      setIsDragging(false);
     },
   };
 }
