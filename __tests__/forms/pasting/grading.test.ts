@@ -46,7 +46,6 @@ test('reads an asterisk before every option as a bullet', () => {
 
 test.each([
   ['an answer line', 'a) int*\nb) char\nAnswer: B', ['char']],
-  ['an answer line that names it', 'a) int*\nb) char\nAnswer: A', ['int*']],
   ['a key at the end', 'a) int*\nb) char\nAnswer key\n1. B', ['char']],
   ['a tick', 'a) int*\nb) char ✓', ['char']],
   ['a mark before a label', 'a) int*\n*b) char', ['char']],
@@ -67,16 +66,22 @@ test.each([
   ).toMatchObject([{ options: [first, second], correctAnswers: [] }]);
 });
 
-test('matches an answer that omits the asterisk of its option', () => {
-  expect(parseCorrectAnswers(`${CAPITAL}*`, 'Answer: Oslo')).toEqual([
-    ['Oslo*'],
-  ]);
+test.each([
+  ['its label in an answer line', 'b) Paris*\nAnswer: B'],
+  ['its text in an answer line', 'b) Paris*\nAnswer: Paris'],
+  ['a key at the end', 'b) Paris*\nAnswer key\n1. B'],
+  ['a tick', 'b) Paris* ✓'],
+])('removes the asterisk of an option that %s confirms', (_, text) => {
+  expect(
+    parseQuestions('1. Capital of France?', 'a) Rome', text),
+  ).toMatchObject([{ options: ['Rome', 'Paris'], correctAnswers: ['Paris'] }]);
 });
 
 test.each([
   [['int*'], 'a) int*\nb) char'],
   [[], 'a) int *\nb) char'],
-  [[], 'a) int*\nb) char\nAnswer: A'],
+  [['int*'], 'a) int*\nb) char\nAnswer: A'],
+  [[], 'a) int*\nb) char\nAnswer: B'],
 ])('reports %j as ambiguous in %j', (expectedOptions, text) => {
   expect(parseLines('1. Which type?', text).ambiguousOptions).toEqual(
     expectedOptions,

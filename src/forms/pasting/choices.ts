@@ -1,5 +1,6 @@
 import { MAX_OPTION_COUNT } from '../limits';
 import { findTrueFalseOptions, removeCorrectMark } from './annotations';
+import { AnswerResolver } from './answers';
 import type { QuestionBlock } from './outline';
 import type { Token } from './tokens';
 import { TRUE_FALSE_PAIRS } from './vocabulary';
@@ -44,16 +45,47 @@ export function listAmbiguousOptions(tokens: ChoiceTokens): string[] {
     .map(choice => choice.option.content);
 }
 
-/** The asterisk of "int*" is text when the answer is stated another way, or "int" is an option too. */
-function hasLiteralAsterisks({ options, answers }: ChoiceTokens): boolean {
-  if (answers.length > 0 || !options.some(({ text }) => text.includes('*'))) {
+/**
+ * The asterisk of "int*" is text when "int" is an option too, a detached asterisk is the mark,
+ * or another option is the answer. On correct options alone, it would reveal the answer.
+ */
+function hasLiteralAsterisks(tokens: ChoiceTokens): boolean {
+  const { options, answers } = tokens;
+  if (!options.some(({ text }) => text.includes('*'))) {
     return true;
   }
   const literalChoices = parseOptions(options, { keepsAsterisks: true });
+  const bareChoices = parseOptions(options, { keepsAsterisks: false });
+  const asteriskChoices = literalChoices.filter(
+    (choice, index) => choice.value !== bareChoices[index]?.value,
+  );
+  if (
+    asteriskChoices.length === 0 ||
+    countDistinctValues(literalChoices) > countDistinctValues(bareChoices) ||
+    options.some(({ content }) => content.endsWith(' *'))
+  ) {
+    return true;
+  }
+  const isAnswerStated =
+    answers.length > 0 || literalChoices.some(choice => choice.isMarked);
+  const answerValues = resolveAnswerValues(tokens, literalChoices);
   return (
-    literalChoices.some(choice => choice.isMarked) ||
-    countDistinctValues(literalChoices) >
-      countDistinctValues(parseOptions(options, { keepsAsterisks: false }))
+    isAnswerStated &&
+    asteriskChoices.some(
+      choice => !choice.isMarked && !answerValues.has(choice.value),
+    )
+  );
+}
+
+function resolveAnswerValues(
+  { options, answers }: ChoiceTokens,
+  choices: readonly Choice[],
+): Set<string> {
+  const resolver = new AnswerResolver(choices, options[0]?.kind);
+  return new Set(
+    answers.flatMap(
+      answer => resolver.resolveAnswer(answer.content)?.values ?? [],
+    ),
   );
 }
 
