@@ -12,7 +12,6 @@ import { StyleSheet, View } from 'react-native';
 import { getEditErrorMessage } from '../../editor/editorMessages';
 import type { ItemDraft } from '../../editor/itemDraft';
 import { updateQuestionDraft } from '../../editor/questionDraft';
-import { isGradedGrid } from '../../editor/restrictions';
 import { MAX_TITLE_LENGTH } from '../../forms/limits';
 import type { FormDraft, Item } from '../../forms/types';
 import type { FieldErrors } from '../../forms/validation';
@@ -23,7 +22,6 @@ import { FieldError, TextButton, TextField } from '../ui';
 import { ImageFields } from './ImageFields';
 import { QuestionFields } from './QuestionFields';
 import type { ScrollRef } from './SortableList';
-import { SwitchRow } from './SwitchRow';
 
 interface Props {
   item: Item;
@@ -119,24 +117,18 @@ export function ItemFields({
         message={pickMutation.error && getEditErrorMessage(pickMutation.error)}
       />
       {question && (
-        <>
-          <QuestionFields
-            item={item}
-            form={form}
-            draft={question}
-            errors={errors}
-            scrollRef={scrollRef}
-            onChange={changes =>
-              updateDraft({ question: updateQuestionDraft(question, changes) })
-            }
-          />
-          <SwitchRow
-            label="Required"
-            value={draft.required}
-            isDisabled={isGradedGrid(item)}
-            onChange={required => updateDraft({ required })}
-          />
-        </>
+        <QuestionFields
+          item={item}
+          form={form}
+          draft={question}
+          errors={errors}
+          scrollRef={scrollRef}
+          isRequired={draft.required}
+          onChange={changes =>
+            updateDraft({ question: updateQuestionDraft(question, changes) })
+          }
+          onRequiredChange={required => updateDraft({ required })}
+        />
       )}
     </>
   );

@@ -145,5 +145,6 @@ const styles = StyleSheet.create({
   header: { gap: spacing.xs, paddingBottom: spacing.xs },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
   leftAction: { flex: 1, alignItems: 'flex-start' },
-  rightAction: { flex: 1, alignItems: 'flex-end' },
+  // The offset aligns "Save", which is narrower than its touch target, with the fields.
+  rightAction: { flex: 1, alignItems: 'flex-end', start: spacing.xs },
 });

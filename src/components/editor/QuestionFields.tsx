@@ -1,10 +1,11 @@
 import type { ComponentType, ReactNode } from 'react';
-import { hasReadOnlyStructure } from '../../editor/restrictions';
+import { hasReadOnlyStructure, isGradedGrid } from '../../editor/restrictions';
 import { isChoiceType, type QuestionType } from '../../forms/types';
 import { ChoiceFields, ChoiceSettingFields } from './ChoiceFields';
 import { GridFields } from './GridFields';
 import type { QuestionFieldProps } from './questionFieldProps';
 import { QuizFields } from './QuizFields';
+import { SwitchRow } from './SwitchRow';
 import { TypeSelect } from './TypeSelect';
 import {
   DateFields,
@@ -29,7 +30,16 @@ const FIELDS_BY_TYPE: Record<
   grid: GridFields,
 };
 
-export function QuestionFields(props: QuestionFieldProps): ReactNode {
+interface Props extends QuestionFieldProps {
+  isRequired: boolean;
+  onRequiredChange: (isRequired: boolean) => void;
+}
+
+export function QuestionFields({
+  isRequired,
+  onRequiredChange,
+  ...props
+}: Props): ReactNode {
   const { item, form, draft, onChange } = props;
   const TypeFields = FIELDS_BY_TYPE[draft.type];
   return (
@@ -40,6 +50,12 @@ export function QuestionFields(props: QuestionFieldProps): ReactNode {
         onChange={type => onChange({ type })}
       />
       {TypeFields && <TypeFields {...props} />}
+      <SwitchRow
+        label="Required"
+        value={isRequired}
+        isDisabled={isGradedGrid(item)}
+        onChange={onRequiredChange}
+      />
       {form.isQuiz && <QuizFields {...props} />}
       {isChoiceType(draft.type) && <ChoiceSettingFields {...props} />}
     </>
