@@ -115,7 +115,7 @@ test('lists the Drive forms that match the search', async () => {
   );
   const { user } = await renderImport(platform);
 
-  await user.paste(screen.getByLabelText('Search your drive'), ' rota ');
+  await user.paste(screen.getByLabelText('Search your Drive'), ' rota ');
 
   expect(await screen.findByText('Volunteer rota')).toBeOnTheScreen();
   expect(screen.queryByText('Book fair')).not.toBeOnTheScreen();

@@ -44,10 +44,11 @@ test('import', async ({ app, google, page }) => {
     'Book fair orders',
     LONG_TITLE,
   ]);
-  await app.launchApp('example.com/menu');
+  await app.launchApp(`forms.gle/${shortCode}`);
   await page.getByText('Book fair orders').waitFor();
   await captureScreen(page, 'import');
 
+  await linkField.fill('example.com/menu');
   await app.pressButton('Import');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'import-refused');

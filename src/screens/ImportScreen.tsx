@@ -100,7 +100,7 @@ export function ImportScreen({
       {searchText === '' && linkSection}
       <GroupLabel>Pick from drive</GroupLabel>
       <SearchField
-        label="Search your drive"
+        label="Search your Drive"
         value={searchText}
         onChangeText={setSearchText}
       />
@@ -167,7 +167,7 @@ const styles = StyleSheet.create({
   header: {
     ...contentColumn,
     gap: spacing.sm,
-    paddingTop: spacing.lg,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
   lastRow: { ...contentColumn, paddingBottom: spacing.sm },
