@@ -1,5 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import { readFile } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
 import { expect, test } from './support/fixtures.mts';
 import { openResponses, selectTab } from './support/responses.mts';
 
@@ -68,6 +69,30 @@ test('acceptance check 6: pull to refresh shows a response submitted on the web'
 
   await expect(page.getByLabel('Responses: 5')).toBeVisible();
   await expect(page.getByLabel('Coffee: 2 responses, 40%')).toBeVisible();
+});
+
+test('the respondent search keeps working when keystrokes arrive during a render', async ({
+  app,
+  page,
+  google,
+}) => {
+  await openFormWithAnswers({ app, google }, Array(20).fill('Tea'));
+  await selectTab(page, 'Individual');
+  await page.getByRole('searchbox').fill('student1');
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+
+  // The query alternates between 1 match and 11. Awaiting a keystroke would let its render finish.
+  const keystrokes: Promise<void>[] = [];
+  for (let intervalMs = 10; intervalMs <= 150; intervalMs += 5) {
+    for (const key of ['@', 'Backspace']) {
+      keystrokes.push(page.keyboard.press(key));
+      await setTimeout(intervalMs);
+    }
+  }
+  await Promise.all(keystrokes);
+
+  await expect(page.getByText('11 responses')).toBeVisible();
 });
 
 test.describe('with Pro', () => {

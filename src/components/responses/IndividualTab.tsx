@@ -1,6 +1,6 @@
 import List from 'lucide-react-native/icons/list';
 import User from 'lucide-react-native/icons/user';
-import { startTransition, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useRespondentSearch } from '../../hooks/useRespondentSearch';
 import { useResponseView } from '../../hooks/useResponseView';
@@ -30,7 +30,6 @@ export function IndividualTab({
   const { openRespondent } = useResponseView();
   // The row at which the list opens. Null shows the pager.
   const [listStartIndex, setListStartIndex] = useState<number | null>(null);
-  const [searchText, setSearchText] = useState('');
   const [query, setQuery] = useState('');
   const { respondents, searchedRatio } = useRespondentSearch(
     respondentIndex,
@@ -45,12 +44,10 @@ export function IndividualTab({
   );
 
   function changeQuery(text: string): void {
-    setSearchText(text);
-    // One transition, so that the list never mounts with the rows of the previous query.
-    startTransition(() => {
-      setQuery(text);
-      setListStartIndex(0);
-    });
+    // Not a transition: FlashList mutates its row indexes during render, so an interrupted
+    // render leaves them out of bounds for the committed rows.
+    setQuery(text);
+    setListStartIndex(0);
   }
 
   function selectRespondent(response: FormResponse): void {
@@ -65,7 +62,7 @@ export function IndividualTab({
         <View style={styles.search}>
           <SearchField
             label="Search people, answers"
-            value={searchText}
+            value={query}
             onChangeText={changeQuery}
           />
         </View>
