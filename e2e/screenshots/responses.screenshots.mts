@@ -66,7 +66,7 @@ test('responses of a survey', async ({ page }) => {
   await captureScreen(page, 'responses-summary');
   await scrollAndCapture(page, 240, 'responses-other-answers');
   await page.getByRole('button', { name: /^Tea:/ }).click();
-  await scrollAndCapture(page, 160, 'responses-filtered');
+  await scrollAndCapture(page, -240, 'responses-filtered');
 
   await selectTab(page, 'Question');
   await app.pressButton(/^Choose a question/);

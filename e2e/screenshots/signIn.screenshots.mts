@@ -3,6 +3,15 @@ import { captureScreen } from '../support/captureScreen.mts';
 import { openConsentPage } from '../support/consent.mts';
 import { expect, getStackUrls, test } from '../support/fixtures.mts';
 
+test('launch', async ({ app, page }) => {
+  // An open request that never completes keeps the app reading its stored state.
+  await page.addInitScript(() => {
+    indexedDB.open = () => ({}) as IDBOpenDBRequest;
+  });
+  await app.launchApp();
+  await captureScreen(page, 'launch');
+});
+
 test('sign-in', async ({ app, page }) => {
   await app.launchApp();
   await expect(page.getByRole('heading', { name: 'Formfern' })).toBeVisible();

@@ -26,7 +26,6 @@ export function RefreshBanner({
     error && (
       <Banner
         icon={CircleAlert}
-        tone="error"
         message={isIncomplete ? INCOMPLETE_MESSAGE : getErrorMessage(error)}
         action={{ label: 'Retry', onPress: startRefresh }}
       />

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
+
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 interface Props {
   statistics: readonly { label: string; value: string }[];
@@ -10,6 +12,7 @@ interface Props {
 
 /** Up to three headline figures side by side. They wrap when large text leaves no room. */
 export function StatisticRow({ statistics }: Props): ReactNode {
+  const isNarrowWindow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   return (
     <View style={styles.row}>
       {statistics.map(({ label, value }) => (
@@ -17,12 +20,15 @@ export function StatisticRow({ statistics }: Props): ReactNode {
           key={label}
           accessible
           aria-label={`${label}: ${value}`}
-          style={styles.tile}
+          style={[styles.tile, isNarrowWindow && styles.narrowTile]}
         >
           <AppText variant="title" isTabular>
             {value}
           </AppText>
-          <AppText variant="caption" color="mutedForeground">
+          <AppText
+            variant={isNarrowWindow ? 'footnote' : 'caption'}
+            color="mutedForeground"
+          >
             {label}
           </AppText>
         </Card>
@@ -38,7 +44,7 @@ const styles = StyleSheet.create({
     minWidth: '31%',
     gap: 0,
     paddingVertical: spacing.md,
-    paddingRight: 0,
-    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
   },
+  narrowTile: { paddingLeft: spacing.md },
 });
