@@ -168,6 +168,21 @@ describe.each([
 
     expect(outbox.getState().sent).toBe(1);
   });
+
+  test('keeps its attemptCount when the early attempt fails too', async () => {
+    const { outbox, platform } = await startAfterOutage();
+    platform.api.setHandler(SUBMIT_ROUTE, handleSubmit);
+    const { attemptCount } = outbox.getSubmission('local-1');
+
+    outbox.sendDisconnectedSubmissions();
+    await advanceTime(HOUR_MS / 4);
+
+    expect(listPostedLocalIds(platform)).toHaveLength(attemptCount + 1);
+    expect(outbox.getSubmission('local-1')).toMatchObject({
+      state: 'queued',
+      attemptCount,
+    });
+  });
 });
 
 test('keeps the backoff after a server error when another submission is delivered', async () => {
