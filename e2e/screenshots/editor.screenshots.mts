@@ -170,6 +170,14 @@ test('editor: sharing and preview', async ({ app, editor, page }) => {
   await captureScreen(page, 'preview-offline');
 });
 
+test('editor: preview load error', async ({ app, editor, page }) => {
+  await editor.openForm(readSeedForm('cafe'));
+  await page.route(editor.responderUri, route => route.abort());
+  await app.pressButton('Preview');
+  await page.getByText('Couldn’t load the preview').waitFor();
+  await captureScreen(page, 'preview-error');
+});
+
 test('editor: deleted form', async ({ app, editor, google, page }) => {
   await editor.openForm(readSeedForm('cafe'));
   await app.updateDeviceSettings({ isAirplaneMode: true });

@@ -57,6 +57,25 @@ function failStorageWrites(page) {
   });
 }
 
+/** Opens the Outbox with a response that no longer fits its form. Returns the form id. */
+async function openOutboxWithRejection({ app, google }) {
+  const formId = await importNewForm({ app, google }, SIGNUP_FORM);
+  await app.updateDeviceSettings({ isAirplaneMode: true });
+  await openOfflineFill(app);
+  await getTextbox(app, 'Name').fill('Amara Okafor');
+  await app.pressButton('Submit');
+  await app.pressButton('Done');
+  await app.pressButton('Back');
+  await google.editForm(formId, {
+    items: ['First name', 'Surname'].map(title =>
+      buildQuestionItem(title, { textQuestion: {}, required: true }),
+    ),
+  });
+  await app.updateDeviceSettings({ isAirplaneMode: false });
+  await app.pressButton(/^Outbox/);
+  return formId;
+}
+
 test('collect sheet without Pro', async ({ app, google, page }) => {
   await importNewForm({ app, google }, CAFE_FORM);
   await app.pressButton('Collect');
@@ -244,20 +263,7 @@ test.describe(() => {
   });
 
   test('correction', async ({ app, google, page }) => {
-    const formId = await importNewForm({ app, google }, SIGNUP_FORM);
-    await app.updateDeviceSettings({ isAirplaneMode: true });
-    await openOfflineFill(app);
-    await getTextbox(app, 'Name').fill('Amara Okafor');
-    await app.pressButton('Submit');
-    await app.pressButton('Done');
-    await app.pressButton('Back');
-    await google.editForm(formId, {
-      items: ['First name', 'Surname'].map(title =>
-        buildQuestionItem(title, { textQuestion: {}, required: true }),
-      ),
-    });
-    await app.updateDeviceSettings({ isAirplaneMode: false });
-    await app.pressButton(/^Outbox/);
+    await openOutboxWithRejection({ app, google });
     await app.pressButton('Edit answers');
     await getTextbox(app, 'First name').fill('Amara');
     await captureScreen(page, 'fill-correction');
@@ -272,6 +278,20 @@ test.describe(() => {
     await app.pressButton('Submit anyway');
     await page.getByText('Answers updated').waitFor();
     await captureScreen(page, 'fill-correction-saved');
+  });
+
+  test('correction of a deleted response', async ({ app, google, page }) => {
+    const formId = await openOutboxWithRejection({ app, google });
+    const emptyOutbox = page.getByText('Nothing to send');
+    await page.route(`**/forms/${formId}`, async route => {
+      await emptyOutbox.waitFor({ state: 'attached' });
+      await route.continue();
+    });
+    await app.pressButton('Edit answers');
+    await app.pressButton('Delete');
+    await app.pressButton('Delete response');
+    await page.getByText('Nothing to correct').waitFor();
+    await captureScreen(page, 'fill-correction-deleted');
   });
 
   test('offline fill after Pro ends', async ({ app, google, page }) => {

@@ -98,7 +98,7 @@ export function OfflineFillScreen({
           message={
             isSaved
               ? 'The Outbox will send them again.'
-              : 'This response has already been sent or deleted.'
+              : 'This response was sent or deleted.'
           }
         >
           <Button label="Done" onPress={onBack} />

@@ -7,7 +7,13 @@ import { AppBar, Banner, IconButton, Screen, Skeleton } from '../components/ui';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useServices } from '../hooks/useServices';
 import { useStore } from '../hooks/useStore';
+import { ApiError } from '../services/api/ApiError';
 import { contentColumn, spacing, useTheme } from '../theme';
+
+const PAGE_LOAD_ERROR = new ApiError(
+  'network_error',
+  'responderUri failed to load',
+);
 
 type PageStatus = 'loading' | 'loaded' | 'failed';
 
@@ -45,7 +51,7 @@ function ResponderPage({ formId, onRetry }: PageProps): ReactNode {
     return (
       <ErrorView
         title="Couldn’t load the preview"
-        error={null}
+        error={PAGE_LOAD_ERROR}
         onRetry={onRetry}
       />
     );
