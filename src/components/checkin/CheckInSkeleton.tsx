@@ -5,7 +5,7 @@ import { Card, ListGroup, ScrollColumn, SkeletonBar } from '../ui';
 
 const NAME_WIDTHS = ['50%', '65%', '40%', '60%', '45%', '55%'] as const;
 
-/** The outline of the head count, the search field and the guests. */
+/** The outline of the head count, the search field, the tabs and the guests. */
 export function CheckInSkeleton(): ReactNode {
   return (
     <ScrollColumn>
@@ -20,7 +20,8 @@ export function CheckInSkeleton(): ReactNode {
           <SkeletonBar height={8} />
           <SkeletonBar width="45%" />
         </Card>
-        <Card style={styles.searchField} />
+        <Card style={styles.control} />
+        <Card style={styles.control} />
         <ListGroup>
           {NAME_WIDTHS.map(width => (
             <View key={width} style={styles.row}>
@@ -40,7 +41,7 @@ export function CheckInSkeleton(): ReactNode {
 const styles = StyleSheet.create({
   column: { gap: spacing.sm },
   headCount: { gap: spacing.lg },
-  searchField: { height: MIN_TOUCH_TARGET },
+  control: { height: MIN_TOUCH_TARGET },
   row: { flexDirection: 'row', alignItems: 'center', padding: spacing.lg },
   text: { flex: 1, gap: spacing.sm },
 });

@@ -58,7 +58,7 @@ export function EmptyGuestList({
       icon={Users}
       tone="neutral"
       title="No one’s here yet"
-      message="Tap a guest to check them in."
+      message="Guests you check in appear here."
     />
   ) : (
     <StatusView

@@ -44,14 +44,19 @@ export function FailedSubmissionActions({
   });
 
   if (isAmbiguous(submission)) {
+    // Resending can record a duplicate, so it is the secondary action.
     return (
       <>
-        <Button isCompact label="Send again" onPress={resend.runAction} />
+        <Button
+          isCompact
+          label="Responses"
+          onPress={() => onOpenResponses(formId)}
+        />
         <Button
           isCompact
           variant="secondary"
-          label="Responses"
-          onPress={() => onOpenResponses(formId)}
+          label="Send again"
+          onPress={resend.runAction}
         />
       </>
     );

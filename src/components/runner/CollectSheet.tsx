@@ -12,7 +12,7 @@ const COLLECT_MODES = [
     feature: 'kiosk',
     icon: TabletSmartphone,
     title: 'Kiosk',
-    detail: 'People take turns on this device',
+    detail: 'Take turns on this device',
   },
   {
     feature: 'offlineFill',
@@ -24,7 +24,7 @@ const COLLECT_MODES = [
     feature: 'checkIn',
     icon: UserCheck,
     title: 'Check-in',
-    detail: 'Turn responses into a guest list',
+    detail: 'Mark guests as they arrive',
   },
 ] as const;
 

@@ -63,7 +63,7 @@ export function KioskStartSheet({ formId, ...sheetProps }: Props): ReactNode {
   if (!readiness.runnableForm) {
     return (
       <Sheet {...sheetProps} title="Kiosk" header={null}>
-        <NotReadyView readiness={readiness} />
+        <NotReadyView readiness={readiness} isInKioskSheet />
       </Sheet>
     );
   }

@@ -22,6 +22,7 @@ import {
   Skeleton,
   StatusView,
 } from '../ui';
+import { KioskStartSkeleton } from './KioskStartSkeleton';
 
 const BLOCKER_TEXTS: Record<Blocker, { title: string; detail: string }> = {
   signInRequired: {
@@ -59,28 +60,39 @@ const BLOCKER_TEXTS: Record<Blocker, { title: string; detail: string }> = {
   },
 };
 
-/** Why a form cannot be collected yet: it is loading, it failed to load, or it must be changed. */
-export function NotReadyView({
-  readiness,
-}: {
+interface Props {
   readiness: Readiness;
-}): ReactNode {
+  isInKioskSheet?: boolean;
+}
+
+/** Why a form cannot be collected yet: it is loading, it failed to load, or it must be changed. */
+export function NotReadyView({ readiness, isInKioskSheet }: Props): ReactNode {
   const { form, blockers, error, isChecking, checkAgain } = readiness;
   if (!form || blockers.length === 0) {
-    return error && !isChecking ? (
-      <ErrorView
-        title="Couldn’t check this form"
-        error={error}
-        onRetry={checkAgain}
-      />
-    ) : (
-      <Skeleton cardCount={3} />
-    );
+    if (error && !isChecking) {
+      return (
+        <ErrorView
+          title="Couldn’t check this form"
+          error={error}
+          onRetry={checkAgain}
+        />
+      );
+    }
+    return isInKioskSheet ? <KioskStartSkeleton /> : <Skeleton cardCount={3} />;
   }
   const isOnlyClosed = blockers.every(blocker => blocker === 'closed');
   if (isOnlyClosed && form.publishState !== 'legacy') {
     return <ClosedFormView form={form} />;
   }
+  const blockerRows = blockers.map(blocker => (
+    <ListItem
+      key={blocker}
+      layout={isInKioskSheet ? 'flush' : 'standard'}
+      icon={Ban}
+      iconTone="warning"
+      {...BLOCKER_TEXTS[blocker]}
+    />
+  ));
   return (
     <View style={styles.container}>
       <View>
@@ -91,16 +103,11 @@ export function NotReadyView({
           message="Google wouldn’t accept answers collected on this device."
         />
       </View>
-      <ListGroup>
-        {blockers.map(blocker => (
-          <ListItem
-            key={blocker}
-            icon={Ban}
-            iconTone="warning"
-            {...BLOCKER_TEXTS[blocker]}
-          />
-        ))}
-      </ListGroup>
+      {isInKioskSheet ? (
+        <View style={styles.flushRows}>{blockerRows}</View>
+      ) : (
+        <ListGroup>{blockerRows}</ListGroup>
+      )}
       <View style={styles.actions}>
         <Button label="Check again" isBusy={isChecking} onPress={checkAgain} />
         <Button
@@ -146,5 +153,6 @@ function ClosedFormView({ form }: { form: Form }): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center' },
+  flushRows: { gap: spacing.sm },
   actions: { gap: spacing.sm, paddingTop: spacing.lg },
 });

@@ -1,7 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { OmittedAnswer } from '../../runner/restoreAnswers';
+import { spacing, useTheme } from '../../theme';
 import { AppText, Card, ListItem } from '../ui';
 
 interface Props {
@@ -9,8 +10,12 @@ interface Props {
 }
 
 export function OmittedAnswerList({ answers }: Props): ReactNode {
+  const { colors } = useTheme();
   return answers.map(({ title, values }, index) => (
-    <View key={index}>
+    <View
+      key={index}
+      style={[styles.answer, { borderTopColor: colors.separator }]}
+    >
       <AppText variant="caption" color="mutedForeground">
         {title ?? 'Removed question'}
       </AppText>
@@ -35,3 +40,12 @@ export function RejectedAnswersCard({ answers }: Props): ReactNode {
     )
   );
 }
+
+const styles = StyleSheet.create({
+  answer: {
+    gap: 2,
+    marginTop: spacing.xs,
+    paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});

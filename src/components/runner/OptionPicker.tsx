@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import SearchX from 'lucide-react-native/icons/search-x';
 import {
   useMemo,
   useRef,
@@ -10,7 +11,7 @@ import {
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
 import { normalizeSearchText } from '../../utils/text';
-import { AppText, Button, SearchField, Sheet } from '../ui';
+import { Button, SearchField, Sheet, StatusView } from '../ui';
 import { OptionButton } from './OptionButton';
 import { PickerButton } from './PickerButton';
 import { useModalState } from './RunnerContext';
@@ -120,9 +121,12 @@ function SearchableOptionList({ options, renderOption }: ListProps): ReactNode {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
-          <AppText color="mutedForeground" isCentered style={styles.emptyText}>
-            No option matches. Try fewer letters.
-          </AppText>
+          <StatusView
+            icon={SearchX}
+            tone="neutral"
+            title="No matching options"
+            message="Try fewer letters."
+          />
         }
       />
     </View>
@@ -137,5 +141,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   row: { paddingBottom: spacing.sm },
-  emptyText: { paddingVertical: spacing.xxl },
 });

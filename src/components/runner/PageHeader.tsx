@@ -34,25 +34,28 @@ export function PageHeader({ session, pageIndex, children }: Props): ReactNode {
           />
         </View>
       )}
-      <AppText
-        role="heading"
-        aria-live="polite"
-        variant={isLargeTitle ? 'largeTitle' : 'title'}
-        maxFontSizeMultiplier={
-          isLargeTitle ? MAX_LARGE_TITLE_FONT_SCALE : MAX_FONT_SCALE
-        }
-      >
-        {title}
-      </AppText>
-      {page?.description ? (
-        <AppText color="mutedForeground">{page.description}</AppText>
-      ) : null}
+      <View style={styles.heading}>
+        <AppText
+          role="heading"
+          aria-live="polite"
+          variant={isLargeTitle ? 'largeTitle' : 'title'}
+          maxFontSizeMultiplier={
+            isLargeTitle ? MAX_LARGE_TITLE_FONT_SCALE : MAX_FONT_SCALE
+          }
+        >
+          {title}
+        </AppText>
+        {page?.description ? (
+          <AppText color="mutedForeground">{page.description}</AppText>
+        ) : null}
+      </View>
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingBottom: spacing.lg },
+  header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  heading: { gap: spacing.sm, paddingBottom: spacing.sm },
   progress: { gap: spacing.sm, paddingBottom: spacing.md },
 });

@@ -11,7 +11,7 @@ import {
   IconButton,
   ScreenFooter,
 } from '../ui';
-import { useModalState } from './RunnerContext';
+import { useModalState, useRunnerSettings } from './RunnerContext';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface Props {
@@ -26,6 +26,7 @@ export function RunnerFooter({
   onStartOver,
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const { isSharedDevice } = useRunnerSettings();
   const [isConfirmingReset, setIsConfirmingReset] = useModalState();
   const [isConfirmingBlank, setIsConfirmingBlank] = useModalState();
   const status = useStoreSelector(session, state => state.status);
@@ -46,12 +47,18 @@ export function RunnerFooter({
       setIsConfirmingBlank(true);
     }
   });
+  // A kiosk respondent cannot leave the app to free storage.
+  const saveFailureAdvice = isSharedDevice
+    ? 'Please tell the organiser that this device may be full.'
+    : 'Free up space on this device, then submit again.';
 
   return (
     <View>
       <ScreenFooter>
         {status === 'saveFailed' && (
-          <FieldError message="Couldn’t save this response. Free up space on this device, then submit again." />
+          <FieldError
+            message={`Couldn’t save this response. ${saveFailureAdvice}`}
+          />
         )}
         <View style={styles.buttons}>
           {canGoBack && (
